@@ -1,0 +1,39 @@
+import {z} from 'zod';
+import * as field from './fields';
+import {recordRule} from './rule';
+
+export const customer = recordRule({
+  schema: z
+    .object({
+      name: field.requiredText(),
+      phone: field.optionalText(32),
+      /** A number shared on purpose, such as a relative's. */
+      contactPhone: field.optionalText(32),
+      address: field.optionalText(field.LIMITS.paragraph),
+      idType: field.optionalText(60),
+      idNumber: field.optionalText(60),
+      idPhotoKeys: z.array(field.photoKey).max(field.LIMITS.idPhotos, 'tooMany').default([]),
+      photoKey: field.optional(field.photoKey),
+      relativeName: field.optionalText(),
+      place: field.optionalText(),
+      warning: field.optionalText(field.LIMITS.paragraph),
+      language: field.optional(field.language),
+      createdAt: field.optional(field.instant),
+      createdBy: field.optional(field.id),
+      /** The branch that registered them, and its day. */
+      createdIn: field.optional(field.id),
+      createdOn: field.optional(field.day),
+      importBatchId: field.optional(field.id),
+      /** Set by the server, when another customer already had this phone number. */
+      duplicateOf: field.optional(field.id),
+      mergedInto: field.optional(field.id),
+    })
+    .refine(person => Boolean(person.phone.trim() || person.contactPhone.trim() || person.importBatchId), {
+      path: ['phone'],
+      error: 'required',
+    }),
+  heldBy: 'business',
+  editable: 'all',
+  deletable: true,
+  needs: (person, {previous}) => [person.mergedInto !== (previous?.mergedInto ?? null) && 'mergeCustomers'],
+});

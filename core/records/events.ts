@@ -1,0 +1,149 @@
+// What can happen to a loan. Events never change; replaying them gives every balance.
+import {z} from 'zod';
+import * as field from './fields';
+import {recordRule} from './rule';
+
+const happened = {
+  loanId: field.id,
+  date: field.day,
+  /** Set by the server, when the event is dated after the day on which it arrived. */
+  countsOn: field.optional(field.day),
+};
+const event = {...happened, madeAt: field.instant};
+
+/** The figures that the receipt showed, which later arrivals from other phones must not alter on a reprint. */
+export const printedFigures = z.object({
+  interestPart: z.int(),
+  principalPart: z.int(),
+  principal: z.int(),
+  interestDue: z.int(),
+  interestPaidUntil: field.day,
+  dueDate: field.day,
+});
+export type PrintedFigures = z.output<typeof printedFigures>;
+
+// Events of one action that share a provisional number are one receipt, and get one confirmed number.
+const receipted = {
+  provisionalNo: field.optional(field.requiredText(60)),
+  receiptNo: field.optional(field.text(60)),
+  printed: field.optional(printedFigures),
+};
+const atCounter = {heldBy: 'loan', numbered: 'receiptNo', movesValue: true} as const;
+const reason = field.requiredText(field.LIMITS.paragraph);
+const note = field.optionalText(field.LIMITS.paragraph);
+
+/** All money that a customer pays is a payment: a release or a renewal has one before it in its action. */
+export const payment = recordRule({
+  ...atCounter,
+  schema: z.object({
+    ...happened,
+    ...receipted,
+    provisionalNo: field.requiredText(60),
+    paidAt: field.instant,
+    amount: field.positiveMoney,
+    method: field.method,
+    note,
+  }),
+});
+
+export const renewal = recordRule({
+  ...atCounter,
+  schema: z.object({...event, ...receipted, dueDate: field.day, ratePct: field.optional(field.ratePct)}),
+  needs: ({ratePct}) => [ratePct !== null && 'changeRate'],
+});
+
+// A scheme rounds down to 10 at most, so anything larger is a real waiver whatever it calls itself.
+const LARGEST_ROUNDING = 999;
+
+export const waiver = recordRule({
+  ...atCounter,
+  schema: z.object({...event, ...receipted, amount: field.positiveMoney, reason: note, rounding: field.flag(false)}),
+  needs: ({rounding, amount}) => [!(rounding && amount <= LARGEST_ROUNDING) && 'waive'],
+});
+
+export const topUp = recordRule({
+  ...atCounter,
+  schema: z.object({...event, ...receipted, amount: field.positiveMoney, method: field.method.default('cash')}),
+  lends: ({amount}) => amount,
+});
+
+export const itemRelease = recordRule({
+  ...atCounter,
+  schema: z.object({...event, ...receipted, itemId: field.id, collectedBy: field.optionalText()}),
+});
+
+export const release = recordRule({
+  ...atCounter,
+  schema: z.object({...event, ...receipted, collectedBy: field.optionalText()}),
+});
+
+export const forfeit = recordRule({
+  schema: z.object({...event, note}),
+  heldBy: 'loan',
+  needs: () => ['forfeit'],
+});
+
+/** Of forfeited goods. `targetId` is the forfeit. */
+export const sale = recordRule({
+  ...atCounter,
+  schema: z.object({
+    ...event,
+    ...receipted,
+    targetId: field.id,
+    amount: field.positiveMoney,
+    costs: field.money.default(0),
+    method: field.method.default('cash'),
+    buyer: field.optionalText(),
+    surplusTo: z.enum(['customer', 'shop']).default('customer'),
+  }),
+  needs: () => ['forfeit'],
+});
+
+/** Pays the customer what they are owed. `targetId` is the payment that overpaid, or the sale with a surplus. */
+export const refund = recordRule({
+  ...atCounter,
+  schema: z.object({
+    ...event,
+    ...receipted,
+    targetId: field.id,
+    amount: field.positiveMoney,
+    method: field.method.default('cash'),
+  }),
+  needs: () => ['cashOut'],
+});
+
+/** `targetId` is an event of the loan, or the loan itself. */
+export const voiding = recordRule({
+  schema: z.object({...event, targetId: field.id, reason}),
+  heldBy: 'loan',
+  movesValue: true,
+  needs: (_, {target}) => [
+    'void',
+    ['release', 'forfeit', 'sale'].includes(target?.type ?? '') && 'reopen',
+    target?.type === 'hold' && 'liftHold',
+  ],
+});
+
+export const hold = recordRule({
+  schema: z.object({...event, authority: z.enum(['police', 'court']), reference: field.requiredText(), note}),
+  heldBy: 'loan',
+});
+
+export const holdLift = recordRule({
+  schema: z.object({...event, targetId: field.id, reason}),
+  heldBy: 'loan',
+  needs: () => ['liftHold'],
+});
+
+export const notice = recordRule({
+  schema: z.object({...event, kind: z.enum(['overdue', 'auction']), note}),
+  heldBy: 'loan',
+});
+
+export const lostTicket = recordRule({schema: z.object({...event, note}), heldBy: 'loan'});
+
+/** A message to the customer was opened for sending. */
+export const reminder = recordRule({
+  schema: z.object({...event, kind: z.enum(['upcoming', 'overdue']), channel: z.enum(['sms', 'whatsApp', 'share'])}),
+  heldBy: 'loan',
+});

@@ -1,0 +1,54 @@
+// Records that move no money, kept so that the owner can see what went on.
+import {z} from 'zod';
+import * as field from './fields';
+import {itsBranch, recordRule} from './rule';
+
+export const INCIDENTS = ['unlock', 'pinLockout', 'idRevealed', 'export', 'printed', 'clockWrong'] as const;
+
+export const incident = recordRule({
+  schema: z.object({
+    branchId: field.id,
+    date: field.day,
+    kind: z.enum(INCIDENTS),
+    /** The person, customer, loan or action that it concerns. */
+    subjectId: field.optional(field.id),
+    detail: field.optionalText(),
+  }),
+  heldBy: itsBranch,
+  needs: ({kind}) => [kind === 'idRevealed' && 'idPhotos', kind === 'export' && 'moveData'],
+});
+
+/** The owner has seen something that was flagged. */
+export const acknowledgement = recordRule({
+  schema: z.object({branchId: field.id, subjectId: field.id}),
+  heldBy: itsBranch,
+  needs: () => ['oversee'],
+});
+
+const loanIds = z.array(field.id).max(20_000, 'tooMany');
+
+export const safeAudit = recordRule({
+  schema: z.object({
+    branchId: field.id,
+    date: field.day,
+    expected: field.wholeNumber(0, 1_000_000),
+    missing: loanIds,
+    unexpected: loanIds,
+  }),
+  heldBy: itsBranch,
+});
+
+export const importBatch = recordRule({
+  schema: z.object({
+    branchId: field.id,
+    date: field.day,
+    fileName: field.text(),
+    fileDigest: field.text(64),
+    loans: field.wholeNumber(0, 1_000_000),
+    customers: field.wholeNumber(0, 1_000_000),
+    state: z.enum(['running', 'finished', 'undone']),
+  }),
+  heldBy: itsBranch,
+  editable: ['state'],
+  needs: () => ['moveData'],
+});
