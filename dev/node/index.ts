@@ -1,0 +1,2 @@
+export {httpAdapter} from './network';
+export {clockFollowing, nodeServices, type NodeOptions, type NodeServices} from './services';

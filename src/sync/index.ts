@@ -1,0 +1,2 @@
+export {ServerError} from './serverError';
+export type * from './types';
