@@ -1,0 +1,4 @@
+export * from './exact';
+export * from './format';
+export * from './parse';
+export * from './words';
