@@ -62,7 +62,7 @@ export const transfer = recordRule({
 
 /** Takes the cash of the transfer `targetId` into `branchId`: the receiver accepts it, or the sender takes it back. */
 export const transferAcceptance = recordRule({
-  schema: z.object({...booked, targetId: field.id, otherBranchId: field.id}),
+  schema: z.object({...booked, targetId: field.id, otherBranchId: field.id, amount: field.positiveMoney}),
   heldBy: taken => [taken.branchId, taken.otherBranchId],
   movesValue: true,
 });

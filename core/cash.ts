@@ -1,0 +1,24 @@
+import type {Method, ShopRecord} from './records';
+
+export interface CashMove {
+  date: string;
+  kind: 'manual' | 'transfer';
+  method: Method;
+  /** Positive comes into the branch. */
+  amount: number;
+}
+
+/** What a manual entry or a transfer books in its own branch. */
+export function cashMovesOf(record: ShopRecord<'ledgerEntry' | 'transfer' | 'transferAcceptance'>): CashMove[] {
+  const date = record.fields.countsOn ?? record.fields.date;
+  if (record.type !== 'ledgerEntry') {
+    const {amount} = record.fields;
+    return [{date, kind: 'transfer', method: 'cash', amount: record.type === 'transfer' ? -amount : amount}];
+  }
+  const {direction, method, entryKind} = record.fields;
+  const amount = direction === 'in' ? record.fields.amount : -record.fields.amount;
+  const move: CashMove = {date, kind: 'manual', method, amount};
+  // Cash taken to or from the bank is still the shop's: one balance falls as the other rises.
+  const viaBank = method === 'cash' && (entryKind === 'bankDeposit' || entryKind === 'bankWithdrawal');
+  return viaBank ? [move, {...move, method: 'bank', amount: -amount}] : [move];
+}

@@ -1,0 +1,32 @@
+// Many values travel as one JSON parameter: one round trip, one cached statement, and no limit on their count.
+import {sql} from 'kysely';
+import type {Db, Tables} from './tables';
+
+/** For `where(column, 'in', anyOf(values))`. */
+export const anyOf = (values: Iterable<string>) =>
+  sql<string>`(select value from json_each(${JSON.stringify([...values])}))`;
+
+/** Inserts rows that all have the same columns. A row whose key is taken replaces the one there. */
+export async function putRows<Table extends keyof Tables>(db: Db, table: Table, rows: Partial<Tables[Table]>[]) {
+  if (!rows[0]) {
+    return;
+  }
+  const columns = Object.keys(rows[0]) as (keyof Tables[Table] & string)[];
+  const values = JSON.stringify(rows.map(row => columns.map(column => row[column])));
+  const picks = columns.map((_, index) => `value ->> ${index}`);
+  await sql`replace into ${sql.table(table)} (${sql.raw(columns.join())})
+    select ${sql.raw(picks.join())} from json_each(${values})`.execute(db);
+}
+
+export function groupBy<Row>(rows: Iterable<Row>, keyOf: (row: Row) => string) {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(keyOf(row));
+    if (group) {
+      group.push(row);
+    } else {
+      groups.set(keyOf(row), [row]);
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,80 @@
+import {replayLoan} from '@core/loans';
+import {countOf} from '@core/numbers';
+import {isFromNewerRelease} from '@core/records';
+import {anyOf, putRows} from '../bulk';
+import {raiseCounters} from '../counters';
+import {loanFiles, type LoanFile} from '../queries/loans';
+import type {LoanRow, MovementRow, Tables, Tx} from '../tables';
+import {replaceMovements} from './movements';
+
+function summarise(file: LoanFile, holderId: string): {summary: LoanRow; moved: MovementRow[]} {
+  const {loan, items, packet, records} = file;
+  const {state, movements} = replayLoan(file);
+  const {branchId} = loan.fields;
+  const byId = new Map(records.map(record => [record.id, record]));
+  return {
+    summary: {
+      id: loan.id,
+      actionId: loan.actionId,
+      branchId,
+      customerId: holderId,
+      number: loan.fields.loanNo ?? loan.fields.provisionalNo,
+      provisionalNo: loan.fields.provisionalNo,
+      oldNo: loan.fields.oldNo,
+      madeAt: loan.updatedAt,
+      lent: loan.fields.principal,
+      principal: state.principal,
+      startDate: state.startDate,
+      dueDate: state.dueDate,
+      standing: state.standing,
+      closedOn: state.closedOn,
+      irregular: state.anomalies.length > 0 ? 1 : 0,
+      needsUpdate: records.some(isFromNewerRelease) ? 1 : 0,
+      firstItem: items[0]?.fields.description ?? '',
+      itemCount: items.length,
+      packetNo: packet?.fields.packetNo ?? '',
+      place: packet?.fields.place ?? '',
+      state: JSON.stringify(state),
+    },
+    moved: movements.map(movement => {
+      const {actionId, staffId, updatedAt} = byId.get(movement.recordId) ?? loan;
+      return {...movement, sourceId: loan.id, loanId: loan.id, branchId, actionId, staffId, madeAt: updatedAt};
+    }),
+  };
+}
+
+function confirmedCounts({loan, events}: LoanFile): Tables['counters'][] {
+  const {branchId, loanNo} = loan.fields;
+  const receipts = events.map(({fields}) => ('receiptNo' in fields ? countOf(fields.receiptNo ?? '') : 0));
+  return [
+    {branchId, series: 'loanNo', count: countOf(loanNo ?? '')},
+    {branchId, series: 'receiptNo', count: receipts.reduce((a, b) => Math.max(a, b), 0)},
+  ];
+}
+
+/** Replays each loan, and stores where it stands and what it moved. */
+export async function deriveLoans(tx: Tx, loanIds: string[]) {
+  if (loanIds.length === 0) {
+    return;
+  }
+  const files = await loanFiles(tx, loanIds);
+  const merged = await tx
+    .selectFrom('customers')
+    .select(['id', 'holderId'])
+    .where('mergedInto', 'is not', null)
+    .execute();
+  const holders = new Map(merged.map(({id, holderId}) => [id, holderId]));
+  const results = files.map(file => {
+    const {customerId} = file.loan.fields;
+    return summarise(file, holders.get(customerId) ?? customerId);
+  });
+
+  if (files.length < loanIds.length) {
+    await tx.deleteFrom('loans').where('id', 'in', anyOf(loanIds)).execute();
+  }
+  const summaries = results.map(result => result.summary);
+  const moved = results.flatMap(result => result.moved);
+  await putRows(tx, 'loans', summaries);
+  await replaceMovements(tx, loanIds, moved);
+  await raiseCounters(tx, files.flatMap(confirmedCounts));
+}

@@ -1,0 +1,14 @@
+export {anyOf, groupBy, putRows} from './bulk';
+export {highestCount, raiseCounters} from './counters';
+export {rebuildDerived} from './derive';
+export {readFact, writeFact} from './facts';
+export {NewerFormatError} from './migrations';
+export {openStore, type Store} from './open';
+export * from './queries/cash';
+export * from './queries/customers';
+export * from './queries/loans';
+export * from './queries/records';
+export {storeQuery, type Page, type StoreQuery} from './query';
+export type * from './tables';
+export {toChange, toRecord} from './versions';
+export {withdrawAction, writeRecords} from './write';

@@ -1,0 +1,79 @@
+import {sql} from 'kysely';
+import type {Db} from './tables';
+
+const versionColumns = `id text not null, type text not null, loanId text, actionId text not null,
+  updatedAt text not null, staffId text not null, approvedBy text, deviceId text, flags text,
+  deleted integer not null, fields text not null`;
+
+const figureColumns = `interest integer not null, fees integer not null, waived integer not null,
+  lent integer not null, broughtIn integer not null, recovered integer not null, forfeited integer not null,
+  closedShort integer not null, saleResult integer not null, owed integer not null, opened integer not null`;
+
+/** One list of statements per format version. A released list never changes: add the next one. */
+const migrations = [
+  [
+    `create table records (${versionColumns}, primary key (id))`,
+    'create index recordsByLoan on records (loanId) where loanId is not null',
+    'create index recordsByAction on records (actionId)',
+    'create index recordsByType on records (type, updatedAt)',
+    'create index recordsByTime on records (updatedAt)',
+    'create index flaggedRecords on records (updatedAt) where flags is not null',
+    `create table history (${versionColumns}, primary key (id, actionId))`,
+    'create index historyByAction on history (actionId)',
+    'create index historyByTime on history (updatedAt)',
+    `create table outbox (position integer primary key autoincrement, actionId text not null unique,
+      changeCount integer not null, queuedAt text not null, refusalCode text, refusalReason text,
+      changes text not null)`,
+    `create table photos (key text primary key, mimeType text not null, size integer not null,
+      uploaded integer not null, usedAt integer not null, bytes blob not null)`,
+    'create index photosByUse on photos (uploaded, usedAt, size)',
+    'create table facts (name text primary key, value text not null) without rowid',
+    `create table counters (branchId text not null, series text not null, count integer not null,
+      primary key (branchId, series)) without rowid`,
+    `create table loans (id text primary key, actionId text not null, branchId text not null,
+      customerId text not null, number text not null, provisionalNo text not null, oldNo text not null,
+      madeAt text not null, lent integer not null, principal integer not null, startDate text not null,
+      dueDate text not null, standing text not null, closedOn text, irregular integer not null,
+      needsUpdate integer not null, firstItem text not null, itemCount integer not null, packetNo text not null,
+      place text not null, state text not null)`,
+    'create index loansByCustomer on loans (customerId)',
+    'create index loansByDueDate on loans (branchId, standing, dueDate)',
+    'create index loansByStart on loans (branchId, startDate, madeAt)',
+    'create index irregularLoans on loans (branchId) where irregular = 1',
+    'create index unreadableLoans on loans (branchId) where needsUpdate = 1',
+    `create table movements (sourceId text not null, loanId text, recordId text not null, actionId text not null,
+      branchId text not null, staffId text not null, date text not null, madeAt text not null, kind text not null,
+      method text, amount integer not null, ${figureColumns})`,
+    'create index movementsBySource on movements (sourceId)',
+    'create index movementsByDay on movements (branchId, date, madeAt)',
+    `create table dayTotals (branchId text not null, date text not null, cashIn integer not null,
+      cashOut integer not null, ${figureColumns}, primary key (branchId, date)) without rowid`,
+    `create table customers (id text primary key, holderId text not null, mergedInto text, duplicateOf text,
+      name text not null, sortName text not null, phone text not null, phoneKey text not null,
+      searchText text not null, createdIn text, createdOn text not null)`,
+    'create index customersByName on customers (sortName, searchText)',
+    'create index customersByPhone on customers (phoneKey)',
+    'create index customersByDay on customers (createdOn)',
+    'create index mergedCustomers on customers (holderId) where mergedInto is not null',
+    'create index duplicateCustomers on customers (duplicateOf) where duplicateOf is not null',
+    `create table numbers (key text not null, kind text not null, recordId text not null,
+      primary key (key, kind, recordId)) without rowid`,
+  ],
+];
+
+export class NewerFormatError extends Error {
+  override name = 'NewerFormatError';
+}
+
+export async function migrate(tx: Db) {
+  const {rows} = await sql<{user_version: number}>`pragma user_version`.execute(tx);
+  const version = rows[0]?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new NewerFormatError('A newer release wrote this database');
+  }
+  if (version < migrations.length) {
+    for (const statement of [...migrations.slice(version).flat(), `pragma user_version = ${migrations.length}`]) {
+      await sql.raw(statement).execute(tx);
+    }
+  }
+}

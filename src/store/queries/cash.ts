@@ -1,0 +1,75 @@
+import {sql} from 'kysely';
+import {addDays, type Day} from '@core/dates';
+import {MOVEMENT_FIGURES} from '@core/ledger';
+import {anyOf} from '../bulk';
+import {storeQuery} from '../query';
+import type {DayTotalsRow, Db} from '../tables';
+import {toRecord} from '../versions';
+import {fieldOf, findRecord} from './records';
+
+/** Before every day that a record can have. */
+export const EARLIEST_DAY = '1899-12-31';
+
+export type Totals = Omit<DayTotalsRow, 'branchId' | 'date'>;
+
+/** What moved in these branches from one day to another, both included. */
+export const totalsBetween = storeQuery(
+  'totalsBetween',
+  ['dayTotals'],
+  (db: Db, branchIds: string[], from: Day, to: Day): Promise<Totals> =>
+    db
+      .selectFrom('dayTotals')
+      .select(
+        (['cashIn', 'cashOut', ...MOVEMENT_FIGURES] as const).map(column =>
+          sql<number>`coalesce(sum(${sql.ref(column)}), 0)`.as(column),
+        ),
+      )
+      .where('branchId', 'in', anyOf(branchIds))
+      .where('date', '>=', from)
+      .where('date', '<=', to)
+      .executeTakeFirstOrThrow(),
+);
+
+async function lastCloseUpTo(db: Db, branchId: string, day: Day) {
+  const closedDay = sql<string>`coalesce(${fieldOf('countsOn')}, ${fieldOf('date')})`;
+  const row = await db
+    .selectFrom('records')
+    .selectAll()
+    .select(closedDay.as('day'))
+    .where('type', '=', 'dayClose')
+    .where(fieldOf('branchId'), '=', branchId)
+    .where(closedDay, '<=', day)
+    .orderBy('day', 'desc')
+    .orderBy('updatedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row ? {day: row.day, record: toRecord<'dayClose'>(row)} : null;
+}
+
+/** One day of a branch's drawer. A day opens with the last counted cash, plus all that has moved since. */
+export const dayBalance = storeQuery(
+  'dayBalance',
+  ['dayTotals', 'branch', 'dayClose'],
+  async (db: Db, branchId: string, day: Day) => {
+    const branch = (await findRecord(db, 'branch', branchId))?.fields;
+    const firstDay = branch?.firstLedgerDay ?? EARLIEST_DAY;
+    if (!branch || day < firstDay) {
+      return {opening: 0, cashIn: 0, cashOut: 0, closing: 0, close: null, entriesFrom: addDays(day, 1)};
+    }
+    const yesterday = addDays(day, -1);
+    // Cash dated before the ledger began, as by a slow clock, counts on its first day.
+    const entriesFrom = day === firstDay ? EARLIEST_DAY : day;
+    let opening = branch.openingCashFirstDay;
+    if (day > firstDay) {
+      const count = await lastCloseUpTo(db, branchId, yesterday);
+      const counted = count && count.day >= firstDay ? count : null;
+      const since = await totalsBetween(db, [branchId], counted ? addDays(counted.day, 1) : EARLIEST_DAY, yesterday);
+      opening = (counted?.record.fields.counted ?? opening) + since.cashIn - since.cashOut;
+    }
+    const {cashIn, cashOut} = await totalsBetween(db, [branchId], entriesFrom, day);
+    const latest = await lastCloseUpTo(db, branchId, day);
+    const close = latest?.day === day ? latest.record : null;
+    return {opening, cashIn, cashOut, closing: opening + cashIn - cashOut, close, entriesFrom};
+  },
+);

@@ -1,0 +1,39 @@
+import {sql} from 'kysely';
+import {phoneKey} from '@core/phone';
+import {storeQuery, type Page} from '../query';
+import {compact, fold} from '../searchKeys';
+import type {Db} from '../tables';
+import {findRecord} from './records';
+
+/** Customers in their own right: those merged into another are left out. */
+export const selectCustomers = (db: Db) => db.selectFrom('customers').whereRef('holderId', '=', 'id');
+
+const MOST_SEARCH_WORDS = 8;
+
+/** By name. Every typed word must be somewhere in a name, place, phone or ID number; no words lists everyone. */
+export const searchCustomers = storeQuery('searchCustomers', ['customers'], (db: Db, typed: string, page: Page) => {
+  const holds = (part: string) => sql<boolean>`instr(searchText, ${part}) > 0`;
+  const words = fold(typed).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
+  // A number is often typed with separators, or with the 0 that is dialled before it.
+  const bare = (word: string) => compact(word).replace(/^0+(?=\d{4})/, '') || word;
+  return selectCustomers(db)
+    .selectAll()
+    .where(({and, or}) => and(words.map(word => or([holds(word), holds(bare(word))]))))
+    .orderBy('sortName')
+    .orderBy('searchText')
+    .limit(page.limit)
+    .offset(page.offset)
+    .execute();
+});
+
+/** Everyone whose own number this is. More than one means that two phones registered it offline. */
+export async function customersWithPhone(db: Db, phone: string, country: string) {
+  const key = phoneKey(phone, country);
+  return key === '' ? [] : selectCustomers(db).selectAll().where('phoneKey', '=', key).execute();
+}
+
+/** The customer with this id, or the one that they were merged into. */
+export const findCustomer = storeQuery('findCustomer', ['customers'], async (db: Db, customerId: string) => {
+  const row = await db.selectFrom('customers').select('holderId').where('id', '=', customerId).executeTakeFirst();
+  return row ? findRecord(db, 'customer', row.holderId) : null;
+});

@@ -1,0 +1,139 @@
+import {addDays, type Day} from '@core/dates';
+import {interestDueOn, type LoanState} from '@core/loans';
+import {isEventType, isNewer, type LoanEvent, type ShopRecord} from '@core/records';
+import {anyOf, groupBy} from '../bulk';
+import {storeQuery} from '../query';
+import {compact, numberKey} from '../searchKeys';
+import type {Db, LoanRow} from '../tables';
+import {toRecord} from '../versions';
+
+/** Everything on record about one loan. It can be handed to `replayLoan` as it is. */
+export interface LoanFile {
+  loan: ShopRecord<'loan'>;
+  items: ShopRecord<'item'>[];
+  events: LoanEvent[];
+  packet: ShopRecord<'packet'> | null;
+  records: ShopRecord[];
+}
+
+function toFile(records: ShopRecord[]): LoanFile[] {
+  const loan = records.find(record => record.type === 'loan');
+  const items = records
+    .filter(record => record.type === 'item')
+    .sort((a, b) => a.fields.position - b.fields.position || (a.id < b.id ? -1 : 1));
+  const events = records.filter((record): record is LoanEvent => isEventType(record.type));
+  const [packet = null] = records.filter(record => record.type === 'packet').sort((a, b) => (isNewer(a, b) ? -1 : 1));
+  return loan ? [{loan, items, events, packet, records}] : [];
+}
+
+export async function loanFiles(db: Db, loanIds: Iterable<string>) {
+  const rows = await db.selectFrom('records').selectAll().where('loanId', 'in', anyOf(loanIds)).execute();
+  return [...groupBy(rows, row => row.loanId ?? '').values()].flatMap(own => toFile(own.map(row => toRecord(row))));
+}
+
+export const loanFile = storeQuery(
+  'loanFile',
+  ['loans'],
+  async (db: Db, loanId: string) => (await loanFiles(db, [loanId]))[0] ?? null,
+);
+
+/** A loan as lists show it. `figuresOn(state, ...)` gives any day's balance. */
+export interface LoanSummary extends Omit<LoanRow, 'state'> {
+  state: LoanState;
+  customerName: string;
+  customerPhone: string;
+}
+
+/** Narrow and order this, then map its rows with `toSummary`. */
+export const selectLoans = (db: Db) =>
+  db
+    .selectFrom('loans')
+    .leftJoin('customers', 'customers.id', 'loans.customerId')
+    .selectAll('loans')
+    .select(['customers.name as customerName', 'customers.phone as customerPhone']);
+
+export const toSummary = (row: LoanRow & {customerName: string | null; customerPhone: string | null}): LoanSummary => ({
+  ...row,
+  state: JSON.parse(row.state),
+  customerName: row.customerName ?? '',
+  customerPhone: row.customerPhone ?? '',
+});
+
+export const loanSummary = storeQuery('loanSummary', ['loans', 'customers'], async (db: Db, loanId: string) => {
+  const row = await selectLoans(db).where('loans.id', '=', loanId).executeTakeFirst();
+  return row ? toSummary(row) : null;
+});
+
+/** Newest first, in the branches that the reader may see. */
+export const customerLoans = storeQuery(
+  'customerLoans',
+  ['loans', 'customers'],
+  async (db: Db, customerId: string, branchIds: string[]) => {
+    const rows = await selectLoans(db)
+      .where('loans.customerId', '=', customerId)
+      .orderBy('loans.startDate', 'desc')
+      .orderBy('loans.madeAt', 'desc')
+      .execute();
+    return rows.filter(row => branchIds.includes(row.branchId)).map(toSummary);
+  },
+);
+
+const MOST_NUMBER_MATCHES = 200;
+
+/** Loans by any number that they ever had, or by that of a receipt, a packet or a serial. */
+export const loansByNumber = storeQuery(
+  'loansByNumber',
+  ['loans', 'customers'],
+  async (db: Db, typed: string, branchIds: string[]) => {
+    const matches = await db
+      .selectFrom('numbers')
+      .crossJoin('records')
+      .whereRef('records.id', '=', 'numbers.recordId')
+      .select(['numbers.kind', 'records.loanId', 'records.actionId'])
+      .where(({or, and}) => or([and({key: numberKey(typed)}), and({key: compact(typed), kind: 'serial'})]))
+      .orderBy('records.updatedAt', 'desc')
+      .limit(MOST_NUMBER_MATCHES)
+      .execute();
+    const byLoan = new Map(matches.map(match => [match.loanId ?? '', match]));
+    const rows = await selectLoans(db).where('loans.id', 'in', anyOf(byLoan.keys())).execute();
+    return rows.flatMap(row => {
+      const match = byLoan.get(row.id);
+      return match && branchIds.includes(row.branchId)
+        ? [{kind: match.kind, actionId: match.actionId, loan: toSummary(row)}]
+        : [];
+    });
+  },
+);
+
+/** An open loan is overdue if its due date is before this day. */
+export const overdueBefore = (today: Day, graceDays: number) => addDays(today, -graceDays);
+
+export const DUE_SOON_DAYS = 7;
+
+/** Today's totals over the open loans of these branches. */
+export const openLoanTotals = storeQuery(
+  'openLoanTotals',
+  ['loans'],
+  async (db: Db, branchIds: string[], today: Day, graceDays: number) => {
+    const rows = await db
+      .selectFrom('loans')
+      .select(['state', 'needsUpdate'])
+      .where('branchId', 'in', anyOf(branchIds))
+      .where('standing', 'in', ['open', 'paid'])
+      .execute();
+    const lateBefore = overdueBefore(today, graceDays);
+    const soonUntil = addDays(today, DUE_SOON_DAYS);
+    const totals = {active: rows.length, principal: 0, interestDue: 0, overdue: 0, dueSoon: 0, needsUpdate: false};
+    for (const row of rows) {
+      const state: LoanState = JSON.parse(row.state);
+      totals.principal += state.principal;
+      totals.interestDue += interestDueOn(state, today);
+      totals.needsUpdate ||= row.needsUpdate === 1;
+      if (state.standing === 'open') {
+        totals.overdue += Number(state.dueDate < lateBefore);
+        totals.dueSoon += Number(state.dueDate >= today && state.dueDate <= soonUntil);
+      }
+    }
+    return totals;
+  },
+);

@@ -1,0 +1,57 @@
+import {sql} from 'kysely';
+import {recordRules, type RecordType} from '@core/records';
+import {anyOf} from '../bulk';
+import {storeQuery} from '../query';
+import type {Db} from '../tables';
+import {toRecord} from '../versions';
+
+/** One field of a row in `records` or `history`, for a condition in SQL. */
+export const fieldOf = <Value = string>(name: string) => sql<Value>`fields ->> ${sql.lit(name)}`;
+
+const standing = (db: Db) => db.selectFrom('records').selectAll().where('deleted', '=', 0);
+
+export async function recordsById(db: Db, ids: Iterable<string>) {
+  return (await standing(db).where('id', 'in', anyOf(ids)).execute()).map(row => toRecord(row));
+}
+
+export async function findRecords<Type extends RecordType>(db: Db, type: Type, ids: Iterable<string>) {
+  const rows = await standing(db).where('id', 'in', anyOf(ids)).execute();
+  return rows.filter(row => row.type === type).map(row => toRecord<Type>(row));
+}
+
+export async function findRecord<Type extends RecordType>(db: Db, type: Type, id: string) {
+  return (await findRecords(db, type, [id]))[0] ?? null;
+}
+
+/** Oldest first. Only for types that a shop has few of. */
+export async function recordsOfType<Type extends RecordType>(db: Db, type: Type) {
+  const rows = await standing(db).where('type', '=', type).orderBy('updatedAt').orderBy('id').execute();
+  return rows.map(row => toRecord<Type>(row));
+}
+
+/** The records whose present version this action wrote. */
+export async function recordsOfAction(db: Db, actionId: string) {
+  return (await standing(db).where('actionId', '=', actionId).execute()).map(row => toRecord(row));
+}
+
+/** Those of these actions that are already stored. */
+export async function storedActions(db: Db, actionIds: string[]) {
+  const from = (table: 'records' | 'history') =>
+    db.selectFrom(table).select('actionId').where('actionId', 'in', anyOf(actionIds));
+  return new Set((await from('records').union(from('history')).execute()).map(row => row.actionId));
+}
+
+export const shopSettings = storeQuery('shopSettings', ['business'], async (db: Db) => {
+  const [business] = await recordsOfType(db, 'business');
+  return business?.fields ?? recordRules.business.schema.parse({});
+});
+
+const byName = (a: {fields: {name: string}}, b: {fields: {name: string}}) => a.fields.name.localeCompare(b.fields.name);
+
+/** The settings, and every branch and person that this device knows, by name. */
+export const shopDirectory = storeQuery('shopDirectory', ['business', 'branch', 'staff'], async (db: Db) => ({
+  settings: await shopSettings(db),
+  branches: (await recordsOfType(db, 'branch')).sort(byName),
+  people: (await recordsOfType(db, 'staff')).sort(byName),
+}));
+export type ShopDirectory = Awaited<ReturnType<typeof shopDirectory>>;
