@@ -75,6 +75,28 @@ const storedChange = sentChange.extend({
   flags: z.array(z.enum(FLAGS)).optional(),
 });
 
+/** Why an action is refused. One that starts with `unknown` may pass once the record that it names has arrived. */
+export const REFUSAL_CODES = [
+  'malformed',
+  'newerType',
+  'appendOnly',
+  'idTaken',
+  'otherBranch',
+  'ownerDeviceOnly',
+  'notAllowed',
+  'itemWithoutLoan',
+  'wrongTarget',
+  'lastOwner',
+  'branchCodeTaken',
+  'branchCodeFixed',
+  'unknownBranch',
+  'unknownStaff',
+  'unknownCustomer',
+  'unknownLoan',
+  'unknownTarget',
+] as const;
+export type RefusalCode = (typeof REFUSAL_CODES)[number];
+
 export const actionResult = z.object({
   actionId: z.string(),
   status: z.enum(['accepted', 'superseded', 'refused']),

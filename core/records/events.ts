@@ -26,6 +26,8 @@ export type PrintedFigures = z.output<typeof printedFigures>;
 const receipted = {
   provisionalNo: field.optional(field.requiredText(60)),
   receiptNo: field.optional(field.text(60)),
+  /** Set by the server: a confirmed number that was lost when a backup was restored. */
+  formerNo: field.optional(field.text(60)),
   printed: field.optional(printedFigures),
 };
 const atCounter = {heldBy: 'loan', numbered: 'receiptNo', movesValue: true} as const;

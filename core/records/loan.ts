@@ -69,6 +69,8 @@ export const loan = recordRule({
     splitMode: z.enum(['value', 'equal'], 'required'),
     provisionalNo: field.requiredText(60),
     loanNo: field.optional(field.text(60)),
+    /** Set by the server: a confirmed number that was lost when a backup was restored. */
+    formerNo: field.optional(field.text(60)),
     /** Set by the server, when the loan is dated after the day on which it arrived. */
     countsOn: field.optional(field.day),
     /** Null means the default terms. */

@@ -6,7 +6,7 @@ import {eventRules, recordRules, type Change, type EventType, type RecordType} f
 type Contents = Pick<Change, 'type' | 'fields'>;
 
 /** Only the server writes these, so they are left out when two versions are compared. */
-export const SERVER_FIELDS: readonly string[] = ['loanNo', 'receiptNo', 'countsOn', 'duplicateOf'];
+export const SERVER_FIELDS: readonly string[] = ['loanNo', 'receiptNo', 'formerNo', 'countsOn', 'duplicateOf'];
 
 export const isRecordType = (type: string): type is RecordType => Object.hasOwn(recordRules, type);
 export const isEventType = (type: string): type is EventType => Object.hasOwn(eventRules, type);

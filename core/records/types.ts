@@ -58,6 +58,7 @@ export const FLAGS = [
   'overLimit',
   'onHold',
   'afterClose',
+  'dayPassed',
   'clockWrong',
   'ownerActOnCounter',
 ] as const;
