@@ -1,2 +1,3 @@
+export * from './device';
 export {httpAdapter} from './network';
 export {clockFollowing, nodeServices, type NodeOptions, type NodeServices} from './services';

@@ -28,7 +28,7 @@ export function switchableNetwork(builtInAddress: string | null, adapter: AxiosA
     watch(listener) {
       listeners.add(listener);
       listener(connected);
-      return () => void listeners.delete(listener);
+      return () => listeners.delete(listener);
     },
     setConnected(next) {
       connected = next;

@@ -41,7 +41,7 @@ export function nodeServices({address, folder, clock, adapter, deviceName}: Node
     crypto: nodeCrypto(),
     network: switchableNetwork(address ?? null, adapter ?? httpAdapter),
     device: {name: async () => deviceName ?? 'Counter phone', suffixSeed: async () => suffixSeed, appVersion: 'dev'},
-    crashes: {record: error => void reported.push(error)},
+    crashes: {record: error => reported.push(error)},
     reported,
   };
 }
