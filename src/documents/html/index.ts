@@ -1,0 +1,67 @@
+import {createFormat, type Format} from '@/lib/format';
+import type {PageSize} from '@/services';
+import {pictureUri, type Letterhead, type PaperDocument, type Section} from '../model';
+import {piecesOf} from '../pieces';
+import {qrShape} from '../qr';
+import {pieceLengthMm} from '../rollLength';
+import {isRoll, PAPERS, ROLL_COLUMNS, type PaperSize, type Roll} from '../sizes';
+import {blocksMarkup, type Setting} from './blocks';
+import {Markup, markup} from './markup';
+import {styleSheet} from './styles';
+
+// Android draws the PDF in a web view with scripts on. This is the second guard, behind escaping.
+const POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
+/** PDF readers stop at 200 inches. */
+const LONGEST_PAGE_MM = 5000;
+
+const points = (mm: number) => Math.round((mm * 72) / 25.4);
+
+function codeMarkup(text: string) {
+  const {side, path} = qrShape(text);
+  return markup`<svg class="code" viewBox="0 0 ${side} ${side}" shape-rendering="crispEdges"><path d="${path}"/></svg>`;
+}
+
+const linesMarkup = (lines: string[]) => lines.map(line => markup`<p>${line}</p>`);
+
+function letterheadMarkup({logo, name, lines}: Letterhead) {
+  const picture = logo && markup`<img class="logo" alt="" src="${pictureUri(logo)}">`;
+  return markup`${picture}<div class="shop"><h1>${name}</h1>${linesMarkup(lines)}</div>`;
+}
+
+function sectionMarkup({letterhead, title, number, lines, stamp, code, blocks, footer}: Section, setting: Setting) {
+  const serial = number && markup`<b class="serial">${number}</b>`;
+  const subject = markup`<div class="subject"><h2>${title}</h2>${serial}${linesMarkup(lines)}</div>`;
+  return markup`<article>
+<header>${letterhead && letterheadMarkup(letterhead)}${subject}${code && codeMarkup(code)}</header>
+${stamp && markup`<div class="stamp">${stamp}</div>`}
+${blocksMarkup(blocks, setting)}
+${footer && markup`<footer>${footer}</footer>`}
+</article>`;
+}
+
+function rollLengthMm(sections: Section[], roll: Roll, format: Format) {
+  const lengthOf = (section: Section) =>
+    piecesOf(section, ROLL_COLUMNS).reduce(
+      (mm, piece) => mm + pieceLengthMm(piece, roll, format),
+      3 * PAPERS[roll].marginMm,
+    );
+  // Never shorter than it is wide, or a printer would turn it on its side.
+  const longest = sections.reduce((mm, section) => Math.max(mm, lengthOf(section)), PAPERS[roll].widthMm + 1);
+  return Math.min(longest, LONGEST_PAGE_MM);
+}
+
+/** A whole page that needs no script, font or picture from anywhere else, and the size to print it at. */
+export function toHtml(document: PaperDocument, size: PaperSize): {html: string; page: PageSize} {
+  const {name, style, sections} = document;
+  const setting = {format: createFormat(style), roll: isRoll(size)};
+  const {widthMm, heightMm} = PAPERS[size];
+  // The pages of a batch go to different people, so they are not numbered as one.
+  const styles = new Markup(styleSheet(size, sections.length === 1));
+  const whole = markup`<!doctype html><html lang="${style.language}"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<title>${name}</title><style>${styles}</style></head>
+<body>${sections.map(section => sectionMarkup(section, setting))}</body></html>`;
+
+  const lengthMm = isRoll(size) ? rollLengthMm(sections, size, setting.format) : (heightMm ?? LONGEST_PAGE_MM);
+  return {html: whole.source, page: {width: points(widthMm), height: points(lengthMm)}};
+}

@@ -1,0 +1,4 @@
+// The part of documents that runs in Node too. What draws on a screen is in `@/documents/view`.
+export {pdfFile, workbookFile} from './files';
+export * from './model';
+export {isRoll, RECEIPT_SIZES, type PaperSize, type ReceiptSize, type Roll} from './sizes';
