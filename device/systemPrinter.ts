@@ -1,0 +1,11 @@
+import Print from 'react-native-print';
+import type {SystemPrinter} from '@/services';
+import {writeScratchFile} from './scratch';
+
+export const systemPrinter: SystemPrinter = {
+  async print({name, bytes}) {
+    const file = await writeScratchFile(name, [bytes]);
+    // A bare path, since Android would try to download a file:// address. A cancel resolves like a print.
+    await Print.print({filePath: file.path, jobName: file.name}).finally(file.remove);
+  },
+};
