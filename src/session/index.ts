@@ -1,0 +1,7 @@
+// The part of the session that runs in Node too. Screens use `@/session/hooks`.
+export {noteIncident} from './incidents';
+export {perform, performAll, type Job} from './perform';
+export {checkPin, hashPin, lockoutLeft, PIN_LENGTHS, pinText, type PinOutcome} from './pin';
+export {NeedsApproval, Refusal} from './refusal';
+export {holdsBranch, peopleAt, type Shift} from './shift';
+export type {Work} from './work';
