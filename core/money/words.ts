@@ -10,7 +10,10 @@ const AND = {en: 'and', hi: 'और'};
 const RUPEES = /^(₹|₨|rs\.?|inr|रु\.?)$/i;
 
 /** Rupees and paise are named. Any other currency is only a sign to us, so it is written as on a cheque: "and 50/100". */
-export function amountInWords(amount: Money, {currency, grouping}: MoneyStyle, language: Language = 'en') {
+export function amountInWords(
+  amount: Money,
+  {currency, grouping, language = 'en'}: MoneyStyle & {language?: Language},
+) {
   const speller = spellers[language === 'hi' ? 'hi' : grouping];
   if (RUPEES.test(currency.trim())) {
     return speller.convert(amount / HUNDREDTHS, {currency: true, ignoreZeroCurrency: amount !== 0});

@@ -7,7 +7,8 @@ const versionColumns = `id text not null, type text not null, loanId text, actio
 
 const figureColumns = `interest integer not null, fees integer not null, waived integer not null,
   lent integer not null, broughtIn integer not null, recovered integer not null, forfeited integer not null,
-  closedShort integer not null, saleResult integer not null, owed integer not null, opened integer not null`;
+  closedShort integer not null, saleResult integer not null, saleInterest integer not null,
+  owed integer not null, opened integer not null`;
 
 /** One list of statements per format version. A released list never changes: add the next one. */
 const migrations = [

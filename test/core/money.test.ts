@@ -75,7 +75,7 @@ test('writing an amount', () => {
 
 test('an amount in words', () => {
   expect(amountInWords(12500050, rupees)).toBe('One Lakh Twenty Five Thousand Rupees And Fifty Paise Only');
-  expect(amountInWords(50000, rupees, 'hi')).toMatch(/सौ रुपये/);
+  expect(amountInWords(50000, {...rupees, language: 'hi'})).toMatch(/सौ रुपये/);
   expect(amountInWords(12500005, {currency: '$', grouping: 'western'})).toBe(
     'One Hundred Twenty Five Thousand and 05/100',
   );

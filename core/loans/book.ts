@@ -1,0 +1,63 @@
+// A loan's account together with what it has put in the shop's books.
+import {earlierOf, type Day} from '../dates';
+import {NO_FIGURES, type Movement, type MovementKind} from '../ledger';
+import type {Money} from '../money';
+import type {SchemeTerms, ShopRecord} from '../records';
+import {openAccount, type Account} from './account';
+import {DEFAULT_SCHEME, payoutOf} from './terms';
+import type {AnomalyKind} from './types';
+
+export interface Book extends Account {
+  scheme: SchemeTerms;
+  movements: Movement[];
+  /** The payments and sales that a refund has already named. */
+  refunded: Set<string>;
+}
+
+/** Books a movement, on the day that the replay has reached unless it says otherwise. */
+export function post(book: Book, recordId: string, kind: MovementKind, moved: Partial<Movement>) {
+  book.movements.push({...NO_FIGURES, recordId, kind, date: book.state.lastEventOn, method: null, amount: 0, ...moved});
+}
+
+export function flag({state}: Book, kind: AnomalyKind, recordId: string, amount: Money = 0) {
+  state.anomalies.push({kind, recordId, amount});
+}
+
+const blankBook = ({fields}: ShopRecord<'loan'>): Book => ({
+  ...openAccount(fields),
+  scheme: fields.scheme ?? DEFAULT_SCHEME,
+  movements: [],
+  refunded: new Set(),
+});
+
+export function openBook(loan: ShopRecord<'loan'>): Book {
+  const {id, fields} = loan;
+  const book = blankBook(loan);
+  const {state} = book;
+  const isNew = !fields.isOldEntry && fields.importBatchId === null && fields.broughtForward === null;
+  if (!isNew) {
+    post(book, id, 'broughtIn', {broughtIn: state.principal, opened: 1});
+  }
+
+  const paidOutOn = isNew ? state.startDate : fields.payoutDate;
+  if (paidOutOn !== null && fields.importBatchId === null) {
+    const {principal, advance, fee} = payoutOf(fields);
+    const cash = {date: earlierOf(paidOutOn, fields.countsOn ?? paidOutOn), method: fields.payoutMethod};
+    post(book, id, 'payout', {...cash, amount: -principal, ...(isNew && {lent: principal, opened: 1})});
+    if (advance > 0) {
+      post(book, id, 'advance', {...cash, amount: advance, interest: advance});
+    }
+    if (fee > 0) {
+      post(book, id, 'fee', {...cash, amount: fee, fees: fee});
+    }
+  }
+  return book;
+}
+
+/** The book of a loan that was never made. */
+export function voidBook(loan: ShopRecord<'loan'>, closedOn: Day): Book {
+  const book = blankBook(loan);
+  return {...book, charges: [], state: {...book.state, standing: 'void', closedOn, ...nothingOwed()}};
+}
+
+export const nothingOwed = () => ({principal: 0, carried: 0, comingSteps: []});

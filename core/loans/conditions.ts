@@ -1,0 +1,32 @@
+// What the counter checks before it writes an event. Replay checks none of this.
+import {addDays, type Day} from '../dates';
+import type {Fields} from '../records';
+import {statusOn} from './figures';
+import type {LoanState} from './types';
+
+export type ForfeitBar =
+  {reason: 'loanClosed' | 'onHold' | 'notOverdue' | 'noticeNeeded'} | {reason: 'noticeRunning'; allowedFrom: Day};
+
+type ForfeitSettings = Pick<Fields<'business'>, 'graceDays' | 'noticeDays' | 'extras'>;
+
+/** Why a loan cannot be forfeited today, or null if it can. */
+export function forfeitBar(state: LoanState, today: Day, settings: ForfeitSettings): ForfeitBar | null {
+  if (state.closedOn !== null) {
+    return {reason: 'loanClosed'};
+  }
+  if (state.onHold) {
+    return {reason: 'onHold'};
+  }
+  if (statusOn(state, today, settings.graceDays) !== 'overdue') {
+    return {reason: 'notOverdue'};
+  }
+  // With auctions switched off, a shop has no way to record a notice.
+  if (settings.noticeDays === 0 || !settings.extras.includes('auctions')) {
+    return null;
+  }
+  if (state.lastNoticeOn === null) {
+    return {reason: 'noticeNeeded'};
+  }
+  const allowedFrom = addDays(state.lastNoticeOn, settings.noticeDays);
+  return today < allowedFrom ? {reason: 'noticeRunning', allowedFrom} : null;
+}

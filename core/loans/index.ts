@@ -1,0 +1,11 @@
+export * from './conditions';
+export {spanOf, type Span} from './counting';
+export * from './figures';
+export {interestDueOn, rateOn} from './interest';
+export {madeAtOf} from './order';
+export * from './quote';
+export * from './replay';
+export * from './shares';
+export {DEFAULT_SCHEME, oldLoanPayoutDate, payoutOf, type LoanTerms, type Payout} from './terms';
+export type * from './types';
+export * from './working';
