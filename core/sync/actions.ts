@@ -1,0 +1,108 @@
+// Turns what a device sent into actions of checked records. A malformed change spoils only its own action.
+import type {z} from 'zod';
+import {sentChange} from '../protocol';
+import {field, FLAGS, isRecordType, ruleOf, type Change, type RecordType} from '../records';
+import {Refusal, refuseUnless} from './refusal';
+
+export const MAX_NESTING = 8;
+/** How much one record may carry, as JSON text, in fields that this release does not know. */
+export const MAX_UNKNOWN_LENGTH = 10_000;
+
+/** A change of a type that this release knows. */
+export type KnownChange = Change & {type: RecordType};
+
+export interface Action {
+  /** As the device spelt it. */
+  actionId: string;
+  changes: KnownChange[];
+  refusal?: Refusal;
+}
+
+type Json = Record<string, unknown>;
+const isObject = (value: unknown): value is Json => typeof value === 'object' && value !== null;
+
+const nestsWithin = (value: unknown, depth: number): boolean =>
+  !isObject(value) || (depth > 0 && Object.values(value).every(inner => nestsWithin(inner, depth - 1)));
+
+/** Puts back what the schema stripped, since a newer release may have written it. Returns its length. */
+function keepUnknown(sent: Json, parsed: Json): number {
+  let length = 0;
+  for (const [name, value] of Object.entries(sent)) {
+    const known = parsed[name];
+    if (!(name in parsed) && value !== undefined) {
+      parsed[name] = value;
+      length += name.length + JSON.stringify(value).length;
+    } else if (isObject(value) && isObject(known) && Object.hasOwn(parsed, name)) {
+      length += keepUnknown(value, known);
+    }
+  }
+  return length;
+}
+
+function malformed({issues: [issue]}: z.ZodError) {
+  return new Refusal('malformed', `${issue?.path.join('.')}: ${issue?.message}`.slice(0, 200));
+}
+
+function readFields(type: RecordType, sent: Json, deleted: boolean) {
+  refuseUnless(nestsWithin(sent, MAX_NESTING), 'malformed', `fields nest deeper than ${MAX_NESTING} levels`);
+  const parsed = ruleOf(type).schema.safeParse(sent);
+  if (!parsed.success) {
+    // A deletion need not repeat the fields: the stored ones stand.
+    if (deleted) {
+      return {};
+    }
+    throw malformed(parsed.error);
+  }
+  refuseUnless(keepUnknown(sent, parsed.data) <= MAX_UNKNOWN_LENGTH, 'malformed', 'unknown fields are too long');
+  return parsed.data;
+}
+
+function readChange(sent: unknown): KnownChange {
+  const parsed = sentChange.safeParse(sent);
+  if (!parsed.success) {
+    throw malformed(parsed.error);
+  }
+  const {type, id, fields, updatedAt, actionId, staffId, approvedBy, deleted = false} = parsed.data;
+  refuseUnless(isRecordType(type), 'newerType');
+  // These two count only when a device sends back what a restored server has lost.
+  const {deviceId, flags} = sent as Json;
+  return {
+    type,
+    id,
+    fields: readFields(type, fields, deleted),
+    updatedAt,
+    actionId,
+    staffId,
+    approvedBy: approvedBy ?? undefined,
+    deleted: deleted || undefined,
+    deviceId: deviceId ? field.id.safeParse(deviceId).data : undefined,
+    flags: Array.isArray(flags) ? FLAGS.filter(flag => flags.includes(flag)) : undefined,
+  };
+}
+
+/** In the order of each action's first change. */
+export function readActions(changes: readonly unknown[]): Action[] {
+  const actions = new Map<string, Action>();
+  for (const sent of changes) {
+    const actionId = isObject(sent) && typeof sent.actionId === 'string' ? sent.actionId.slice(0, 100) : '';
+    const action = actions.get(actionId.toLowerCase()) ?? {actionId, changes: []};
+    actions.set(actionId.toLowerCase(), action);
+    try {
+      const change = readChange(sent);
+      refuseUnless(!action.changes.some(({id}) => id === change.id), 'malformed', 'one id twice in an action');
+      action.changes.push(change);
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      action.refusal ??= error;
+    }
+  }
+  return [...actions.values()];
+}
+
+/** A declared field that holds an id, a day or other text. An unknown field of that name was never checked. */
+export function textOf({type, fields}: KnownChange, name: string) {
+  const value = fields[name];
+  return typeof value === 'string' && name in ruleOf(type).schema.shape ? value : null;
+}

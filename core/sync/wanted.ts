@@ -1,0 +1,64 @@
+import {ruleOf} from '../records';
+import {textOf, type Action, type KnownChange} from './actions';
+import {BLOCKED_BY_HOLD, ledgerDayOf} from './flags';
+import {lookups, type Shelf} from './shelf';
+
+export interface Wanted {
+  /** Records of which every version is needed. */
+  ids: string[];
+  /** Lookups of which the current records are needed. */
+  lookups: string[];
+}
+
+const POINTERS = ['customerId', 'loanId', 'targetId', 'itemId', 'schemeId', 'mergedInto'];
+
+/**
+ * What must be on the shelf before these actions are judged. Stored customers can point further, so ask again after
+ * loading, until nothing new is wanted.
+ */
+export function wantedBy(actions: readonly Action[], businessId: string, shelf: Shelf): Wanted {
+  const ids = new Set<string | null | undefined>();
+  const found = new Set<string | null | undefined>([lookups.settings, lookups.branches]);
+
+  function wantDependants(customerId: string) {
+    const lookup = lookups.dependants(customerId);
+    if (!found.has(lookup)) {
+      found.add(lookup);
+      shelf.find(lookup).forEach(({type, id}) => type === 'customer' && wantDependants(id));
+    }
+  }
+
+  function wantCloses(change: KnownChange | undefined) {
+    const day = change && ruleOf(change.type).movesValue && ledgerDayOf(change);
+    found.add(day ? lookups.closes(day) : null);
+  }
+
+  for (const change of actions.flatMap(action => (action.refusal ? [] : action.changes))) {
+    ids.add(change.id).add(change.staffId).add(change.approvedBy);
+    POINTERS.forEach(name => ids.add(textOf(change, name)));
+    wantCloses(change);
+    wantCloses(shelf.current(change.id)?.change);
+    if (change.type === 'loan') {
+      ids.add(businessId);
+    } else if (change.type === 'staff') {
+      found.add(lookups.staff);
+    } else if (BLOCKED_BY_HOLD.includes(change.type)) {
+      found.add(lookups.holds(textOf(change, 'loanId') ?? ''));
+    } else if (change.type === 'customer') {
+      found.add(shelf.lookupOf(change)).add(shelf.current(change.id)?.lookup);
+      if (change.deleted) {
+        wantDependants(change.id);
+      }
+    }
+  }
+  // A set's loop also visits what is added on the way, so this follows each chain of merges to its end.
+  for (const id of ids) {
+    const customer = shelf.get('customer', id);
+    ids.add(customer?.fields.mergedInto);
+    if (customer?.deleted) {
+      found.add(shelf.lookupOf({...customer, deleted: false}));
+    }
+  }
+  const named = (values: typeof ids) => [...values].filter(value => typeof value === 'string');
+  return {ids: named(ids), lookups: named(found)};
+}

@@ -1,0 +1,60 @@
+import {z} from 'zod';
+import {MAX_CHANGES_PER_PUSH, MAX_WAIT_SECONDS, pullReply, pushReply, sentChange} from '@core/protocol';
+import {recordRules} from '@core/records';
+import type {Routes} from '../context';
+import {ApiError} from '../errors';
+import {callerOf} from '../gate';
+import {stampOf} from '../sync/cursor';
+import {pageJson} from '../sync/page';
+import {pull} from '../sync/pull';
+import {push} from '../sync/push';
+import {failures} from './schemas';
+
+const changeOfEachType = Object.entries(recordRules).map(([type, {schema}]) =>
+  sentChange.extend({type: z.literal(type), fields: schema}).meta({title: type}),
+);
+const pushRequest = z.object({changes: z.array(z.union(changeOfEachType)).max(MAX_CHANGES_PER_PUSH)});
+
+/** Checks the envelope alone. Each change is checked later, so that a malformed one is refused by itself. */
+function checkEnvelope(body: {changes?: unknown} | null | undefined) {
+  if (!Array.isArray(body?.changes)) {
+    return {error: new ApiError('badRequest', 'The body must be {"changes": [...]}.')};
+  }
+  return body.changes.length > MAX_CHANGES_PER_PUSH
+    ? {error: new ApiError('tooLarge', `A push holds at most ${MAX_CHANGES_PER_PUSH} changes.`)}
+    : {value: body};
+}
+
+const pullQuery = z.object({
+  since: z.union([z.iso.datetime({offset: true}), z.literal('')], 'must be a cursor that the server gave').optional(),
+  wait: z.coerce.number().min(0).default(0).describe(`Seconds to hold an empty pull, at most ${MAX_WAIT_SECONDS}.`),
+});
+
+export const syncRoutes: Routes = async (app, {context}) => {
+  app.post('/sync', {
+    bodyLimit: context.limits.pushBytes,
+    schema: {summary: 'Send changes', body: pushRequest, response: {200: pushReply, 409: pushReply, ...failures}},
+    validatorCompiler: () => checkEnvelope,
+    async handler(request, reply) {
+      const pushed = await push(context, callerOf(request), request.body.changes);
+      return reply.status(pushed.results.some(({status}) => status === 'superseded') ? 409 : 200).send(pushed);
+    },
+  });
+
+  app.get<{Querystring: z.output<typeof pullQuery>; Reply: Buffer}>('/sync', {
+    schema: {
+      summary: 'Get the changes after a cursor',
+      querystring: pullQuery,
+      response: {200: pullReply, ...failures},
+    },
+    async handler(request, reply) {
+      const {since, wait} = request.query;
+      const page = await pull(context, callerOf(request), {
+        after: since ? stampOf(since) : 0,
+        waitMs: Math.min(wait, MAX_WAIT_SECONDS) * 1000,
+        onHangUp: listener => reply.raw.once('close', listener),
+      });
+      return reply.type('application/json; charset=utf-8').send(pageJson(page, context.now()));
+    },
+  });
+};

@@ -1,0 +1,75 @@
+import {sql} from 'kysely';
+import {asSeenFrom} from '@core/sync';
+import type {Visit} from '../auth/visit';
+import type {Tables} from '../db/tables';
+import type {Limits} from '../limits';
+import {cursorOf} from './cursor';
+
+/** Versions stay the JSON text that was stored, since parsing a first download would cost more than sending it. */
+export interface Page {
+  changes: Buffer[];
+  history: Buffer[];
+  stamp: number;
+  more: boolean;
+  remaining?: number;
+  epoch: string;
+}
+
+type Row = Pick<Tables['versions'], 'id' | 'type' | 'current' | 'stamp' | 'body'>;
+
+/** Versions up to the business's stamp are all committed, because that stamp was written with them. */
+const visibleAfter = ({businessId, business, device: {branchId}}: Visit, after: number) => sql`
+  from versions where business_id = ${businessId} and stamp > ${after} and stamp <= ${business.stamp}
+  ${branchId === null ? sql`` : sql`and (branches = '{}' or ${branchId} = any(branches))`}`;
+
+async function fetchRows(visit: Visit, after: number, {pageVersions, pageBytes}: Limits) {
+  // An action's versions share a stamp, so ties and window peers keep it whole.
+  const {rows} = await sql<Row>`
+    select id, type, current, stamp, body from (
+      select *, sum(octet_length(body)) over (order by stamp range between unbounded preceding and 1 preceding) as before
+      from (select * ${visibleAfter(visit, after)} order by stamp fetch first ${sql.lit(pageVersions)} rows with ties) page
+    ) sized
+    where coalesce(before, 0) < ${pageBytes} order by stamp, position`.execute(visit.trx);
+  return rows;
+}
+
+async function countAfter(visit: Visit, after: number) {
+  const {rows} = await sql<{count: number}>`select count(*) ${visibleAfter(visit, after)}`.execute(visit.trx);
+  return rows[0]?.count;
+}
+
+export async function readPage(visit: Visit, after: number, limits: Limits): Promise<Page> {
+  const {business, device, key} = visit;
+  const rows = after < business.stamp ? await fetchRows(visit, after, limits) : [];
+  const changes: Buffer[] = [];
+  const history: Buffer[] = [];
+  let bytes = 0;
+  for (const {id, type, current, body} of rows) {
+    let json = key.open(body, id);
+    if (type === 'staff') {
+      json = Buffer.from(JSON.stringify(asSeenFrom(device.branchId, JSON.parse(json.toString()), current)));
+    }
+    (current ? changes : history).push(json);
+    bytes += body.length;
+  }
+  const isFull = rows.length >= limits.pageVersions || bytes >= limits.pageBytes;
+  const stamp = (isFull && rows.at(-1)?.stamp) || business.stamp;
+  const more = stamp < business.stamp;
+  const remaining = more && after === 0 ? await countAfter(visit, stamp) : undefined;
+  return {changes, history, stamp, more, remaining, epoch: business.epoch};
+}
+
+const COMMA = Buffer.from(',');
+const listed = (versions: Buffer[]) => versions.flatMap((json, place) => (place === 0 ? [json] : [COMMA, json]));
+
+/** The body of a `pullReply`. */
+export function pageJson({changes, history, stamp, ...rest}: Page, now: number) {
+  const tail = JSON.stringify({since: cursorOf(stamp), ...rest, serverTime: new Date(now).toISOString()});
+  return Buffer.concat([
+    Buffer.from('{"changes":['),
+    ...listed(changes),
+    Buffer.from('],"history":['),
+    ...listed(history),
+    Buffer.from(`],${tail.slice(1)}`),
+  ]);
+}
