@@ -1,7 +1,7 @@
 import {Buffer, createCipheriv, createDecipheriv, createHash, pbkdf2, randomBytes} from 'react-native-quick-crypto';
 import uuid from 'react-native-uuid';
+import {inTurn} from '@core/inTurn';
 import type {Cryptography} from '@/services';
-import {oneAtATime} from './oneAtATime';
 import {secrets} from './secrets';
 
 const CIPHER = 'aes-256-gcm';
@@ -18,12 +18,14 @@ export async function storeNewKey(name: string): Promise<string> {
   return key;
 }
 
+const takeTurn = inTurn();
 let knownSealingKey: string | undefined;
 
-const sealingKey = oneAtATime(async () => {
-  knownSealingKey ??= (await secrets.getItem(SEALING_KEY)) ?? (await storeNewKey(SEALING_KEY));
-  return Buffer.from(knownSealingKey, 'hex');
-});
+const sealingKey = () =>
+  takeTurn(async () => {
+    knownSealingKey ??= (await secrets.getItem(SEALING_KEY)) ?? (await storeNewKey(SEALING_KEY));
+    return Buffer.from(knownSealingKey, 'hex');
+  });
 
 export const cryptography: Cryptography = {
   // Left to itself, the library draws on Math.random.

@@ -1,8 +1,8 @@
 import {readFile} from '@dr.pogodin/react-native-fs';
 import {toByteArray} from 'base64-js';
 import {generatePDF} from 'react-native-html-to-pdf';
+import {inTurn} from '@core/inTurn';
 import type {PageSize, Pdf} from '@/services';
-import {oneAtATime} from './oneAtATime';
 import {removeIfPresent} from './scratch';
 
 async function render(html: string, page: PageSize): Promise<Uint8Array> {
@@ -20,4 +20,6 @@ async function render(html: string, page: PageSize): Promise<Uint8Array> {
 }
 
 // The library has one web view: Android refuses a second job, and iOS forgets the first.
-export const pdf: Pdf = {render: oneAtATime(render)};
+const takeTurn = inTurn();
+
+export const pdf: Pdf = {render: (html, page) => takeTurn(() => render(html, page))};

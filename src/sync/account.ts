@@ -1,11 +1,11 @@
 // Which business this phone is signed in to. All of it is one keychain entry, so it changes whole or not at all.
 import {signInReply} from '@core/protocol';
 import {field} from '@core/records';
+import {inTurn} from '@core/inTurn';
 import type {BaseServices} from '@/services';
 import {checkedAddress, readPairing} from './address';
 import {authorised, type TokenKeeper, type Tokens} from './authorised';
 import {bodyOf, expectDone, senderTo} from './http';
-import {inTurn} from './inTurn';
 import {observable} from './observable';
 import {ServerError} from './serverError';
 import {databaseNameOf, openShop} from './shop';

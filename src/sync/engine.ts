@@ -1,10 +1,11 @@
 // Keeps pushes, pulls and photos going side by side, so that none waits for another.
+import {withoutUserData} from '@core/crashReport';
+import {inTurn} from '@core/inTurn';
 import type {BaseServices, Unsubscribe} from '@/services';
 import type {Store} from '@/store';
 import type {ShopClock} from './clock';
 import {clockReporter} from './clockIncident';
 import type {Exchange} from './exchange';
-import {inTurn} from './inTurn';
 import type {PhotoQueue} from './photoQueue';
 import {pull} from './pull';
 import {pusher} from './push';
@@ -75,8 +76,7 @@ export async function syncEngine({services, identity, store, clock, exchange, ph
     worker(() =>
       job().catch(error => {
         if (watching.length > 0 && !(error instanceof ServerError)) {
-          // The name alone: a database's message can quote a record.
-          services.crashes.record(new Error(`Sync failed: ${error instanceof Error ? error.name : typeof error}`));
+          services.crashes.record(withoutUserData(error));
         }
         throw error;
       }),
