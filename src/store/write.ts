@@ -50,7 +50,8 @@ async function enqueue(tx: Tx, changes: readonly Change[]) {
     'outbox',
     actions.map(([actionId, own]) => ({
       actionId,
-      changes: JSON.stringify(own),
+      // The server takes a change that names its device for one that it had once accepted.
+      changes: JSON.stringify(own.map(change => ({...change, deviceId: undefined}))),
       changeCount: own.length,
       queuedAt: own[0]?.updatedAt,
     })),

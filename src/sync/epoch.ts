@@ -20,7 +20,7 @@ async function queueEverything(tx: Tx, {kind, branchId}: Identity) {
       actionId, count(*), min(updatedAt),
       json_group_array(json_object('type', type, 'id', id, 'fields', json(fields), 'updatedAt', updatedAt,
         'actionId', actionId, 'staffId', staffId, 'approvedBy', approvedBy,
-        'deleted', json(iif(deleted, 'true', 'false'))))
+        'deviceId', deviceId, 'flags', json(flags), 'deleted', json(iif(deleted, 'true', 'false'))))
     from (select * from records union all select * from history)
     where actionId not in (select actionId from outbox) and ${mayWrite}
     group by actionId`.execute(tx);
