@@ -6,11 +6,13 @@ import {
   paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
+  S3ServiceException,
 } from '@aws-sdk/client-s3';
 import {z} from 'zod';
 
 /** Where photos are kept, already encrypted. A key is `folder/name`, with one folder for each business. */
 export interface Bucket {
+  /** Does nothing if the key is taken. */
   put(key: string, bytes: Buffer): Promise<void>;
   get(key: string): Promise<Buffer | null>;
   removeFolder(folder: string): Promise<void>;
@@ -45,7 +47,13 @@ export function s3Bucket(settings: S3Settings): Bucket & {check(): Promise<unkno
   return {
     check: () => client.send(new HeadBucketCommand(inBucket)),
     async put(key, bytes) {
-      await client.send(new PutObjectCommand({...inBucket, Key: key, Body: bytes}));
+      try {
+        await client.send(new PutObjectCommand({...inBucket, Key: key, Body: bytes, IfNoneMatch: '*'}));
+      } catch (error) {
+        if (!(error instanceof S3ServiceException && error.name === 'PreconditionFailed')) {
+          throw error;
+        }
+      }
     },
     async get(key) {
       try {

@@ -1,4 +1,5 @@
 // `npm run server` serves; `npm run server -- rotate-key` and `npm run server -- after-restore` maintain.
+import {setTimeout} from 'node:timers';
 import {buildServer} from './app';
 import {s3Bucket} from './bucket';
 import {smtpMailer} from './mail';

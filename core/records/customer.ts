@@ -35,5 +35,6 @@ export const customer = recordRule({
   heldBy: 'business',
   editable: 'all',
   deletable: true,
-  needs: (person, {previous}) => [person.mergedInto !== (previous?.mergedInto ?? null) && 'mergeCustomers'],
+  // A merge is never undone, so an edit from a phone that has not heard of it asks for nothing.
+  needs: (person, {previous}) => [person.mergedInto !== null && !previous?.mergedInto && 'mergeCustomers'],
 });

@@ -51,16 +51,18 @@ export function accept(hearing: Hearing, rightsFlags: Flag[], writer: Writer): b
 
   for (const [place, sent] of changes.entries()) {
     const own = serverFields(hearing, sent);
-    const clockWrong: Flag[] = own.countsOn || isFromTheFuture(hearing, sent) ? ['clockWrong'] : [];
-    const found = [...(sent === main ? [...rightsFlags, ...clockWrong] : []), ...(circumstances[place] ?? [])];
-    const flags = sentBack ? sent.flags : found;
+    const noticed = [...(circumstances[place] ?? [])];
+    if (sent === main && (own.countsOn || isFromTheFuture(hearing, sent))) {
+      noticed.push('clockWrong');
+    }
+    const flags = [...new Set([...(sent === main ? rightsFlags : []), ...(sentBack ? (sent.flags ?? []) : noticed)])];
     const isWinner = wins(hearing, sent);
     const change: KnownChange = {
       ...sent,
       fields: {...sent.fields, ...own, ...numberFields(sent)},
       updatedAt: timeOf(hearing, sent),
       deviceId: (sentBack && sent.deviceId) || device.id,
-      flags: flags?.length ? flags : undefined,
+      flags: flags.length > 0 ? flags : undefined,
     };
     if (change.type === 'loan') {
       reviveCustomer(writer, textOf(change, 'customerId'));

@@ -4,9 +4,9 @@ import {sentChange} from '../protocol';
 import {field, FLAGS, isRecordType, ruleOf, type Change, type RecordType} from '../records';
 import {Refusal, refuseUnless} from './refusal';
 
-export const MAX_NESTING = 8;
+const MAX_NESTING = 8;
 /** How much one record may carry, as JSON text, in fields that this release does not know. */
-export const MAX_UNKNOWN_LENGTH = 10_000;
+const MAX_UNKNOWN_LENGTH = 10_000;
 
 /** A change of a type that this release knows. */
 export type KnownChange = Change & {type: RecordType};
@@ -21,8 +21,16 @@ export interface Action {
 type Json = Record<string, unknown>;
 const isObject = (value: unknown): value is Json => typeof value === 'object' && value !== null;
 
-const nestsWithin = (value: unknown, depth: number): boolean =>
-  !isObject(value) || (depth > 0 && Object.values(value).every(inner => nestsWithin(inner, depth - 1)));
+function checkPlain(value: unknown, depth: number) {
+  if (isObject(value)) {
+    refuseUnless(depth > 0, 'malformed', `fields nest deeper than ${MAX_NESTING} levels`);
+    for (const name of Object.keys(value)) {
+      // Such as `valueOf`, which would break the code that later compares or prints the record.
+      refuseUnless(!(name in Object.prototype), 'malformed', 'a field has a reserved name');
+      checkPlain(value[name], depth - 1);
+    }
+  }
+}
 
 /** Puts back what the schema stripped, since a newer release may have written it. Returns its length. */
 function keepUnknown(sent: Json, parsed: Json): number {
@@ -32,7 +40,7 @@ function keepUnknown(sent: Json, parsed: Json): number {
     if (!(name in parsed) && value !== undefined) {
       parsed[name] = value;
       length += name.length + JSON.stringify(value).length;
-    } else if (isObject(value) && isObject(known) && Object.hasOwn(parsed, name)) {
+    } else if (isObject(value) && isObject(known)) {
       length += keepUnknown(value, known);
     }
   }
@@ -44,7 +52,7 @@ function malformed({issues: [issue]}: z.ZodError) {
 }
 
 function readFields(type: RecordType, sent: Json, deleted: boolean) {
-  refuseUnless(nestsWithin(sent, MAX_NESTING), 'malformed', `fields nest deeper than ${MAX_NESTING} levels`);
+  checkPlain(sent, MAX_NESTING);
   const parsed = ruleOf(type).schema.safeParse(sent);
   if (!parsed.success) {
     // A deletion need not repeat the fields: the stored ones stand.

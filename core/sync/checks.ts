@@ -23,18 +23,12 @@ export function checkAgainstStored(context: PushContext, change: KnownChange): K
   }
   if (editable !== 'all') {
     const altered = Object.keys({...stored.fields, ...change.fields}).find(
-      name => !SERVER_FIELDS.includes(name) && !editable.includes(name) && !same(stored, change, name),
+      name =>
+        !SERVER_FIELDS.includes(name) && !editable.includes(name) && !equal(stored.fields[name], change.fields[name]),
     );
     refuseUnless(altered === undefined, 'appendOnly', altered?.slice(0, 60));
   }
   return change;
-}
-
-function same(one: KnownChange, other: KnownChange, name: string) {
-  // Nothing has checked the inside of an unknown field, so it is compared only as text.
-  return name in ruleOf(one.type).schema.shape
-    ? equal(one.fields[name], other.fields[name])
-    : JSON.stringify(one.fields[name]) === JSON.stringify(other.fields[name]);
 }
 
 function checkScope(hearing: Hearing, change: KnownChange) {
@@ -70,8 +64,8 @@ function checkAcceptance(hearing: Hearing, {fields: taken}: ShopRecord<'transfer
 
 /** All records of a type, as they will stand if the action is taken. */
 function afterwards<Type extends 'branch' | 'staff'>(hearing: Hearing, type: Type, lookup: string) {
-  const ids = new Set([...hearing.shelf.find(lookup), ...hearing.changes].map(({id}) => id));
-  return [...ids].map(id => named(hearing, type, id)).filter(record => record !== undefined);
+  const records = [...hearing.shelf.find(lookup), ...hearing.changes.filter(change => change.type === type)];
+  return [...new Map(records.map(record => [record.id, record])).values()] as unknown as ShopRecord<Type>[];
 }
 
 function checkBranch(hearing: Hearing, {id, fields: {code}}: ShopRecord<'branch'>) {

@@ -1,5 +1,5 @@
 // How the server judges a push. It has no I/O, so any store of versions can use it.
-export {MAX_NESTING, readActions, type Action, type KnownChange} from './actions';
+export {readActions, type Action, type KnownChange} from './actions';
 export {foundingChanges} from './founding';
 export type {PushContext} from './hearing';
 export {judgePush, type Verdict} from './judge';

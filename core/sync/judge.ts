@@ -68,8 +68,7 @@ function judgeAction(action: Action, context: PushContext, writer: Writer, mayWa
       hearing,
       changes.filter(change => wins(context, change)),
     );
-    // What is sent back was judged once, against staff records that may be lost too.
-    const flags = changes.length === 0 || hearing.sentBack ? [] : checkRights(hearing);
+    const flags = changes.length === 0 ? [] : checkRights(hearing);
     if (mayWait && needsNewNumber(hearing)) {
       return null;
     }

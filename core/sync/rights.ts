@@ -9,8 +9,9 @@ type Staff = Fields<'staff'>;
 
 /** Whether refusing the action would lose something that has already happened at the counter. */
 function isAccomplished({changes, shelf}: Hearing) {
+  const rules = changes.map(({type}) => ruleOf(type));
   return (
-    changes.some(({type}) => ruleOf(type).movesValue) ||
+    (rules.some(rule => rule.movesValue) && !rules.some(rule => rule.ownerDevice)) ||
     changes.every(({type, id}) => type === 'incident' || (type === 'customer' && !shelf.current(id)))
   );
 }
@@ -35,6 +36,46 @@ function earlierDemands(hearing: Hearing, today: string, settings: DemandContext
   ];
 }
 
+/** What an action asks, of whom, where and on which day. */
+interface Case {
+  staffId: string;
+  branches: string[];
+  today: string;
+  settings: DemandContext['settings'];
+  demand: Demand;
+}
+
+function checkPeople(hearing: Hearing, {staffId, branches, today, settings, demand}: Case): Flag[] {
+  const {changes, shelf, now} = hearing;
+  const actor = shelf.get('staff', staffId)?.fields;
+  const approverIds = [...new Set(changes.flatMap(({approvedBy}) => approvedBy ?? []))];
+  refuseUnless(actor && approverIds.every(id => shelf.get('staff', id)), 'unknownStaff');
+
+  const isPresent = (person: Staff) => person.active && branches.every(id => worksIn(person, id));
+  const approvers = approverIds.flatMap(id => shelf.get('staff', id)?.fields ?? []).filter(isPresent);
+  const people = [{...actor, active: true}, ...approvers];
+  const lacking = unmet(demand, people);
+
+  if (lacking || !isPresent(actor)) {
+    const onceWas = (id: string) =>
+      shelf.historyOf('staff', id).flatMap(({fields}) => (isPresent(fields) ? fields : []));
+    const everyone = [staffId, ...approverIds].flatMap(onceWas);
+    const wasAllowed =
+      onceWas(staffId).length > 0 && earlierDemands(hearing, today, settings).some(one => !unmet(one, everyone));
+    const needs = lacking ? `needs: ${lacking.permissions.join(', ') || 'a higher lending limit'}` : 'not active here';
+    refuseUnless(wasAllowed && isAccomplished(hearing), 'notAllowed', needs);
+  }
+
+  const arrival = branchDay(hearing, branches[0], now);
+  const flags: (Flag | false)[] = [
+    !actor.active && 'deactivated',
+    (Boolean(lacking?.permissions.length) || (actor.active && !isPresent(actor))) && 'permissionWithdrawn',
+    Boolean(lacking?.lends) && 'overLimit',
+    !lacking && arrival > today && unmet(demandIn(hearing, arrival, settings), people) !== null && 'dayPassed',
+  ];
+  return flags.filter(flag => flag !== false);
+}
+
 /** Refuses an action that its people could never do, and says why the owner should see one that is kept. */
 export function checkRights(hearing: Hearing): Flag[] {
   const {changes, shelf, device, now} = hearing;
@@ -44,38 +85,16 @@ export function checkRights(hearing: Hearing): Flag[] {
     'malformed',
     'two people in an action',
   );
-  const actor = shelf.get('staff', first.staffId)?.fields;
   const settings = shelf.get('business', hearing.businessId)?.fields;
-  const approverIds = [...new Set(changes.flatMap(({approvedBy}) => approvedBy ?? []))];
-  refuseUnless(actor && settings && approverIds.every(id => shelf.get('staff', id)), 'unknownStaff');
+  refuseUnless(settings, 'unknownTarget');
 
   const branches = [...new Set(changes.flatMap(change => holdersOf(hearing, change)[0] ?? device.branchId ?? []))];
-  const isPresent = (person: Staff) => person.active && branches.every(id => worksIn(person, id));
-  const approvers = approverIds.flatMap(id => shelf.get('staff', id)?.fields ?? []).filter(isPresent);
-  const people = [{...actor, active: true}, ...approvers];
   const today = branchDay(hearing, branches[0], Math.min(Date.parse(first.updatedAt), now));
   const demand = demandIn(hearing, today, settings);
-  const lacking = unmet(demand, people);
-
-  if (lacking || !isPresent(actor)) {
-    const onceWas = (id: string) =>
-      shelf.historyOf('staff', id).flatMap(({fields}) => (isPresent(fields) ? fields : []));
-    const everyone = [first.staffId, ...approverIds].flatMap(onceWas);
-    const wasAllowed =
-      onceWas(first.staffId).length > 0 && earlierDemands(hearing, today, settings).some(one => !unmet(one, everyone));
-    const touchesSetup = changes.some(({type}) => ruleOf(type).ownerDevice);
-    const needs = lacking ? `needs: ${lacking.permissions.join(', ') || 'a higher lending limit'}` : 'not active here';
-    refuseUnless(wasAllowed && isAccomplished(hearing) && !touchesSetup, 'notAllowed', needs);
-  }
-
-  const arrival = branchDay(hearing, branches[0], now);
+  // What is sent back was judged once, against staff records that may be lost too.
+  const flags = hearing.sentBack
+    ? []
+    : checkPeople(hearing, {staffId: first.staffId, branches, today, settings, demand});
   const isOwnerAct = demand.permissions.some(needed => !GRANTABLE.some(one => one === needed));
-  const flags: (Flag | false)[] = [
-    !actor.active && 'deactivated',
-    (Boolean(lacking?.permissions.length) || (actor.active && !isPresent(actor))) && 'permissionWithdrawn',
-    Boolean(lacking?.lends) && 'overLimit',
-    !lacking && arrival > today && unmet(demandIn(hearing, arrival, settings), people) !== null && 'dayPassed',
-    isOwnerAct && device.branchId !== null && 'ownerActOnCounter',
-  ];
-  return flags.filter(flag => flag !== false);
+  return isOwnerAct && device.branchId !== null ? [...flags, 'ownerActOnCounter'] : flags;
 }

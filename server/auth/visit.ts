@@ -22,9 +22,9 @@ interface Terms {
 }
 
 /** Only a recorded deletion tells phones to erase their copy. A business that a restore lost must not. */
-async function whyMissing(trx: Db, businessId: string) {
-  const deleted = await trx.selectFrom('deleted_businesses').select('id').where('id', '=', businessId).execute();
-  return new ApiError(deleted.length > 0 ? 'businessDeleted' : 'signedOut');
+export async function isDeleted(db: Db, businessId: string) {
+  const rows = await db.selectFrom('deleted_businesses').select('id').where('id', '=', businessId).execute();
+  return rows.length > 0;
 }
 
 export function asDevice<Result>(
@@ -41,7 +41,7 @@ export function asDevice<Result>(
       ${sql.raw(exclusive ? 'for no key update of b, d' : '')}`.execute(trx);
     const [row] = rows;
     if (!row) {
-      throw await whyMissing(trx, businessId);
+      throw new ApiError((await isDeleted(trx, businessId)) ? 'businessDeleted' : 'signedOut');
     }
     if (row.generation === null) {
       throw new ApiError(row.revoked_at ? 'deviceRevoked' : 'signedOut');

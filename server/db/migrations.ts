@@ -54,16 +54,8 @@ const migrations = {
       revoked_at timestamptz,
       unique (business_id, suffix)
     );
-
-    create table photos (
-      business_id uuid not null references businesses on delete cascade,
-      key text not null,
-      content_type text not null,
-      object text not null,
-      primary key (business_id, key)
-    );
     ${ownRowsOnly('businesses', 'id')}
-    ${['versions', 'devices', 'photos'].map(table => ownRowsOnly(table, 'business_id')).join('')}
+    ${['versions', 'devices'].map(table => ownRowsOnly(table, 'business_id')).join('')}
 
     create table server_key (only_row boolean primary key default true check (only_row), wrapped_key bytea not null);
     create table owners (
@@ -89,7 +81,7 @@ const migrations = {
   `),
 };
 
-const TABLES = 'businesses, versions, devices, photos, server_key, owners, codes, pairings, deleted_businesses';
+const TABLES = 'businesses, versions, devices, server_key, owners, codes, pairings, deleted_businesses';
 
 /** Safe when several servers start at once: each step waits for a lock in the database. */
 export async function migrate(databaseUrl: string) {

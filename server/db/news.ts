@@ -1,3 +1,4 @@
+import {clearTimeout, setTimeout} from 'node:timers';
 import {Client} from 'pg';
 import {connectionSettings} from './connection';
 

@@ -2,7 +2,7 @@ import type {ColumnType, Generated, Kysely} from 'kysely';
 import type {Counter} from '@core/sync';
 
 export interface Tables {
-  // Row-level security shows a transaction only its own business's rows of these four.
+  // Row-level security shows a transaction only its own business's rows of these three.
   businesses: {
     id: string;
     wrapped_key: Buffer;
@@ -39,7 +39,6 @@ export interface Tables {
     last_synced_at: Date | null;
     revoked_at: Date | null;
   };
-  photos: {business_id: string; key: string; content_type: string; object: string};
 
   // These are read before the business is known, and hold only ids and keyed hashes.
   server_key: {wrapped_key: Buffer};
