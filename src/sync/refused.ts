@@ -11,9 +11,13 @@ const refusedRow = (tx: Tx, actionId: string) =>
 
 export async function retryRefused(tx: Tx, actionId: string, approvedBy?: string) {
   const row = await refusedRow(tx, actionId);
-  const changes: Change[] = row ? JSON.parse(row.changes) : [];
-  const approved = changes.map(change => ({...change, approvedBy: approvedBy ?? change.approvedBy}));
-  await writeRecords(tx, approved, 'local');
+  if (row && approvedBy) {
+    const approved = JSON.parse(row.changes).map((change: Change) => ({...change, approvedBy}));
+    await writeRecords(tx, approved, 'local');
+  } else {
+    const cleared = {refusalCode: null, refusalReason: null};
+    await tx.updateTable('outbox').set(cleared).where('actionId', '=', actionId).execute();
+  }
 }
 
 /** An action that is merely waiting may already be on the server, so only a refused one can be taken back. */
