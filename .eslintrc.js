@@ -3,6 +3,7 @@ const {join} = require('node:path');
 
 const features = readdirSync(join(__dirname, 'src/features'));
 const tooling = ['./dev', './test', './bench', './scripts'];
+const shared = ['ui', 'parts', 'lib', 'i18n', 'session', 'sync', 'documents'].map(folder => `./src/${folder}`);
 const drawing = ['./src/ui', './src/theme', './src/navigation'];
 
 // Each zone reads: files in `target` may not import from `from`.
@@ -17,10 +18,8 @@ const zones = [
   {target: './src/store', from: './src', except: ['./store', './services.ts']},
   {target: './src/sync', from: [...drawing, './src/session', './src/documents']},
   {target: './src/ui', from: ['./src/store', './src/sync', './src/session', './src/documents', './src/parts']},
-  {
-    target: ['ui', 'parts', 'lib', 'i18n', 'session', 'sync', 'documents'].map(folder => `./src/${folder}`),
-    from: ['./src/features', './src/navigation'],
-  },
+  {target: shared, from: './src/features'},
+  {target: [...shared, './src/features'], from: './src/navigation', except: ['./routes.ts']},
   ...features.map(name => ({target: `./src/features/${name}`, from: './src/features', except: [`./${name}`]})),
 ];
 

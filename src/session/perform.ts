@@ -8,7 +8,7 @@ import type {Shift} from './shift';
 import {Work, type Desk} from './work';
 
 export interface Job {
-  /** Made when the form opens. An action that is already stored is not done again. */
+  /** An action that is already stored is not done again. */
   actionId: string;
   run(work: Work): unknown;
 }

@@ -100,6 +100,14 @@ export class Work {
     return this.stage<Type>(record.type, record.id, validated(record.type, {...record.fields, ...changed}), at);
   }
 
+  editSettings(changed: Partial<FieldsInput<'business'>>) {
+    const {business} = this.directory;
+    if (!business) {
+      throw new Error('The settings have not been downloaded');
+    }
+    return this.edit(business, changed);
+  }
+
   remove(record: ShopRecord<'customer' | 'ledgerEntry'>) {
     this.edit(record, {}).deleted = true;
   }

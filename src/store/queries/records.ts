@@ -50,6 +50,7 @@ const byName = (a: {fields: {name: string}}, b: {fields: {name: string}}) => a.f
 
 /** The settings, and every branch and person that this device knows, by name. */
 export const shopDirectory = storeQuery('shopDirectory', ['business', 'branch', 'staff'], async (db: Db) => ({
+  business: (await recordsOfType(db, 'business')).at(0),
   settings: await shopSettings(db),
   branches: (await recordsOfType(db, 'branch')).sort(byName),
   people: (await recordsOfType(db, 'staff')).sort(byName),

@@ -1,0 +1,55 @@
+// Features meet here: one opens another's screen or sheet by its name, and never imports it.
+import {useNavigation} from '@react-navigation/native';
+import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Day} from '@core/dates';
+
+type OfLoan = {loanId: string};
+type OfCustomer = {customerId: string};
+
+export type LoanFilter = 'open' | 'overdue' | 'dueSoon' | 'released' | 'forfeited' | 'all';
+
+export type Routes = {
+  Home: undefined;
+  Due: undefined;
+  Alerts: undefined;
+
+  Search: undefined;
+  Customers: undefined;
+  Customer: OfCustomer;
+  CustomerForm: {customerId?: string; thenLend?: boolean} | undefined;
+
+  Loans: {filter?: LoanFilter} | undefined;
+  Loan: OfLoan;
+  TakePayment: OfLoan;
+  Release: OfLoan;
+  Renew: OfLoan;
+
+  NewLoan: {customerId?: string} | undefined;
+  OldLoan: {customerId?: string} | undefined;
+
+  Receipt: {actionId: string};
+  Statement: OfCustomer;
+  Scan: undefined;
+  Notices: undefined;
+  Printer: undefined;
+  TicketSettings: undefined;
+  Wording: undefined;
+
+  Payments: undefined;
+  Ledger: {day?: Day} | undefined;
+
+  Reports: undefined;
+
+  Staff: undefined;
+  Branches: undefined;
+  Settings: undefined;
+
+  Sync: undefined;
+  NeedsAttention: undefined;
+};
+
+export type RouteName = keyof Routes;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>;
+export type Navigation = NativeStackNavigationProp<Routes>;
+
+export const useRoutes = () => useNavigation<Navigation>();

@@ -1,0 +1,3 @@
+export * from './contexts';
+export {useAction, useAttempt} from './useAction';
+export {usePagedQuery, useStoreQuery} from './useStoreQuery';
