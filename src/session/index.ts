@@ -3,5 +3,7 @@ export {noteIncident} from './incidents';
 export {perform, performAll, type Job} from './perform';
 export {checkPin, hashPin, lockoutLeft, PIN_LENGTHS, pinText, type PinOutcome} from './pin';
 export {NeedsApproval, Refusal} from './refusal';
+export {serverErrorText} from './serverErrorText';
 export {holdsBranch, peopleAt, type Shift} from './shift';
 export type {Work} from './work';
+export {chooseBranch, chosenBranchId} from './workplace';

@@ -1,0 +1,76 @@
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+import {QueryCache, QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {persistQueryClient} from '@tanstack/react-query-persist-client';
+import {useEffect, useMemo, type ReactNode} from 'react';
+import {withoutUserData} from '@core/crashReport';
+import {useServices} from '@/lib/useServices';
+import type {Services} from '@/services';
+import type {Topic} from '@/store';
+import {ServerError, type Shop} from '@/sync';
+import {ShopProvider} from '../hooks/contexts';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** What a query of the store reads. */
+      reads?: readonly Topic[];
+      /** An answer that only the server has, kept for when the phone is offline. */
+      kept?: boolean;
+    };
+  }
+}
+
+const KEPT_FOR_MS = 30 * 24 * 3_600_000;
+
+function createClient({services: {crashes}}: Shop) {
+  return new QueryClient({
+    defaultOptions: {queries: {networkMode: 'always'}, mutations: {networkMode: 'always'}},
+    queryCache: new QueryCache({
+      onError: error => error instanceof ServerError || crashes.record(withoutUserData(error)),
+    }),
+  });
+}
+
+const sealedPersister = ({preferences, crypto}: Services) =>
+  createAsyncStoragePersister({
+    storage: preferences,
+    key: 'serverAnswers',
+    serialize: answers => crypto.seal(JSON.stringify(answers)),
+    deserialize: async sealed => JSON.parse(await crypto.unseal(sealed)),
+  });
+
+/** Runs a shop's sync, and keeps every query of its store fresh. */
+export function ShopQueries({shop, children}: {shop: Shop; children: ReactNode}) {
+  const services = useServices();
+  const client = useMemo(() => createClient(shop), [shop]);
+
+  useEffect(() => {
+    const stopRefreshing = shop.store.onChange(changed => {
+      const cache = client.getQueryCache();
+      const outdated = new Set(cache.getAll().filter(query => query.meta?.reads?.some(topic => changed.has(topic))));
+      // A first read that is under way began before this change, and invalidating alone would let it stand.
+      void client
+        .cancelQueries({predicate: query => outdated.has(query)})
+        .then(() => client.invalidateQueries({predicate: query => outdated.has(query)}));
+    });
+    const [stopKeeping] = persistQueryClient({
+      queryClient: client,
+      persister: sealedPersister(services),
+      maxAge: KEPT_FOR_MS,
+      buster: shop.identity.businessId,
+      dehydrateOptions: {shouldDehydrateQuery: query => query.meta?.kept === true && query.state.data !== undefined},
+    });
+    shop.sync.start();
+    return () => {
+      shop.sync.stop();
+      stopKeeping();
+      stopRefreshing();
+    };
+  }, [client, services, shop]);
+
+  return (
+    <ShopProvider value={shop}>
+      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+    </ShopProvider>
+  );
+}
