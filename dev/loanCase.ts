@@ -4,8 +4,8 @@ import {figuresOn, replayLoan} from '@core/loans';
 import {field, recordRules, schemeTerms, type LoanEvent, type RecordType, type ShopRecord} from '@core/records';
 
 const event = z.discriminatedUnion('type', [
-  z.strictObject({type: z.enum(['payment', 'waiver', 'topUp']), date: field.day, amount: field.positiveMoney}),
-  z.strictObject({type: z.literal('void'), date: field.day, target: z.int('notWhole').min(0, 'tooSmall')}),
+  z.object({type: z.enum(['payment', 'waiver', 'topUp']), date: field.day, amount: field.positiveMoney}),
+  z.object({type: z.literal('void'), date: field.day, target: z.int('notWhole').min(0, 'tooSmall')}),
 ]);
 
 export const loanCase = z
