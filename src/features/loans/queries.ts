@@ -15,7 +15,7 @@ import {
   type Tables,
 } from '@/store';
 
-export const LOAN_FILTERS = ['active', 'overdue', 'dueSoon', 'paid', 'released', 'forfeited', 'void', 'all'] as const;
+export const LOAN_FILTERS = ['open', 'overdue', 'dueSoon', 'paid', 'released', 'forfeited', 'void', 'all'] as const;
 export type LoanFilter = (typeof LOAN_FILTERS)[number];
 
 export const LOAN_ORDERS = ['newest', 'oldest', 'dueFirst', 'largest'] as const;
@@ -29,7 +29,7 @@ export interface LoanScope {
 }
 
 const STANDINGS: Record<Exclude<LoanFilter, 'all'>, Standing[]> = {
-  active: ['open', 'paid'],
+  open: ['open', 'paid'],
   overdue: ['open'],
   dueSoon: ['open'],
   paid: ['paid'],
