@@ -1,3 +1,5 @@
-const {getDefaultConfig} = require('expo/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const expo = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+// React Native's command line needs its own defaults, and Expo's modules need theirs on top.
+module.exports = mergeConfig(getDefaultConfig(__dirname), expo.getDefaultConfig(__dirname));
