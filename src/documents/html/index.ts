@@ -2,7 +2,7 @@ import {createFormat, type Format} from '@/lib/format';
 import type {PageSize} from '@/services';
 import {pictureUri, type Letterhead, type PaperDocument, type Section} from '../model';
 import {piecesOf} from '../pieces';
-import {qrShape} from '../qr';
+import {qrShape} from '@/lib/qr';
 import {pieceLengthMm} from '../rollLength';
 import {isRoll, PAPERS, ROLL_COLUMNS, type PaperSize, type Roll} from '../sizes';
 import {blocksMarkup, type Setting} from './blocks';

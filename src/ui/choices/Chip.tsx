@@ -1,0 +1,97 @@
+import {ScrollView, View} from 'react-native';
+import {useFormat} from '@/lib/useFormat';
+import {themedStyles} from '@/theme';
+import {Icon, type IconName} from '../basics/Icon';
+import {Tap} from '../basics/Tap';
+import {Text} from '../basics/Text';
+import {Labelled, type LabelProps} from '../inputs/Labelled';
+import type {Choice} from './choice';
+
+interface ChipProps {
+  label: string;
+  icon?: IconName;
+  count?: number;
+  /** Left out, the chip is a plain button. */
+  chosen?: boolean;
+  onPress(): unknown;
+}
+
+export function Chip({label, icon, count, chosen, onPress}: ChipProps) {
+  const styles = useStyles();
+  const format = useFormat();
+  return (
+    <Tap role={chosen === undefined ? 'button' : 'radio'} aria-checked={chosen} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, chosen && styles.chosen]}>
+        {icon && <Icon name={icon} size={16} color={chosen ? 'accent' : 'muted'} />}
+        <Text variant="label" color={chosen ? 'accent' : 'text'} style={styles.label}>
+          {label}
+        </Text>
+        {count !== undefined && (
+          <Text variant="small" color={chosen ? 'accent' : 'muted'} tabular>
+            {format.count(count)}
+          </Text>
+        )}
+      </View>
+    </Tap>
+  );
+}
+
+const chipsOf = <Value extends string>({options, value, onChange}: Omit<Choice<Value>, 'label'>) =>
+  options.map(option => (
+    <Chip
+      key={option.value}
+      label={option.label}
+      count={option.count}
+      chosen={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+
+export function FilterChips<Value extends string>({label, ...choice}: Choice<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.edgeToEdge}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.strip}>
+        {chipsOf(choice)}
+      </ScrollView>
+    </View>
+  );
+}
+
+export function ChoiceBox<Value extends string>({options, value, onChange, ...labels}: Choice<Value> & LabelProps) {
+  const styles = useStyles();
+  return (
+    <Labelled {...labels}>
+      <View role="radiogroup" aria-label={labels.label} style={styles.wrapped}>
+        {chipsOf({options, value, onChange})}
+      </View>
+    </Labelled>
+  );
+}
+
+const useStyles = themedStyles(({colors, size, space, radius, tint}) => ({
+  target: {minHeight: size.target, maxWidth: '100%', justifyContent: 'center'},
+  chip: {
+    minHeight: 38,
+    minWidth: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  chosen: {borderColor: colors.accent, backgroundColor: tint('accent')},
+  label: {flexShrink: 1},
+  edgeToEdge: {marginHorizontal: -space.lg},
+  strip: {gap: space.sm, paddingHorizontal: space.lg},
+  wrapped: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
+}));

@@ -1,0 +1,106 @@
+import {useState, type ReactNode, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextInput, View, type TextInputProps} from 'react-native';
+import {useTheme} from '@/theme';
+import {Icon, type IconName} from '../basics/Icon';
+import {IconButton} from '../basics/IconButton';
+import {Text} from '../basics/Text';
+import {Labelled, useBoxStyles, type LabelProps} from './Labelled';
+
+interface InputProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
+  value: string;
+  onChangeText(text: string): void;
+  onBlur?(): void;
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  prefix?: string;
+  /** A unit, such as % or g. */
+  suffix?: string;
+  trailing?: ReactNode;
+  large?: boolean;
+}
+
+function Input({
+  icon,
+  prefix,
+  suffix,
+  trailing,
+  large,
+  wrong,
+  onFocus,
+  onBlur,
+  ...input
+}: InputProps & {wrong?: boolean}) {
+  const styles = useBoxStyles();
+  const {colors, dark, space} = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, focused && styles.focused, wrong && styles.wrong, input.readOnly && styles.fixed]}>
+      {icon && <Icon name={icon} color="muted" />}
+      {prefix ? (
+        <Text variant={large ? 'headline' : 'large'} color="muted">
+          {prefix}
+        </Text>
+      ) : null}
+      <TextInput
+        aria-invalid={wrong}
+        autoComplete="off"
+        autoCorrect={false}
+        maxFontSizeMultiplier={1.6}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        placeholderTextColor={colors.muted}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
+        style={[styles.input, input.multiline && styles.multiline, large && styles.large]}
+        {...input}
+      />
+      {suffix ? (
+        <Text color="muted" style={{marginLeft: -space.md, marginRight: space.md}}>
+          {suffix}
+        </Text>
+      ) : null}
+      {trailing}
+    </View>
+  );
+}
+
+export type TextBoxProps = InputProps & LabelProps;
+
+export function TextBox({label, optional, hint, error, ...input}: TextBoxProps) {
+  return (
+    <Labelled label={label} optional={optional} hint={hint} error={error}>
+      <Input aria-label={label} wrong={Boolean(error)} {...input} />
+    </Labelled>
+  );
+}
+
+export function SearchBox({label, ...input}: InputProps & {label: string}) {
+  const {t} = useTranslation();
+  const clear = (
+    <IconButton
+      icon="close-circle"
+      variant="plain"
+      label={t('common.clearSearch')}
+      onPress={() => input.onChangeText('')}
+    />
+  );
+  return (
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      icon="magnify"
+      autoCapitalize="none"
+      enterKeyHint="search"
+      maxLength={100}
+      trailing={input.value !== '' && clear}
+      {...input}
+    />
+  );
+}

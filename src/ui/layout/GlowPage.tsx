@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import Svg, {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
+import {themedStyles, useTheme} from '@/theme';
+import {KeyboardSafe} from './KeyboardSafe';
+
+export function GlowPage({children, centred}: {children: ReactNode; centred?: boolean}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <View style={styles.page}>
+      <View aria-hidden style={styles.glow}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <RadialGradient id="glow" cx="70%" cy="0%" fx="70%" fy="0%" r="100%">
+              <Stop offset="0" stopColor={colors.accent} stopOpacity={0.2} />
+              <Stop offset="1" stopColor={colors.accentEnd} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill="url(#glow)" />
+        </Svg>
+      </View>
+      <KeyboardSafe>
+        <SafeAreaView style={styles.fill}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, centred && styles.centred]}>
+            {children}
+          </ScrollView>
+        </SafeAreaView>
+      </KeyboardSafe>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({colors, space}) => ({
+  page: {flex: 1, backgroundColor: colors.page},
+  fill: {flex: 1},
+  glow: {position: 'absolute', top: 0, left: 0, right: 0, height: 380},
+  content: {flexGrow: 1, width: '100%', maxWidth: 480, alignSelf: 'center', gap: space.lg, padding: space.xl},
+  centred: {justifyContent: 'center'},
+}));

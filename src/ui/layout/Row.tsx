@@ -1,0 +1,148 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {themedStyles, type ColorName} from '@/theme';
+import {Icon, type IconName} from '../basics/Icon';
+import {Tap} from '../basics/Tap';
+import {Text} from '../basics/Text';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** An avatar or a thumbnail, in the icon's place. */
+  leading?: ReactNode;
+  value?: string;
+  valueColor?: ColorName;
+  /** A pill or the like, at the right, below any value. */
+  trailing?: ReactNode;
+  /** Buttons of their own, beside the part that can be tapped. */
+  actions?: ReactNode;
+  color?: ColorName;
+  onPress?(): unknown;
+  /** By default a row that can be tapped has one, unless it has `trailing` or `actions`. */
+  chevron?: boolean;
+  disabled?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  valueColor,
+  trailing,
+  actions,
+  color,
+  onPress,
+  chevron = Boolean(onPress && !trailing && !actions),
+  disabled,
+}: RowProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} size={22} color={color} />)}
+      <View style={styles.words}>
+        <Text weight={subtitle ? 'semibold' : 'medium'} color={color}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value || trailing ? (
+        <View style={styles.end}>
+          {value ? (
+            <Text weight="semibold" color={valueColor} align="right" tabular style={styles.value}>
+              {value}
+            </Text>
+          ) : null}
+          {trailing}
+        </View>
+      ) : null}
+      {chevron && <Icon name="chevron-right" color="muted" />}
+    </>
+  );
+  return (
+    <View style={styles.line}>
+      {onPress ? (
+        <Tap onPress={onPress} disabled={disabled} style={styles.row}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+export interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+  value: boolean;
+  onChange(value: boolean): unknown;
+}
+
+export function SwitchRow({value, onChange, disabled, ...row}: SwitchRowProps) {
+  const styles = useStyles();
+  const track = (
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={[styles.thumb, value && styles.thumbOn]} />
+    </View>
+  );
+  return (
+    <Tap
+      role="switch"
+      aria-checked={value}
+      aria-label={row.title}
+      accessibilityHint={row.subtitle}
+      disabled={disabled}
+      onPress={() => onChange(!value)}>
+      <Row {...row} trailing={track} />
+    </Tap>
+  );
+}
+
+interface CheckRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'value' | 'trailing' | 'disabled'> {
+  checked: boolean;
+  /** One of several, of which only one can be chosen. */
+  single?: boolean;
+  onChange(checked: boolean): unknown;
+}
+
+export function CheckRow({checked, single, onChange, disabled, ...row}: CheckRowProps) {
+  const [on, off]: [IconName, IconName] = single
+    ? ['radiobox-marked', 'radiobox-blank']
+    : ['checkbox-marked', 'checkbox-blank-outline'];
+  return (
+    <Tap
+      role={single ? 'radio' : 'checkbox'}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}>
+      <Row {...row} leading={<Icon name={checked ? on : off} size={24} color={checked ? 'accent' : 'muted'} />} />
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(({colors, space, radius}) => ({
+  line: {flexDirection: 'row', alignItems: 'center'},
+  row: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: {flex: 1},
+  end: {maxWidth: '55%', alignItems: 'flex-end', gap: 2},
+  value: {maxWidth: '100%'},
+  actions: {flexDirection: 'row', alignItems: 'center', marginLeft: -space.sm, paddingRight: space.sm},
+  track: {width: 46, height: 28, padding: 4, borderRadius: radius.pill, backgroundColor: colors.border},
+  trackOn: {backgroundColor: colors.accent, alignItems: 'flex-end'},
+  thumb: {width: 20, height: 20, borderRadius: radius.pill, backgroundColor: colors.muted},
+  thumbOn: {backgroundColor: colors.onAccent},
+}));

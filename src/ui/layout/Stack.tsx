@@ -1,0 +1,46 @@
+import {Children, isValidElement, type ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
+import {space} from '@/theme';
+
+interface Props {
+  children: ReactNode;
+  gap?: keyof typeof space;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the room that is left. */
+  grow?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Stack({children, gap = 'md', align, justify, grow, style}: Props) {
+  return (
+    <View style={[{gap: space[gap], alignItems: align, justifyContent: justify}, grow && styles.grow, style]}>
+      {children}
+    </View>
+  );
+}
+
+export function Inline({gap = 'sm', align = 'center', wrap, style, ...rest}: Props & {wrap?: boolean}) {
+  return <Stack gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
+}
+
+export function Pair({children}: {children: ReactNode}) {
+  const sideBySide = useWindowDimensions().fontScale <= 1.3;
+  return (
+    <Stack style={sideBySide && styles.row}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map(child => (
+          <View key={child.key} style={sideBySide && styles.grow}>
+            {child}
+          </View>
+        ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  wrap: {flexWrap: 'wrap'},
+  grow: {flex: 1},
+});

@@ -1,0 +1,37 @@
+import {Image} from 'expo-image';
+import {StyleSheet, View} from 'react-native';
+import {themedStyles} from '@/theme';
+import {Text} from '../basics/Text';
+
+const firstLetters = (name: string) =>
+  name
+    .split(/\s+/)
+    .flatMap(word => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? [])
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
+
+export function Avatar({name, uri, size = 40}: {name: string; uri?: string | null; size?: number}) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.disc, {width: size, height: size}]}>
+      {uri ? (
+        <Image source={{uri}} cachePolicy="none" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Text variant={size >= 56 ? 'figure' : 'label'} color="accent" allowFontScaling={false}>
+          {firstLetters(name)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({radius, tint}) => ({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: tint('accent'),
+  },
+}));

@@ -1,0 +1,4 @@
+/** Lets a list be written as `[always, allowed && sometimes]`. */
+export type Optional<Item> = Item | false | null | undefined | '';
+
+export const present = <Item>(items: readonly Optional<Item>[]) => items.filter((item): item is Item => Boolean(item));

@@ -1,0 +1,53 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {themedStyles} from '@/theme';
+import {RowGroup} from '../layout/Card';
+import {Inline, Stack} from '../layout/Stack';
+import {Empty, LoadFailure, type EmptyProps} from './Empty';
+
+export function LoadingRows({count = 4}: {count?: number}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <RowGroup>
+        {Array.from({length: count}, (_, index) => (
+          <Inline key={index} gap="md" style={styles.row}>
+            <View style={styles.disc} />
+            <Stack grow gap="sm">
+              <View style={[styles.bar, styles.short]} />
+              <View style={styles.bar} />
+            </Stack>
+          </Inline>
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+interface Props<Data> {
+  query: {data: Data | undefined; isError: boolean; refetch(): unknown};
+  /** Shown for null, and for an empty list. */
+  empty?: EmptyProps;
+  failure?: string;
+  children(data: NonNullable<Data>): ReactNode;
+}
+
+export function Loaded<Data>({query, empty, failure, children}: Props<Data>) {
+  const {data} = query;
+  if (data === undefined) {
+    return query.isError ? <LoadFailure message={failure} onRetry={query.refetch} /> : <LoadingRows />;
+  }
+  if (data === null || (empty && Array.isArray(data) && data.length === 0)) {
+    return empty ? <Empty {...empty} /> : null;
+  }
+  return children(data);
+}
+
+const useStyles = themedStyles(({colors, space, radius}) => ({
+  row: {padding: space.lg},
+  disc: {width: 40, height: 40, borderRadius: radius.pill, backgroundColor: colors.inset},
+  bar: {width: '80%', height: 10, borderRadius: radius.pill, backgroundColor: colors.inset},
+  short: {width: '50%'},
+}));

@@ -1,0 +1,106 @@
+import {FlashList} from '@shopify/flash-list';
+import {useContext, useMemo, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {themedStyles} from '@/theme';
+import {PageFoot} from '../layout/pageFoot';
+import {Section} from '../layout/Section';
+import {Empty, LoadFailure, type EmptyProps} from './Empty';
+import {LoadingRows} from './Loaded';
+
+interface Props<Item> {
+  /** A React Query result: pages of rows, or one list. */
+  query: {
+    data: {pages: readonly (readonly Item[])[]} | readonly Item[] | undefined;
+    isError: boolean;
+    refetch(): unknown;
+    hasNextPage?: boolean;
+    fetchNextPage?(options: {cancelRefetch: boolean}): unknown;
+  };
+  keyOf(item: Item): string;
+  /** Rows are recycled, so they keep no state of their own. */
+  renderRow(item: Item): ReactNode;
+  /** Neighbours with one title stand under one heading. */
+  sectionOf?(item: Item): {title: string; note?: string};
+  /** `spaced` is for rows that are cards themselves, and `bare` for a trail. */
+  look?: 'grouped' | 'spaced' | 'bare';
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: EmptyProps;
+}
+
+const NO_ANCHOR = {disabled: true};
+
+export function PagedList<Item>({
+  query,
+  keyOf,
+  renderRow,
+  sectionOf,
+  look = 'grouped',
+  header,
+  footer,
+  empty,
+}: Props<Item>) {
+  const styles = useStyles();
+  const foot = useContext(PageFoot);
+  // In a browser a covered screen has no size, and a list that measures rows of no height never settles.
+  const [sized, setSized] = useState(true);
+  const {data, isError, hasNextPage} = query;
+  const items = useMemo(() => (data && 'pages' in data ? data.pages.flat() : (data ?? [])), [data]);
+
+  function renderItem({item, index}: {item: Item; index: number}) {
+    const section = sectionOf?.(item);
+    const endsAt = (neighbour: Item | undefined) =>
+      neighbour === undefined || sectionOf?.(neighbour).title !== section?.title;
+    const first = endsAt(items[index - 1]);
+    const edges = look === 'grouped' && [first && styles.first, endsAt(items[index + 1]) && styles.last];
+    return (
+      <View style={styles.gutter}>
+        {first && section && (
+          <View style={styles.heading}>
+            <Section {...section} />
+          </View>
+        )}
+        <View style={[styles[look], edges]}>{renderRow(item)}</View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.fill} onLayout={event => setSized(event.nativeEvent.layout.width > 0)}>
+      {sized && (
+        <FlashList
+          data={items}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          drawDistance={500}
+          maintainVisibleContentPosition={NO_ANCHOR}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          onEndReachedThreshold={2}
+          onEndReached={() => hasNextPage && query.fetchNextPage?.({cancelRefetch: false})}
+          ListHeaderComponent={header ? <View style={[styles.gutter, styles.header]}>{header}</View> : null}
+          ListFooterComponent={
+            <View style={[styles.gutter, styles.footer, {paddingBottom: foot}]}>
+              {isError && <LoadFailure onRetry={query.refetch} />}
+              {!isError && items.length === 0 && (data ? <Empty {...empty} /> : <LoadingRows />)}
+              {footer}
+            </View>
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({colors, space, radius}) => ({
+  fill: {flex: 1},
+  gutter: {paddingHorizontal: space.lg},
+  header: {gap: space.lg, paddingTop: space.xs, paddingBottom: space.md},
+  footer: {gap: space.lg},
+  heading: {paddingBottom: space.sm},
+  grouped: {backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderTopWidth: 0},
+  first: {borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card},
+  last: {marginBottom: space.md, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card},
+  spaced: {paddingBottom: space.md},
+  bare: {},
+}));
