@@ -1,5 +1,5 @@
 // `npm run server` serves; `npm run server -- rotate-key` and `npm run server -- after-restore` maintain.
-import {setTimeout} from 'node:timers';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {buildServer} from './app';
 import {s3Bucket} from './bucket';
 import {smtpMailer} from './mail';
@@ -29,7 +29,7 @@ async function serve() {
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
-      setTimeout(() => process.exit(1), SHUTDOWN_MS).unref();
+      void sleep(SHUTDOWN_MS, null, {ref: false}).then(() => process.exit(1));
       void app.close();
     });
   }

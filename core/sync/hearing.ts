@@ -11,8 +11,14 @@ export interface PushContext {
   shelf: Shelf;
 }
 
+/** One push under judgment. */
+export interface Sitting extends PushContext {
+  /** The days already worked out, since time zones are slow to consult. */
+  days: Map<string, string>;
+}
+
 /** One action under judgment. */
-export interface Hearing extends PushContext {
+export interface Hearing extends Sitting {
   /** Its changes that the server does not have yet. */
   changes: KnownChange[];
   /** The server had accepted it once, and lost it when a backup was restored. */
@@ -34,8 +40,13 @@ export function holdersOf(hearing: Hearing, change: KnownChange) {
   return branchesOf(change.type, change.fields, loan?.fields.branchId ?? null);
 }
 
-export const branchDay = (hearing: Hearing, branchId: string | undefined, at: number) =>
-  dayAt(at, named(hearing, 'branch', branchId)?.fields.timeZone ?? 'UTC');
+export function branchDay(hearing: Hearing, branchId: string | undefined, at: number) {
+  const timeZone = named(hearing, 'branch', branchId)?.fields.timeZone ?? 'UTC';
+  const minute = `${timeZone} ${Math.floor(at / 60_000)}`;
+  const day = hearing.days.get(minute) ?? dayAt(at, timeZone);
+  hearing.days.set(minute, day);
+  return day;
+}
 
 export const deviceHolds = ({device}: PushContext, branches: readonly string[]) =>
   device.branchId === null || branches.length === 0 || branches.includes(device.branchId);

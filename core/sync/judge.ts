@@ -3,7 +3,7 @@ import {ruleOf, SERVER_FIELDS} from '../records';
 import {accept} from './accept';
 import type {Action, KnownChange} from './actions';
 import {checkAction, checkAgainstStored} from './checks';
-import type {Hearing, PushContext} from './hearing';
+import type {Hearing, PushContext, Sitting} from './hearing';
 import {needsNewNumber, numberOn} from './numbering';
 import {Refusal} from './refusal';
 import {checkRights} from './rights';
@@ -53,7 +53,7 @@ function answerRepeat({sentBack, shelf}: Hearing, sent: KnownChange, {change: st
 }
 
 /** With `mayWait`, an action that would take a new number, or that names a missing record, gets no result yet. */
-function judgeAction(action: Action, context: PushContext, writer: Writer, mayWait: boolean): ActionResult | null {
+function judgeAction(action: Action, context: Sitting, writer: Writer, mayWait: boolean): ActionResult | null {
   const {actionId} = action;
   const {shelf} = context;
   try {
@@ -84,7 +84,8 @@ function judgeAction(action: Action, context: PushContext, writer: Writer, mayWa
 }
 
 /** Judges a push against the shelf, which must hold what `wantedBy` lists, and updates the shelf. */
-export function judgePush(actions: readonly Action[], context: PushContext): Verdict {
+export function judgePush(actions: readonly Action[], push: PushContext): Verdict {
+  const context = {...push, days: new Map<string, string>()};
   const writer = createWriter(context.shelf);
   // Numbers that are sent back go first, or one that is taken would push every later record off its own.
   const reclaiming = actions.some(({changes}) => isSentBack(context.shelf, changes));

@@ -1,9 +1,10 @@
 import {webcrypto} from 'node:crypto';
 import {errors, jwtVerify, SignJWT} from 'jose';
+import {LruMap} from 'toad-cache';
 import {ApiError} from '../errors';
 import {HOUR_MS} from '../limits';
 
-export const ACCESS_LIFE_MS = HOUR_MS;
+const ACCESS_LIFE_MS = HOUR_MS;
 
 /** Whom a token names. Whether that device is still signed in is read from the database on every call. */
 export interface Caller {
@@ -28,6 +29,18 @@ export async function createTokens(secret: Buffer, now: () => number) {
     }
   }
 
+  // Checking a signature costs more than the rest of a held pull, and a device shows the same token for an hour.
+  const checked = new LruMap<Caller & {exp: number}>(20_000);
+  async function readAccess(token: string): Promise<Caller> {
+    const known = checked.get(token);
+    if (known && now() < known.exp * 1000) {
+      return known;
+    }
+    const claims = await read<Caller & {exp: number}>('access', token);
+    checked.set(token, claims);
+    return claims;
+  }
+
   return {
     /** A refresh token holds no time or random part, so the same generation always gives the same one. */
     issue: async ({businessId, deviceId, generation}: Session) => ({
@@ -39,7 +52,7 @@ export async function createTokens(secret: Buffer, now: () => number) {
       }),
       refreshToken: await sign('refresh', {businessId, deviceId, generation}),
     }),
-    readAccess: (token: string): Promise<Caller> => read<Caller>('access', token),
+    readAccess,
     readRefresh: (token: string): Promise<Session> => read<Session>('refresh', token),
   };
 }

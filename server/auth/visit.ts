@@ -27,34 +27,51 @@ export async function isDeleted(db: Db, businessId: string) {
   return rows.length > 0;
 }
 
-export function asDevice<Result>(
+/** A device's visit, or why it is turned away. */
+type Admission = Visit | ApiError;
+
+export const isAdmitted = (admission: Admission): admission is Visit => !(admission instanceof ApiError);
+
+/** One transaction for several devices of a business. */
+export function asDevices<Result>(
   {db, keyring}: Context,
-  {businessId, deviceId}: Caller,
+  {businessId, deviceIds}: {businessId: string; deviceIds: string[]},
   {ownerDevice, exclusive}: Terms,
-  work: (visit: Visit) => Promise<Result>,
+  work: (admit: (deviceId: string) => Admission) => Promise<Result>,
 ) {
   return inBusiness(db, businessId, async trx => {
-    const {rows} = await sql<BusinessRow & DeviceRow>`
-      select b.*, d.branch_id, d.generation, d.last_synced_at, d.revoked_at
+    const {rows} = await sql<BusinessRow & DeviceRow & {device_id: string}>`
+      select b.*, d.id as device_id, d.branch_id, d.generation, d.last_synced_at, d.revoked_at
       from businesses b join devices d on d.business_id = b.id
-      where b.id = ${businessId} and d.id = ${deviceId}
+      where b.id = ${businessId} and d.id = any(${deviceIds})
       ${sql.raw(exclusive ? 'for no key update of b, d' : '')}`.execute(trx);
-    const [row] = rows;
-    if (!row) {
+    const [business] = rows;
+    if (!business) {
       throw new ApiError((await isDeleted(trx, businessId)) ? 'businessDeleted' : 'signedOut');
     }
-    if (row.generation === null) {
-      throw new ApiError(row.revoked_at ? 'deviceRevoked' : 'signedOut');
-    }
-    if (ownerDevice && row.branch_id !== null) {
-      throw new ApiError('ownerDeviceOnly');
-    }
-    return work({
-      trx,
-      businessId,
-      key: keyring.unwrap(row.wrapped_key, businessId),
-      business: row,
-      device: {id: deviceId, branchId: row.branch_id, generation: row.generation, lastSyncedAt: row.last_synced_at},
+    const key = keyring.unwrap(business.wrapped_key, businessId);
+    return work(id => {
+      const row = rows.find(({device_id}) => device_id === id);
+      if (!row || row.generation === null) {
+        return new ApiError(row?.revoked_at ? 'deviceRevoked' : 'signedOut');
+      }
+      if (ownerDevice && row.branch_id !== null) {
+        return new ApiError('ownerDeviceOnly');
+      }
+      const device = {id, branchId: row.branch_id, generation: row.generation, lastSyncedAt: row.last_synced_at};
+      return {trx, businessId, key, business, device};
     });
+  });
+}
+
+export function asDevice<Result>(
+  context: Context,
+  {businessId, deviceId}: Caller,
+  terms: Terms,
+  work: (visit: Visit) => Promise<Result>,
+) {
+  return asDevices(context, {businessId, deviceIds: [deviceId]}, terms, admit => {
+    const visit = admit(deviceId);
+    return isAdmitted(visit) ? work(visit) : Promise.reject(visit);
   });
 }

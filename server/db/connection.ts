@@ -1,5 +1,5 @@
 import {CompiledQuery, Kysely, PostgresDialect, sql, type PostgresDialectConfig} from 'kysely';
-import {Pool, TypeOverrides, types} from 'pg';
+import {Pool, TypeOverrides, types, type PoolConfig} from 'pg';
 import type {Db, Tables} from './tables';
 
 /**
@@ -26,10 +26,10 @@ export const connectionSettings = (connectionString: string) => ({
   types: parsers,
 });
 
-type PoolOptions = {max: number} & Pick<PostgresDialectConfig, 'onCreateConnection'>;
+type PoolOptions = Pick<PoolConfig, 'max' | 'query_timeout'> & Pick<PostgresDialectConfig, 'onCreateConnection'>;
 
-export function openPool(databaseUrl: string, {max, onCreateConnection}: PoolOptions): Db {
-  const pool = new Pool({...connectionSettings(databaseUrl), max});
+export function openPool(databaseUrl: string, {onCreateConnection, ...options}: PoolOptions): Db {
+  const pool = new Pool({...connectionSettings(databaseUrl), ...options});
   // A cut connection fails its own query and is replaced. Unheard, its error event would end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
@@ -39,7 +39,9 @@ export function openPool(databaseUrl: string, {max, onCreateConnection}: PoolOpt
 /** Outside `inBusiness`, it sees no business's rows. */
 export const openDatabase = (databaseUrl: string) =>
   openPool(databaseUrl, {
-    max: 12,
+    max: 16,
+    // A connection that dies silently would otherwise hold up everything queued behind it.
+    query_timeout: 120_000,
     async onCreateConnection(connection) {
       await connection.executeQuery(CompiledQuery.raw(STEP_DOWN));
     },

@@ -1,4 +1,4 @@
-import {clearTimeout, setTimeout} from 'node:timers';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {Client} from 'pg';
 import {connectionSettings} from './connection';
 
@@ -12,7 +12,6 @@ export async function openNews(databaseUrl: string) {
   let client: Client | null = null;
   let sending = false;
   let closed = false;
-  let retry: NodeJS.Timeout | undefined;
 
   const wake = (businessId: string) => listeners.get(businessId)?.forEach(listener => listener());
   const wakeAll = () => [...listeners.keys()].forEach(wake);
@@ -38,9 +37,12 @@ export async function openNews(databaseUrl: string) {
     await send();
   }
 
-  function reconnectSoon() {
+  async function reconnectSoon() {
     client = null;
-    retry = closed ? undefined : setTimeout(() => connect().catch(reconnectSoon), RECONNECT_MS);
+    await sleep(RECONNECT_MS, null, {ref: false});
+    if (!closed) {
+      connect().catch(reconnectSoon);
+    }
   }
 
   async function send() {
@@ -81,7 +83,6 @@ export async function openNews(databaseUrl: string) {
     },
     async close() {
       closed = true;
-      clearTimeout(retry);
       wakeAll();
       await client?.end();
     },

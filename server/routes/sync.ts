@@ -6,8 +6,8 @@ import {ApiError} from '../errors';
 import {callerOf} from '../gate';
 import {stampOf} from '../sync/cursor';
 import {pageJson} from '../sync/page';
-import {pull} from '../sync/pull';
-import {push} from '../sync/push';
+import {createPuller} from '../sync/pull';
+import {createPusher} from '../sync/push';
 import {failures} from './schemas';
 
 const changeOfEachType = Object.entries(recordRules).map(([type, {schema}]) =>
@@ -31,12 +31,15 @@ const pullQuery = z.object({
 });
 
 export const syncRoutes: Routes = async (app, {context}) => {
+  const push = createPusher(context);
+  const pull = createPuller(context);
+
   app.post('/sync', {
     bodyLimit: context.limits.pushBytes,
     schema: {summary: 'Send changes', body: pushRequest, response: {200: pushReply, 409: pushReply, ...failures}},
     validatorCompiler: () => checkEnvelope,
     async handler(request, reply) {
-      const pushed = await push(context, callerOf(request), request.body.changes);
+      const pushed = await push(callerOf(request), request.body.changes);
       return reply.status(pushed.results.some(({status}) => status === 'superseded') ? 409 : 200).send(pushed);
     },
   });
@@ -49,7 +52,8 @@ export const syncRoutes: Routes = async (app, {context}) => {
     },
     async handler(request, reply) {
       const {since, wait} = request.query;
-      const page = await pull(context, callerOf(request), {
+      const page = await pull({
+        caller: callerOf(request),
         after: since ? stampOf(since) : 0,
         waitMs: Math.min(wait, MAX_WAIT_SECONDS) * 1000,
         onHangUp: listener => reply.raw.once('close', listener),

@@ -5,10 +5,10 @@ import type {Tables} from '../db/tables';
 import type {Limits} from '../limits';
 import {cursorOf} from './cursor';
 
-/** Versions stay the JSON text that was stored, since parsing a first download would cost more than sending it. */
 export interface Page {
-  changes: Buffer[];
-  history: Buffer[];
+  /** The reply's `changes` and `history`. They stay text, since parsing them would cost more than sending them. */
+  versions: Buffer;
+  isEmpty: boolean;
   stamp: number;
   more: boolean;
   remaining?: number;
@@ -38,6 +38,13 @@ async function countAfter(visit: Visit, after: number) {
   return rows[0]?.count;
 }
 
+const COMMA = Buffer.from(',');
+const member = (name: string, items: Buffer[]) => [
+  Buffer.from(`"${name}":[`),
+  ...items.flatMap((json, place) => (place === 0 ? [json] : [COMMA, json])),
+  Buffer.from('],'),
+];
+
 export async function readPage(visit: Visit, after: number, limits: Limits): Promise<Page> {
   const {business, device, key} = visit;
   const rows = after < business.stamp ? await fetchRows(visit, after, limits) : [];
@@ -56,20 +63,18 @@ export async function readPage(visit: Visit, after: number, limits: Limits): Pro
   const stamp = (isFull && rows.at(-1)?.stamp) || business.stamp;
   const more = stamp < business.stamp;
   const remaining = more && after === 0 ? await countAfter(visit, stamp) : undefined;
-  return {changes, history, stamp, more, remaining, epoch: business.epoch};
+  const versions = Buffer.concat([...member('changes', changes), ...member('history', history)]);
+  return {versions, isEmpty: rows.length === 0, stamp, more, remaining, epoch: business.epoch};
 }
 
-const COMMA = Buffer.from(',');
-const listed = (versions: Buffer[]) => versions.flatMap((json, place) => (place === 0 ? [json] : [COMMA, json]));
-
 /** The body of a `pullReply`. */
-export function pageJson({changes, history, stamp, ...rest}: Page, now: number) {
-  const tail = JSON.stringify({since: cursorOf(stamp), ...rest, serverTime: new Date(now).toISOString()});
-  return Buffer.concat([
-    Buffer.from('{"changes":['),
-    ...listed(changes),
-    Buffer.from('],"history":['),
-    ...listed(history),
-    Buffer.from(`],${tail.slice(1)}`),
-  ]);
+export function pageJson({versions, stamp, more, remaining, epoch}: Page, now: number) {
+  const rest = JSON.stringify({
+    since: cursorOf(stamp),
+    more,
+    remaining,
+    epoch,
+    serverTime: new Date(now).toISOString(),
+  });
+  return Buffer.concat([Buffer.from('{'), versions, Buffer.from(rest.slice(1))]);
 }

@@ -121,6 +121,17 @@ test('another branch’s device writes nothing of this one, even in the owner’
   }
 });
 
+test('calls that are served together each keep their own device’s scope', async () => {
+  const loan = actions.find(([{type}]) => type === 'loan')!;
+  const devices = Array(6).fill([owner, otherBranch, revoked]).flat();
+  for (const ask of [device => device.push(loan), device => device.call('GET', '/sync')]) {
+    const replies = await Promise.all(devices.map(ask));
+    expect(replies.map(({status, bytes}) => [status, bytes.includes('MAIN-00001')])).toEqual(
+      devices.map(device => [device === revoked ? 401 : 200, device === owner]),
+    );
+  }
+});
+
 test('the database keeps businesses apart when a query forgets to', async () => {
   const db = openDatabase(server.databaseUrl);
   const asStranger = work => inBusiness(db, stranger.session.businessId, work);

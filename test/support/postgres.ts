@@ -22,7 +22,9 @@ export async function scratchDatabase() {
   return {
     url: home.replace(/^(\w+:\/\/[^/?]*)(\/[^?]*)?/, `$1/${name}`),
     async drop() {
-      await query(home, `drop database if exists ${name} with (force)`);
+      // Only a superuser can force out an autovacuum worker; the plain form waits for it.
+      const drop = `drop database if exists ${name}`;
+      await query(home, `${drop} with (force)`).catch(() => query(home, drop));
     },
   };
 }
