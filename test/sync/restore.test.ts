@@ -1,7 +1,6 @@
 import {numberKey} from '@/store/searchKeys';
 import {signIn} from '../../dev/node';
-import {afterRestore} from '../../server/maintenance';
-import {query} from '../support/postgres';
+import {snapshotRecords} from '../support/snapshot';
 import {cut, isPush} from './line';
 import {jpeg, syncAll, usingServer} from './phones';
 
@@ -12,23 +11,12 @@ const bucket = {
 };
 const world = usingServer({bucket});
 
-/** Copies every table and the bucket. The function that it gives puts them back, as an operator would. */
 async function backUp() {
-  const {databaseUrl} = world.server;
-  const tables = await query(databaseUrl, "select tablename from pg_tables where schemaname = 'public'");
-  const each = statement => tables.map(({tablename}) => statement(tablename)).join(';');
-  await query(
-    databaseUrl,
-    `drop schema if exists backup cascade; create schema backup; ${each(name => `create table backup.${name} as table ${name}`)}`,
-  );
+  const restoreRecords = await snapshotRecords(world.server.databaseUrl);
   const keys = new Set(objects.keys());
-  return async () => {
-    await query(
-      databaseUrl,
-      `set session_replication_role = replica; ${each(name => `delete from ${name}; insert into ${name} table backup.${name}`)}`,
-    );
+  return () => {
     [...objects.keys()].filter(key => !keys.has(key)).forEach(key => objects.delete(key));
-    await afterRestore(databaseUrl);
+    return restoreRecords();
   };
 }
 

@@ -1,0 +1,146 @@
+import {billFor, settlementBill} from '@core/loans';
+import {forfeitLoan, releaseLoan, renewLoan, takePayment} from '@/features/loans/actions';
+import {refundCredit} from '@/features/sync/actions';
+import {perform, workOnLoan} from '@/session';
+import {loanFile} from '@/store';
+import {act, anyCustomer, anyMethod, inCash, onLoan} from './choose';
+
+const OWING = "standing = 'open'";
+const OPEN = 'closedOn is null';
+const event = (loan, type, details) => async work => (await workOnLoan(work, loan.id)).add(type, details);
+
+export const loanMoves = {
+  lend: {
+    weight: 20,
+    async play(turn) {
+      const customer = await anyCustomer(turn);
+      const principal = turn.dice.between(500, 90_000) * 100;
+      const payoutMethod = anyMethod(turn);
+      return (
+        customer &&
+        act(
+          turn,
+          perform,
+          async work => {
+            const loan = work.put('loan', {
+              principal,
+              payoutMethod,
+              ratePct: 2,
+              termMonths: 1,
+              splitMode: 'value',
+              startDate: work.today,
+              branchId: work.branch.id,
+              customerId: customer.id,
+              provisionalNo: await work.number('loanNo'),
+            });
+            work.put('item', {loanId: loan.id, description: 'Ring', category: 'Gold', appraisedValue: 2 * principal});
+          },
+          {cash: -inCash(payoutMethod, principal)},
+        )
+      );
+    },
+  },
+  'take a payment': {
+    weight: 28,
+    play: onLoan(OWING, (turn, {id, state, day}) => {
+      const most = settlementBill(state, day).total;
+      const amount = turn.dice.pick([
+        billFor(state, day).total,
+        turn.dice.between(1, most),
+        turn.dice.between(1, most / 9),
+      ]);
+      const method = anyMethod(turn);
+      return act(turn, takePayment, {loanId: id, amount, method}, {cash: inCash(method, amount)});
+    }),
+  },
+  release: {
+    weight: 9,
+    play: onLoan(OPEN, (turn, {id, state, day}) => {
+      const [agreed, method] = [settlementBill(state, day).total, anyMethod(turn)];
+      return act(turn, releaseLoan, {loanId: id, agreed, method}, {cash: inCash(method, agreed)});
+    }),
+  },
+  'release with a waiver': {
+    weight: 2,
+    byOwner: true,
+    play: onLoan(OWING, (turn, {id, state, day}) => {
+      const waive = turn.dice.between(0, billFor(state, day).interest);
+      const agreed = settlementBill(state, day, waive).total;
+      return act(
+        turn,
+        releaseLoan,
+        {loanId: id, agreed, waive, waiverReason: 'Regular', method: 'cash'},
+        {cash: agreed},
+      );
+    }),
+  },
+  renew: {
+    weight: 5,
+    play: onLoan(OWING, (turn, {id, state, day}) => {
+      const [agreed, method, interest] = [
+        billFor(state, day).total,
+        anyMethod(turn),
+        turn.dice.pick(['pay', 'owe', 'lend']),
+      ];
+      return act(
+        turn,
+        renewLoan,
+        {loanId: id, agreed, method, interest},
+        {cash: interest === 'pay' ? inCash(method, agreed) : 0},
+      );
+    }),
+  },
+  forfeit: {weight: 5, byOwner: true, play: onLoan(OWING, (turn, {id}) => act(turn, forfeitLoan, {loanId: id}))},
+  refund: {
+    weight: 2,
+    play: onLoan("irregular and state ->> 'owedToCustomer' > 0", (turn, {id, state}) => {
+      const [{recordId: targetId, amount}] = state.credits;
+      // A customer who has been paid back does not come for it again.
+      const paid = turn.world.saved.some(deed => deed.settles === targetId);
+      return (
+        !paid &&
+        act(
+          turn,
+          refundCredit,
+          {loanId: id, targetId, agreed: amount, method: 'cash'},
+          {cash: -amount, settles: targetId},
+        )
+      );
+    }),
+  },
+  sell: {
+    weight: 2,
+    byOwner: true,
+    play: onLoan("standing = 'forfeited'", (turn, loan) => {
+      const amount = turn.dice.between(1000, 2 * loan.lent);
+      return act(turn, perform, event(loan, 'sale', {amount, costs: 500, targetId: loan.state.closing.recordId}), {
+        cash: amount - 500,
+        settles: loan.id,
+      });
+    }),
+  },
+  'void a payment': {
+    weight: 5,
+    byOwner: true,
+    play: onLoan(OPEN, async (turn, loan) => {
+      const {events} = await loanFile(turn.db, loan.id);
+      const target = events.find(
+        one => one.type === 'payment' && events.filter(other => other.actionId === one.actionId).length === 1,
+      );
+      return (
+        target &&
+        act(turn, perform, event(loan, 'void', {targetId: target.id, reason: 'Slip'}), {voids: target.actionId})
+      );
+    }),
+  },
+  'void a loan': {
+    weight: 1,
+    byOwner: true,
+    play: onLoan(OPEN, (turn, loan) =>
+      act(turn, perform, event(loan, 'void', {targetId: loan.id, reason: 'Slip'}), {
+        voids: loan.actionId,
+        voidsLoan: true,
+      }),
+    ),
+  },
+};
