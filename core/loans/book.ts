@@ -1,6 +1,6 @@
 // A loan's account together with what it has put in the shop's books.
 import {earlierOf, type Day} from '../dates';
-import {NO_FIGURES, type Movement, type MovementKind} from '../ledger';
+import type {Movement, MovementKind} from '../ledger';
 import type {Money} from '../money';
 import type {SchemeTerms, ShopRecord} from '../records';
 import {openAccount, type Account} from './account';
@@ -16,19 +16,37 @@ export interface Book extends Account {
 
 /** Books a movement, on the day that the replay has reached unless it says otherwise. */
 export function post(book: Book, recordId: string, kind: MovementKind, moved: Partial<Movement>) {
-  book.movements.push({...NO_FIGURES, recordId, kind, date: book.state.lastEventOn, method: null, amount: 0, ...moved});
+  // Spelled out, because spreading a table of zeros here takes longer than all the rest of a replay.
+  const nothing: Movement = {
+    recordId,
+    kind,
+    date: book.state.lastEventOn,
+    method: null,
+    amount: 0,
+    interest: 0,
+    fees: 0,
+    waived: 0,
+    lent: 0,
+    broughtIn: 0,
+    recovered: 0,
+    forfeited: 0,
+    closedShort: 0,
+    saleResult: 0,
+    saleInterest: 0,
+    owed: 0,
+    opened: 0,
+  };
+  book.movements.push(Object.assign(nothing, moved));
 }
 
 export function flag({state}: Book, kind: AnomalyKind, recordId: string, amount: Money = 0) {
   state.anomalies.push({kind, recordId, amount});
 }
 
-const blankBook = ({fields}: ShopRecord<'loan'>): Book => ({
-  ...openAccount(fields),
-  scheme: fields.scheme ?? DEFAULT_SCHEME,
-  movements: [],
-  refunded: new Set(),
-});
+function blankBook({fields}: ShopRecord<'loan'>): Book {
+  const {state, charges} = openAccount(fields);
+  return {state, charges, scheme: fields.scheme ?? DEFAULT_SCHEME, movements: [], refunded: new Set()};
+}
 
 export function openBook(loan: ShopRecord<'loan'>): Book {
   const {id, fields} = loan;
@@ -42,13 +60,14 @@ export function openBook(loan: ShopRecord<'loan'>): Book {
   const paidOutOn = isNew ? state.startDate : fields.payoutDate;
   if (paidOutOn !== null && fields.importBatchId === null) {
     const {principal, advance, fee} = payoutOf(fields);
-    const cash = {date: earlierOf(paidOutOn, fields.countsOn ?? paidOutOn), method: fields.payoutMethod};
-    post(book, id, 'payout', {...cash, amount: -principal, ...(isNew && {lent: principal, opened: 1})});
+    const date = earlierOf(paidOutOn, fields.countsOn ?? paidOutOn);
+    const method = fields.payoutMethod;
+    post(book, id, 'payout', {date, method, amount: -principal, lent: isNew ? principal : 0, opened: Number(isNew)});
     if (advance > 0) {
-      post(book, id, 'advance', {...cash, amount: advance, interest: advance});
+      post(book, id, 'advance', {date, method, amount: advance, interest: advance});
     }
     if (fee > 0) {
-      post(book, id, 'fee', {...cash, amount: fee, fees: fee});
+      post(book, id, 'fee', {date, method, amount: fee, fees: fee});
     }
   }
   return book;

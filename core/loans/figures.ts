@@ -66,6 +66,21 @@ export function roundingWaiver(state: LoanState, day: Day, paid: Money): Money {
   return [settlementBill(state, day), billFor(state, day)].find(bill => bill.total === paid)?.rounding ?? 0;
 }
 
+/** How the counter would apply a payment of no more than the settlement, and what it would leave. */
+export function paymentPreview(state: LoanState, day: Day, paid: Money) {
+  const rounding = roundingWaiver(state, day, paid);
+  const due = interestDueOn(state, day) - rounding;
+  const interestPart = Math.min(paid, due);
+  const principalPart = paid - interestPart;
+  return {
+    rounding,
+    interestPart,
+    principalPart,
+    interestDue: due - interestPart,
+    principal: state.principal - principalPart,
+  };
+}
+
 /** What a sale of forfeited goods leaves after the debt and its costs. Negative is a shortfall. */
 export const saleSurplus = ({closing}: LoanState, sale: {amount: Money; costs: Money}): Money =>
   sale.amount - sale.costs - (closing ? closing.principal + closing.interest : 0);

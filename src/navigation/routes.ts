@@ -6,7 +6,7 @@ import type {Day} from '@core/dates';
 type OfLoan = {loanId: string};
 type OfCustomer = {customerId: string};
 
-export type LoanFilter = 'open' | 'overdue' | 'dueSoon' | 'released' | 'forfeited' | 'all';
+export type LoanFilter = 'open' | 'overdue' | 'dueSoon' | 'paid' | 'released' | 'forfeited' | 'void' | 'all';
 
 export type Routes = {
   Home: undefined;

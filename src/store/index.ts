@@ -6,6 +6,7 @@ export {NewerFormatError} from './migrations';
 export {openStore, type Store} from './open';
 export * from './queries/cash';
 export * from './queries/customers';
+export * from './queries/loanDetail';
 export * from './queries/loans';
 export * from './queries/records';
 export {storeQuery, type Page, type StoreQuery} from './query';

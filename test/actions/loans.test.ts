@@ -1,9 +1,9 @@
 import {randomUUID as newId} from 'node:crypto';
 import {figuresOn} from '@core/loans';
 import {forfeitLoan, releaseLoan, renewLoan, takePayment} from '@/features/loans/actions';
-import {loanCounts, loanDetail, loansPage} from '@/features/loans/queries';
+import {loanCounts, loansPage} from '@/features/loans/queries';
 import {NeedsApproval, perform, workOnLoan} from '@/session';
-import {loanFile, loanSummary} from '@/store';
+import {loanDetail, loanFile, loanSummary} from '@/store';
 import {day} from '../support/histories';
 import {testShops} from '../support/shop';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {addDays} from '@core/dates';
 import {principalChange, totalOf} from '@core/ledger';
-import {figuresOn, interestWorking, itemShares, replayLoan} from '@core/loans';
+import {figuresOn, interestWorking, itemShares, paymentPreview, replayLoan} from '@core/loans';
 import {sum} from '@core/money';
 import {LIMITS, METHODS} from '@core/records';
 import {anyHistory, day, eventId, history, historyWithoutVoids, runningHistory} from '../support/histories';
@@ -20,7 +20,10 @@ test('paying X lowers the debt by X', () => {
     const debt = figuresOn(state, on).settlement;
     fc.pre(debt > 0);
     const amount = Math.min(LIMITS.amount, debt, Math.ceil(debt ** (1 - part)));
-    const after = replayLoan(plus(made, ['payment', on, {amount}])).state;
+    const {state: after, steps} = replayLoan(plus(made, ['payment', on, {amount}]));
+    expect({...steps.at(-1).figures, rounding: 0}).toMatchObject(
+      paymentPreview({...state, roundDownTo: 0}, on, amount),
+    );
     expect(figuresOn(after, on).settlement).toBe(debt - amount);
     expect(after.interestPaidUntil >= state.interestPaidUntil).toBe(true);
   });

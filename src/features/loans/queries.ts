@@ -1,11 +1,9 @@
 import type {ExpressionBuilder} from 'kysely';
 import {addDays, type Day} from '@core/dates';
 import type {Standing} from '@core/loans';
+import type {LoanFilter} from '@/navigation/routes';
 import {
   DUE_SOON_DAYS,
-  findRecord,
-  loanFile,
-  loanSummary,
   overdueBefore,
   selectLoans,
   storeQuery,
@@ -16,7 +14,6 @@ import {
 } from '@/store';
 
 export const LOAN_FILTERS = ['open', 'overdue', 'dueSoon', 'paid', 'released', 'forfeited', 'void', 'all'] as const;
-export type LoanFilter = (typeof LOAN_FILTERS)[number];
 
 export const LOAN_ORDERS = ['newest', 'oldest', 'dueFirst', 'largest'] as const;
 export type LoanOrder = (typeof LOAN_ORDERS)[number];
@@ -88,17 +85,3 @@ export const loansPage = storeQuery(
     return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(toSummary);
   },
 );
-
-/** Everything that a loan's screens show. Null if there is no such loan in the branches that the reader may see. */
-export const loanDetail = storeQuery(
-  'loanDetail',
-  ['loans', 'customer'],
-  async (db: Db, loanId: string, branchIds: string[]) => {
-    const [summary, file] = await Promise.all([loanSummary(db, loanId), loanFile(db, loanId)]);
-    if (!summary || !file || !branchIds.includes(summary.branchId)) {
-      return null;
-    }
-    return {summary, file, customer: await findRecord(db, 'customer', summary.customerId)};
-  },
-);
-export type LoanDetail = NonNullable<Awaited<ReturnType<typeof loanDetail>>>;
