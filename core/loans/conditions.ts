@@ -1,5 +1,5 @@
 // What the counter checks before it writes an event. Replay checks none of this.
-import {addDays, type Day} from '../dates';
+import {addDays, laterOf, type Day} from '../dates';
 import type {Fields} from '../records';
 import {statusOn} from './figures';
 import type {LoanState} from './types';
@@ -21,12 +21,11 @@ export function forfeitBar(state: LoanState, today: Day, settings: ForfeitSettin
     return {reason: 'notOverdue'};
   }
   // With auctions switched off, a shop has no way to record a notice.
-  if (settings.noticeDays === 0 || !settings.extras.includes('auctions')) {
-    return null;
-  }
+  const noticeDays = settings.extras.includes('auctions') ? settings.noticeDays : 0;
   if (state.lastNoticeOn === null) {
-    return {reason: 'noticeNeeded'};
+    return noticeDays > 0 ? {reason: 'noticeNeeded'} : null;
   }
-  const allowedFrom = addDays(state.lastNoticeOn, settings.noticeDays);
+  const afterPeriod = addDays(state.lastNoticeOn, noticeDays);
+  const allowedFrom = state.noticeLastDay ? laterOf(afterPeriod, addDays(state.noticeLastDay, 1)) : afterPeriod;
   return today < allowedFrom ? {reason: 'noticeRunning', allowedFrom} : null;
 }

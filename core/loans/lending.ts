@@ -71,4 +71,5 @@ export function applyRenewal(book: Book, {fields}: ShopRecord<'renewal'>, day: D
   state.dueDate = laterOf(state.dueDate, fields.dueDate);
   state.comingSteps = stepsOfTerm(book.scheme, day, state.dueDate);
   state.lastNoticeOn = null;
+  state.noticeLastDay = null;
 }

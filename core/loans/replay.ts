@@ -40,6 +40,7 @@ function apply(book: Book, event: LoanEvent, day: Day) {
       break;
     case 'notice':
       state.lastNoticeOn = day;
+      state.noticeLastDay = event.fields.lastDay;
       break;
     case 'reminder':
       state.lastReminderOn = day;

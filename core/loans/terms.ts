@@ -80,6 +80,7 @@ export function stateAtStart(terms: LoanTerms): LoanState {
     ticketLost: false,
     lastReminderOn: null,
     lastNoticeOn: null,
+    noticeLastDay: null,
     lastEventOn: startDate,
   };
 }

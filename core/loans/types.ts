@@ -79,6 +79,8 @@ export interface LoanState extends Pick<SchemeTerms, 'counting' | 'blockDays' | 
   lastReminderOn: Day | null;
   /** A renewal clears it, since a notice speaks of one due date. */
   lastNoticeOn: Day | null;
+  /** The day until which that notice let the customer pay. */
+  noticeLastDay: Day | null;
   /** The start, until there is an event. */
   lastEventOn: Day;
 }

@@ -138,7 +138,13 @@ export const holdLift = recordRule({
 });
 
 export const notice = recordRule({
-  schema: z.object({...event, kind: z.enum(['overdue', 'auction']), note}),
+  schema: z.object({
+    ...event,
+    kind: z.enum(['overdue', 'auction']),
+    /** The last day to pay that the notice named. */
+    lastDay: field.optional(field.day),
+    note,
+  }),
   heldBy: 'loan',
 });
 

@@ -2,3 +2,6 @@
 export {pdfFile, workbookFile} from './files';
 export * from './model';
 export {isRoll, RECEIPT_SIZES, type PaperSize, type ReceiptSize, type Roll} from './sizes';
+export {customerMessage} from './messages';
+export {schemeInWords} from './schemeWords';
+export {stationeryFor, type Pictures, type Stationery, type StationeryOrder} from './stationery';

@@ -1,17 +1,17 @@
 // A PDF's page size is given before its text is laid out, so the length of a roll is reckoned from the text.
 // The reckoning is generous; if it still falls short, the rest follows on a second page.
 import type {Format} from '@/lib/format';
-import {cellText, isBlank, type Cell} from './model';
-import type {Piece} from './pieces';
-import {PAPERS, type Roll} from './sizes';
+import {cellText, isBlank, type Cell, type Section} from './model';
+import {piecesOf, type Piece} from './pieces';
+import {PAPERS, ROLL_COLUMNS, type Roll} from './sizes';
 
 const MM_PER_POINT = 25.4 / 72;
-const LETTER_EMS = 0.56;
+const LETTER_EMS = 0.54;
 const LINE_EMS = 1.4;
 const LOGO_MM = 18;
 const CODE_MM = 28;
 
-export function pieceLengthMm(piece: Piece, roll: Roll, format: Format): number {
+function pieceLengthMm(piece: Piece, roll: Roll, format: Format): number {
   const {widthMm, marginMm, fontPt} = PAPERS[roll];
   const em = fontPt * MM_PER_POINT;
   const lettersPerLine = (widthMm - 2 * marginMm) / (em * LETTER_EMS);
@@ -53,9 +53,35 @@ export function pieceLengthMm(piece: Piece, roll: Roll, format: Format): number 
         0.6 * em,
       );
     case 'text':
+      return lines([piece.text], piece.small ? 0.85 : 1) + em;
     case 'footer':
       return lines([piece.text]) + LINE_EMS * em;
     case 'signatures':
       return lines(piece.labels) + piece.labels.length * 3.5 * em;
   }
+}
+
+export function sectionLengthMm(section: Section, roll: Roll, format: Format) {
+  return piecesOf(section, ROLL_COLUMNS).reduce(
+    (mm, piece) => mm + pieceLengthMm(piece, roll, format),
+    3 * PAPERS[roll].marginMm,
+  );
+}
+
+/** A phone draws a strip at its own density before shrinking it, so a whole ticket at once could exhaust its memory. */
+const STRIP_MM = 100;
+
+export function stripsOf(section: Section, roll: Roll, format: Format) {
+  const strips: Piece[][] = [];
+  let filled = Infinity;
+  for (const piece of piecesOf(section, ROLL_COLUMNS)) {
+    const length = pieceLengthMm(piece, roll, format);
+    if (filled + length > STRIP_MM) {
+      strips.push([]);
+      filled = 0;
+    }
+    strips[strips.length - 1]?.push(piece);
+    filled += length;
+  }
+  return strips;
 }

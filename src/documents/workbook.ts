@@ -71,7 +71,7 @@ function sheetName(wanted: string, taken: Set<string>) {
   const clean = wanted.replace(/[[\]/\\:*?']/g, ' ').trim();
   let name = clean.slice(0, LONGEST_SHEET_NAME);
   for (let copy = 2; name === '' || taken.has(name.toLowerCase()); copy++) {
-    name = `${clean.slice(0, LONGEST_SHEET_NAME - 6)} ${copy}`;
+    name = `${clean.slice(0, LONGEST_SHEET_NAME - 6)} ${copy}`.trim();
   }
   taken.add(name.toLowerCase());
   return name;

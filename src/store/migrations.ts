@@ -18,6 +18,7 @@ const migrations = [
     'create index recordsByAction on records (actionId)',
     'create index recordsByType on records (type, updatedAt)',
     'create index recordsByTime on records (updatedAt)',
+    `create index incidentsBySubject on records (type, fields ->> 'subjectId') where type = 'incident'`,
     'create index flaggedRecords on records (updatedAt) where flags is not null',
     `create table history (${versionColumns}, primary key (id, actionId))`,
     'create index historyByAction on history (actionId)',

@@ -1,10 +1,9 @@
 import {createFormat, type Format} from '@/lib/format';
+import {qrShape} from '@/lib/qr';
 import type {PageSize} from '@/services';
 import {pictureUri, type Letterhead, type PaperDocument, type Section} from '../model';
-import {piecesOf} from '../pieces';
-import {qrShape} from '@/lib/qr';
-import {pieceLengthMm} from '../rollLength';
-import {isRoll, PAPERS, ROLL_COLUMNS, type PaperSize, type Roll} from '../sizes';
+import {sectionLengthMm} from '../rollLength';
+import {isRoll, PAPERS, type PaperSize, type Roll} from '../sizes';
 import {blocksMarkup, type Setting} from './blocks';
 import {Markup, markup} from './markup';
 import {styleSheet} from './styles';
@@ -40,13 +39,11 @@ ${footer && markup`<footer>${footer}</footer>`}
 }
 
 function rollLengthMm(sections: Section[], roll: Roll, format: Format) {
-  const lengthOf = (section: Section) =>
-    piecesOf(section, ROLL_COLUMNS).reduce(
-      (mm, piece) => mm + pieceLengthMm(piece, roll, format),
-      3 * PAPERS[roll].marginMm,
-    );
   // Never shorter than it is wide, or a printer would turn it on its side.
-  const longest = sections.reduce((mm, section) => Math.max(mm, lengthOf(section)), PAPERS[roll].widthMm + 1);
+  const longest = sections.reduce(
+    (mm, section) => Math.max(mm, sectionLengthMm(section, roll, format)),
+    PAPERS[roll].widthMm + 1,
+  );
   return Math.min(longest, LONGEST_PAGE_MM);
 }
 

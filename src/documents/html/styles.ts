@@ -7,7 +7,7 @@ const FONTS = `-apple-system, Roboto, "Noto Sans", "Noto Sans Devanagari", "Noto
 const common = (ink: Ink) => `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body { color: ${ink.text}; background: ${ink.paper}; font-family: ${FONTS}; line-height: 1.4;
-  font-variant: tabular-nums no-common-ligatures; overflow-wrap: anywhere;
+  font-variant: tabular-nums no-common-ligatures; overflow-wrap: anywhere; text-rendering: geometricPrecision;
   -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
 p, b, td { white-space: pre-line; }
 b, h3, h4, th { font-weight: 600; }
@@ -107,12 +107,16 @@ header p:first-of-type { font-weight: 700; }
 .code { position: absolute; right: -1.5mm; bottom: 0; width: 23.5mm; height: 23.5mm; }
 .stamp { position: absolute; top: 0; right: 0; margin: 0; padding: 0 .4em; font-size: .9em; background: ${BLACK_INK.paper}; }`;
 
-const PAGE_NUMBERS = `@bottom-right { content: counter(page) " / " counter(pages); font: 7pt ${FONTS}; color: ${SHEET_INK.muted}; }`;
+const PAGE_NUMBERS = `@bottom-center { content: counter(page) " / " counter(pages); font: 7pt ${FONTS}; color: ${SHEET_INK.muted}; }`;
 
 export function styleSheet(size: PaperSize, numbered: boolean) {
   const {marginMm, fontPt} = PAPERS[size];
   const thermal = size === 'label' || isRoll(size);
-  const page = `@page { margin: ${marginMm}mm; ${numbered && !thermal ? PAGE_NUMBERS : ''} } html { font-size: ${fontPt}pt; }`;
+  // iOS may ignore a page's margins, so the sides are the body's padding, and there each document pads its own top.
+  const page = `
+@page { margin: ${marginMm}mm 0; ${numbered && !thermal ? PAGE_NUMBERS : ''} }
+html body { padding: 0 ${marginMm}mm; font-size: ${fontPt}pt; }
+@supports (-webkit-touch-callout: none) { article { padding-top: ${marginMm}mm; } }`;
   return (
     page + (thermal ? common(BLACK_INK) + (size === 'label' ? LABEL : ROLL) : common(SHEET_INK) + sheet(SHEET_INK))
   );

@@ -1,0 +1,28 @@
+import {present, type PaperDocument, type Stationery} from '@/documents';
+import type {LoanFile} from '@/store';
+import {loanNumber, totalWeightG} from './common';
+
+/** Goes on the packet in the safe. It carries the ticket's code. */
+export function labelDocument(
+  {t, format, style}: Stationery,
+  {loan, items, packet}: LoanFile,
+  customerName: string,
+): PaperDocument {
+  const {packetNo, place} = packet?.fields ?? {};
+  const {principal, startDate, provisionalNo, loanNo} = loan.fields;
+  const weight = totalWeightG(items);
+  const section = {
+    title: present([packetNo && `${t('paper.packet')} ${packetNo}`, place]).join(' · ') || t('paper.loan'),
+    number: loanNumber(loan),
+    code: provisionalNo,
+    lines: present([
+      customerName,
+      format.money(principal),
+      format.day(startDate),
+      present([t('paper.itemCount', {count: items.length}), weight > 0 && format.weight(weight)]).join(' · '),
+      loanNo && provisionalNo,
+    ]),
+    blocks: [],
+  };
+  return {name: `${t('paper.label')} ${section.number}`, style, sections: [section]};
+}

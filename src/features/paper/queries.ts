@@ -1,0 +1,135 @@
+import {sql} from 'kysely';
+import type {Day} from '@core/dates';
+import type {ShopRecord} from '@core/records';
+import {
+  anyOf,
+  customerLoans,
+  fieldOf,
+  findCustomer,
+  findRecords,
+  loanFiles,
+  recordsById,
+  recordsOfAction,
+  selectLoans,
+  storeQuery,
+  toSummary,
+  type Db,
+  type LoanFile,
+  type LoanSummary,
+  type Page,
+} from '@/store';
+
+export type Customer = ShopRecord<'customer'>;
+
+/** The loans that one action touched, and whose they are. */
+export interface Dealing {
+  actionId: string;
+  branchId: string;
+  files: LoanFile[];
+  customer: Customer | null;
+}
+
+/** A void has no paper of its own: it leads to what it undid. */
+export const dealingOf = storeQuery(
+  'dealingOf',
+  ['loans', 'customers'],
+  async (db: Db, actionId: string, branchIds: string[]): Promise<Dealing | null> => {
+    const records = await recordsOfAction(db, actionId);
+    const voided = records.flatMap(record => (record.type === 'void' ? [record.fields.targetId] : []));
+    const [target] = voided.length === records.length ? await recordsById(db, voided) : [];
+    const shown = target ? await recordsOfAction(db, target.actionId) : records;
+
+    const loanIds = shown.flatMap(({id, type, fields}) =>
+      type === 'loan' ? [id] : 'receiptNo' in fields ? [fields.loanId] : [],
+    );
+    const files = (await loanFiles(db, loanIds))
+      .filter(({loan}) => branchIds.includes(loan.fields.branchId))
+      .sort((a, b) =>
+        a.loan.fields.startDate + a.loan.updatedAt < b.loan.fields.startDate + b.loan.updatedAt ? -1 : 1,
+      );
+    if (!files[0]) {
+      return null;
+    }
+    const {branchId, customerId} = files[0].loan.fields;
+    return {actionId: target?.actionId ?? actionId, branchId, files, customer: await findCustomer(db, customerId)};
+  },
+);
+
+/** Each time that this action's paper left a phone. */
+export const copiesOf = storeQuery('copiesOf', ['incident'], (db: Db, actionId: string) =>
+  db
+    .selectFrom('records')
+    .select(['id', fieldOf('detail').as('outlet')])
+    .where('type', '=', sql.lit('incident'))
+    .where(fieldOf('subjectId'), '=', actionId)
+    .where(fieldOf('kind'), '=', 'printed')
+    .execute(),
+);
+
+export interface CustomerAccount {
+  customer: Customer;
+  /** Newest first. */
+  files: LoanFile[];
+}
+
+export const accountOf = storeQuery(
+  'accountOf',
+  ['loans', 'customers'],
+  async (db: Db, customerId: string, branchIds: string[]): Promise<CustomerAccount | null> => {
+    const customer = await findCustomer(db, customerId);
+    if (!customer) {
+      return null;
+    }
+    const ids = (await customerLoans(db, customer.id, branchIds))
+      .filter(loan => loan.standing !== 'void')
+      .map(loan => loan.id);
+    const files = new Map((await loanFiles(db, ids)).map(file => [file.loan.id, file]));
+    return {customer, files: ids.flatMap(id => files.get(id) ?? [])};
+  },
+);
+
+/** Longest overdue first. */
+export const overdueLoans = storeQuery(
+  'overdueLoansForNotices',
+  ['loans', 'customers'],
+  async (db: Db, branchId: string, dueBefore: Day, onlyUnnoticed: boolean, page: Page) => {
+    const rows = await selectLoans(db)
+      .where('loans.branchId', '=', branchId)
+      .where('loans.standing', '=', 'open')
+      .where('loans.dueDate', '<', dueBefore)
+      .$if(onlyUnnoticed, query => query.where(sql`loans.state ->> 'lastNoticeOn'`, 'is', null))
+      .orderBy('loans.dueDate')
+      .orderBy('loans.id')
+      .limit(page.limit)
+      .offset(page.offset)
+      .execute();
+    return rows.map(toSummary);
+  },
+);
+
+export interface Addressee {
+  loan: LoanSummary;
+  file: LoanFile;
+  customer: Customer | null;
+}
+
+/** Those of these loans that are still overdue. */
+export const addresseesOf = storeQuery(
+  'addresseesOf',
+  ['loans', 'customers'],
+  async (db: Db, loanIds: string[], dueBefore: Day) => {
+    const rows = await selectLoans(db).where('loans.id', 'in', anyOf(loanIds)).orderBy('loans.number').execute();
+    const loans = rows.filter(row => row.standing === 'open' && row.dueDate < dueBefore).map(toSummary);
+    const files = new Map((await loanFiles(db, loanIds)).map(file => [file.loan.id, file]));
+    const people = await findRecords(
+      db,
+      'customer',
+      loans.map(loan => loan.customerId),
+    );
+    const customers = new Map(people.map(customer => [customer.id, customer]));
+    return loans.flatMap((loan): Addressee[] => {
+      const file = files.get(loan.id);
+      return file ? [{loan, file, customer: customers.get(loan.customerId) ?? null}] : [];
+    });
+  },
+);
