@@ -1,4 +1,5 @@
 // The one way in for records, whether an action made them or the server sent them.
+import equal from 'fast-deep-equal';
 import {isNewer, type Change} from '@core/records';
 import {anyOf, groupBy, putRows} from './bulk';
 import {derive} from './derive';
@@ -14,16 +15,24 @@ async function readVersions(tx: Tx, table: 'records' | 'history', ids: Iterable<
  * so the order in which versions arrive changes nothing.
  */
 async function reviseVersions(tx: Tx, ids: string[], revise: (id: string, held: Change[]) => Change[]) {
-  const before = await readVersions(tx, 'records', ids);
-  const knownIds = before.map(record => record.id);
+  const current = await readVersions(tx, 'records', ids);
+  const knownIds = current.map(record => record.id);
   const older = knownIds.length > 0 ? await readVersions(tx, 'history', knownIds) : [];
-  const held = groupBy([...before, ...older], version => version.id);
+  const heldById = groupBy([...current, ...older], version => version.id);
 
+  const before: Change[] = [];
   const winners: Change[] = [];
   const losers: Change[] = [];
   const gone: string[] = [];
   for (const id of ids) {
-    const [winner, ...rest] = revise(id, held.get(id) ?? []).sort((a, b) => (isNewer(a, b) ? -1 : 1));
+    const held = heldById.get(id) ?? [];
+    const revised = revise(id, held);
+    // A phone's own work comes back in a pull, and need not be replayed or redrawn again.
+    if (revised.length === held.length && equal(revised.map(toRow), held.map(toRow))) {
+      continue;
+    }
+    before.push(...held.slice(0, 1));
+    const [winner, ...rest] = revised.sort((a, b) => (isNewer(a, b) ? -1 : 1));
     if (winner) {
       winners.push(winner);
       losers.push(...rest);
@@ -32,8 +41,11 @@ async function reviseVersions(tx: Tx, ids: string[], revise: (id: string, held: 
     }
   }
 
-  if (older.length > 0) {
-    await tx.deleteFrom('history').where('id', 'in', anyOf(knownIds)).execute();
+  if (older.length > 0 && before.length > 0) {
+    await tx
+      .deleteFrom('history')
+      .where('id', 'in', anyOf(before.map(record => record.id)))
+      .execute();
   }
   if (gone.length > 0) {
     await tx.deleteFrom('records').where('id', 'in', anyOf(gone)).execute();

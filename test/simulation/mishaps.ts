@@ -40,15 +40,13 @@ export const mishaps = {
   },
   'clock put right': {weight: 12, befall: setClock(() => 0)},
   'signed in afresh': {weight: 3, befall: (world, phone) => connectAgain(world, [phone])},
-  'backup taken or restored': {
-    weight: 3,
-    async befall(world) {
-      const {restore} = world;
-      world.restore = restore ? null : await snapshotRecords(world.databaseUrl);
-      if (restore) {
-        await restore();
-        await connectAgain(world, world.phones);
-      }
-    },
-  },
 };
+
+/** The server forgets all that happens during the job, and every phone must sign in again. */
+export async function losingToBackup(world, job) {
+  const restore = await snapshotRecords(world.databaseUrl);
+  await job();
+  await restore();
+  world.countFault('server restored from a backup');
+  await connectAgain(world, world.phones);
+}

@@ -5,7 +5,7 @@ import {toChange} from '@/store';
 import {query, scratchDatabase} from '../support/postgres';
 import {audit} from './audit';
 import {diceFor} from './dice';
-import {connect, HOUR, mishaps} from './mishaps';
+import {connect, HOUR, losingToBackup, mishaps} from './mishaps';
 import {moves} from './moves';
 import {openShopFor, reinstateStaff} from './moves/office';
 import {phonesAtRest, simulatedNetwork} from './network';
@@ -66,11 +66,11 @@ async function step(world) {
   const {dice, network} = world;
   world.time += dice.between(1, dice.pick([200, 60_000, 60_000, HOUR, 30 * HOUR]));
   const phone = dice.pick(world.phones);
-  for (let left = dice.between(1, 4); left > 0 && world.saved.length < world.steps; left--) {
+  for (let left = dice.between(1, 9); left > 0 && world.saved.length < world.steps; left--) {
     world.time += dice.between(10, 5000);
     await playMove(world, phone);
   }
-  if (dice.chance(0.1)) {
+  if (dice.chance(0.15)) {
     const name = dice.row(mishaps);
     world.countFault(name);
     await mishaps[name].befall(world, dice.pick(world.phones));
@@ -83,6 +83,21 @@ async function step(world) {
     world.time += dice.between(1, 300);
     await network.move();
   }
+}
+
+async function trade(world) {
+  const {dice, steps} = world;
+  async function upTo(actions: number) {
+    while (world.saved.length < Math.min(actions, steps)) {
+      await step(world);
+    }
+  }
+  world.network.calm = false;
+  if (dice.chance(0.3)) {
+    await upTo(dice.between(0, steps / 2));
+    await losingToBackup(world, () => upTo(world.saved.length + dice.between(1, 150)));
+  }
+  await upTo(steps);
 }
 
 async function syncAll(phones) {
@@ -136,10 +151,7 @@ export async function openSimulation() {
     Object.assign(world, {network: simulatedNetwork(world), countFault: name => count(faults, name)});
     try {
       await setUp(world);
-      world.network.calm = false;
-      while (world.saved.length < steps) {
-        await step(world);
-      }
+      await trade(world);
       world.saved.forEach(deed => count(actions, deed.move) && deed.records.forEach(({type}) => count(types, type)));
       await quieten(world);
       for await (const breach of audit(world)) {

@@ -9,8 +9,8 @@ export const anyMethod = ({dice}) => dice.pick(['cash', 'cash', 'cash', 'bank', 
 export const inCash = (method: string, amount: number) => (method === 'cash' ? amount : 0);
 
 /** Half the time every phone goes for the same few rows, so that they often collide. */
-async function anyRow({db, dice}, table: string, condition) {
-  const from = dice.chance(0.5) ? dice.pick(['0', '8']) : dice.hex(2);
+async function anyRow({db, dice, world}, table: string, condition) {
+  const from = dice.chance(0.5) ? (Math.floor(world.saved.length / 40) % 16).toString(16) : dice.hex(2);
   const {rows} =
     await sql`select * from ${sql.table(table)} where id >= ${from} and ${condition} order by id limit 1`.execute(db);
   return rows[0];
