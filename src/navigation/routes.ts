@@ -2,6 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Day} from '@core/dates';
+import type {Method} from '@core/records';
 
 type OfLoan = {loanId: string};
 type OfCustomer = {customerId: string};
@@ -21,7 +22,7 @@ export type Routes = {
   Loans: {filter?: LoanFilter} | undefined;
   Loan: OfLoan;
   TakePayment: OfLoan;
-  Release: OfLoan;
+  Release: OfLoan & {method?: Method};
   Renew: OfLoan;
 
   NewLoan: {customerId?: string} | undefined;

@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+import type {LoanStep} from '@core/loans';
+import type {EventType, Provenance} from '@core/records';
+import {useFormat} from '@/lib/useFormat';
+import {useRoutes} from '@/navigation/routes';
+import type {LoanView} from '@/parts/loan';
+import {useCounter} from '@/session/hooks';
+import type {Tone} from '@/theme';
+import {Card, Pill, present, Trail, type TrailEntry} from '@/ui';
+import {tellStep} from '../eventWords';
+
+const TONES: Partial<Record<EventType, Tone>> = {
+  payment: 'success',
+  release: 'success',
+  itemRelease: 'success',
+  notice: 'warning',
+  lostTicket: 'warning',
+  forfeit: 'danger',
+  hold: 'danger',
+  void: 'danger',
+};
+
+/** Everything that has happened to a loan, newest first. */
+export function Timeline({loan}: {loan: LoanView}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {nameOf} = useCounter();
+  const routes = useRoutes();
+  const {file, state, steps} = loan;
+
+  const voidMark = (voided: boolean) => ({struck: voided, extra: voided && <Pill label={t('loans.status.void')} />});
+  const openReceipt =
+    ({actionId}: Provenance) =>
+    () =>
+      routes.navigate('Receipt', {actionId});
+  const whenAndWho = (day: string, {staffId, approvedBy}: Provenance) =>
+    present([
+      format.day(day),
+      nameOf(staffId),
+      approvedBy && t('loans.history.approvedBy', {name: nameOf(approvedBy)}),
+    ]).join(' · ');
+
+  function entryOf(step: LoanStep): TrailEntry {
+    const {event} = step;
+    const {id, fields} = event;
+    const {title, facts = []} = tellStep(t, step, loan);
+    const item = 'itemId' in fields && file.items.find(one => one.id === fields.itemId)?.fields.description;
+    const receiptNo = 'receiptNo' in fields && (fields.receiptNo ?? fields.provisionalNo);
+    const paper = present([receiptNo, 'method' in fields && t(`common.method.${fields.method}`)]).join(' · ');
+    const repeated = state.anomalies.some(
+      ({kind, recordId}) => recordId === id && (kind === 'secondClose' || kind === 'secondSettlement'),
+    );
+    const lines = [item, ...facts, repeated && t('loans.history.repeat'), whenAndWho(step.day, event), paper];
+    return {
+      id,
+      title,
+      detail: present(lines).join('\n'),
+      tone: TONES[event.type] ?? 'info',
+      onPress: receiptNo ? openReceipt(event) : undefined,
+      ...voidMark(step.voidedBy !== null),
+    };
+  }
+
+  const {isOldEntry, principal} = file.loan.fields;
+  const made: TrailEntry = {
+    id: file.loan.id,
+    title: t(isOldEntry ? 'loans.history.broughtIn' : 'loans.history.lent', {amount: principal}),
+    detail: whenAndWho(state.startDate, file.loan),
+    onPress: openReceipt(file.loan),
+    ...voidMark(state.standing === 'void'),
+  };
+  return (
+    <Card>
+      <Trail entries={[made, ...steps.map(entryOf)].reverse()} />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRoutes, type ScreenProps} from '@/navigation/routes';
+import {LoanWarnings, WithLoan, type LoanView} from '@/parts/loan';
+import {Page, Tabs} from '@/ui';
+import {BalanceCard} from '../components/BalanceCard';
+import {InterestWorking} from '../components/InterestWorking';
+import {LoanShortcuts} from '../components/LoanShortcuts';
+import {LoanTerms} from '../components/LoanTerms';
+import {PledgedItems} from '../components/PledgedItems';
+import {RedeemLater} from '../components/RedeemLater';
+import {Timeline} from '../components/Timeline';
+import {useLoanMenu} from '../components/useLoanMenu';
+
+const TABS = {
+  overview: [LoanWarnings, BalanceCard, LoanShortcuts, PledgedItems, LoanTerms],
+  interest: [InterestWorking, RedeemLater],
+  history: [Timeline],
+};
+type Tab = keyof typeof TABS;
+
+function LoanPage({loan}: {loan: LoanView}) {
+  const {t} = useTranslation();
+  const routes = useRoutes();
+  const [tab, setTab] = useState<Tab>('overview');
+  const {id: loanId, number, standing} = loan.summary;
+  const tabs = (Object.keys(TABS) as Tab[]).map(value => ({value, label: t(`loans.tab.${value}`)}));
+  const takePayment = {label: t('loans.action.takePayment'), onPress: () => routes.navigate('TakePayment', {loanId})};
+  const release = {label: t('loans.action.release'), onPress: () => routes.navigate('Release', {loanId})};
+  return (
+    <Page
+      title={number}
+      menu={useLoanMenu(loan)}
+      top={<Tabs label={t('loans.loan')} options={tabs} value={tab} onChange={setTab} />}
+      scrollKey={tab}
+      action={standing === 'open' ? takePayment : standing === 'paid' && release}>
+      {TABS[tab].map((Part, index) => (
+        <Part key={index} loan={loan} />
+      ))}
+    </Page>
+  );
+}
+
+export function LoanScreen({route}: ScreenProps<'Loan'>) {
+  const {t} = useTranslation();
+  return (
+    <WithLoan loanId={route.params.loanId} title={t('loans.loan')} Frame={Page}>
+      {loan => <LoanPage loan={loan} />}
+    </WithLoan>
+  );
+}

@@ -1,0 +1,80 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRemembered} from '@/lib/useRemembered';
+import type {LoanFilter, ScreenProps} from '@/navigation/routes';
+import {LoanRow} from '@/parts/loan';
+import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
+import {CheckRow, FilterChips, Page, PagedList, RowGroup, Sheet} from '@/ui';
+import {LOAN_FILTERS, LOAN_ORDERS, loanCounts, loansPage} from '../queries';
+
+// Most shops have none of these, so their chips appear only when there is something behind them.
+const RARE: LoanFilter[] = ['paid', 'void'];
+
+export function LoansScreen({route, navigation}: ScreenProps<'Loans'>) {
+  const {t} = useTranslation();
+  const {branch, today, settings} = useCounter();
+  const [lastFilter, rememberFilter] = useRemembered('loanFilter', LOAN_FILTERS);
+  const [order, setOrder] = useRemembered('loanOrder', LOAN_ORDERS);
+  const [sorting, setSorting] = useState(false);
+  const filter = route.params?.filter ?? lastFilter;
+  const scope = {branchId: branch.id, today, graceDays: settings.graceDays};
+  const loans = usePagedQuery(loansPage, scope, filter, order);
+  const counts = useStoreQuery(loanCounts, scope).data;
+
+  function choose(chosen: LoanFilter) {
+    rememberFilter(chosen);
+    navigation.setParams({filter: undefined});
+  }
+
+  const chips = LOAN_FILTERS.filter(value => !RARE.includes(value) || value === filter || counts?.get(value)).map(
+    value => ({value, label: t(`loans.filter.${value}`), count: counts?.get(value)}),
+  );
+  const newLoan = {label: t('loans.newLoan'), icon: 'plus', onPress: () => navigation.navigate('NewLoan')} as const;
+  const showAll = {label: t('loans.list.showAll'), onPress: () => choose('all')};
+  const noneYet = counts?.get('all') === 0;
+  return (
+    <Page
+      root
+      scroll={false}
+      title={t('loans.title')}
+      buttons={[
+        {icon: 'magnify', label: t('common.search'), onPress: () => navigation.navigate('Search')},
+        {icon: 'swap-vertical', label: t('loans.order.label'), onPress: () => setSorting(true)},
+      ]}
+      top={<FilterChips label={t('loans.filter.label')} options={chips} value={filter} onChange={choose} />}
+      action={!noneYet && newLoan}>
+      <PagedList
+        key={filter + order}
+        query={loans}
+        keyOf={loan => loan.id}
+        renderRow={loan => <LoanRow loan={loan} onPress={() => navigation.navigate('Loan', {loanId: loan.id})} />}
+        empty={
+          noneYet
+            ? {icon: 'ring', title: t('loans.list.none'), message: t('loans.list.noneHint'), action: newLoan}
+            : {
+                icon: 'filter-outline',
+                title: t('loans.list.noMatch'),
+                message: t('loans.list.noMatchHint'),
+                action: showAll,
+              }
+        }
+      />
+      <Sheet open={sorting} title={t('loans.order.label')} onClose={() => setSorting(false)}>
+        <RowGroup>
+          {LOAN_ORDERS.map(value => (
+            <CheckRow
+              key={value}
+              single
+              title={t(`loans.order.${value}`)}
+              checked={value === order}
+              onChange={() => {
+                setOrder(value);
+                setSorting(false);
+              }}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </Page>
+  );
+}

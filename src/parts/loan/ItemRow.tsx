@@ -1,0 +1,21 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ShopRecord} from '@core/records';
+import {useFormat} from '@/lib/useFormat';
+import {Row} from '@/ui';
+
+/** A pledged item, with all that tells it from another. */
+export function ItemRow({item: {fields}, trailing}: {item: ShopRecord<'item'>; trailing?: ReactNode}) {
+  const {t} = useTranslation();
+  const {weight} = useFormat();
+  const marks = [
+    fields.category,
+    fields.weightG && weight(fields.weightG),
+    fields.stoneWeightG && t('loans.items.stones', {weight: weight(fields.stoneWeightG)}),
+    fields.purity,
+    `${fields.brand} ${fields.model}`.trim(),
+    fields.serial,
+  ];
+  const lines = [marks.filter(Boolean).join(' · '), t('loans.items.value', {amount: fields.appraisedValue})];
+  return <Row icon="tag-outline" title={fields.description} subtitle={lines.join('\n').trim()} trailing={trailing} />;
+}

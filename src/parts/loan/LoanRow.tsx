@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '@/lib/useFormat';
+import type {LoanSummary} from '@/store';
+import {Avatar, Row} from '@/ui';
+import {StatusPill} from './StatusPill';
+
+interface Props {
+  loan: LoanSummary;
+  /** Leads with the goods, where the customer is already named above. */
+  byItem?: boolean;
+  actions?: ReactNode;
+  onPress(): unknown;
+}
+
+/** Shows the principal still out, or for a closed loan what was lent. */
+export function LoanRow({loan, byItem, actions, onPress}: Props) {
+  const {t} = useTranslation();
+  const {money} = useFormat();
+  const {firstItem, itemCount, closedOn} = loan;
+  const goods = itemCount > 1 ? t('loans.row.moreItems', {item: firstItem, more: itemCount - 1}) : firstItem;
+  const when = closedOn ? t('loans.row.closed', {day: closedOn}) : t('loans.row.due', {day: loan.dueDate});
+  return (
+    <Row
+      leading={byItem ? undefined : <Avatar name={loan.customerName} />}
+      title={byItem ? goods : loan.customerName}
+      subtitle={`${loan.number}\n${when}`}
+      value={loan.needsUpdate ? t('loans.row.needsUpdate') : money(closedOn ? loan.lent : loan.principal)}
+      trailing={<StatusPill loan={loan} />}
+      actions={actions}
+      onPress={onPress}
+    />
+  );
+}
