@@ -31,8 +31,6 @@ export const [AccountProvider, useAccount] = requiredContext<Account>('the accou
 export const [ShopProvider, useShop] = requiredContext<Shop>('the shop');
 export const [CounterProvider, useCounter] = requiredContext<Counter>('the counter');
 export const [ApprovalProvider, useApproval] = requiredContext<AskApproval>('approvals');
-/** True while the PIN lock covers the counter. */
-export const [LockedProvider, useLocked] = requiredContext<boolean>('the lock');
 
 export function useAccess() {
   const account = useAccount();

@@ -19,6 +19,8 @@ interface Options<Result, Input> {
   /** A refusal that names one of its fields is shown there. Any other is a toast. */
   form?: Form;
   onDone?(result: Result, input: Input): void;
+  /** Shows a failure somewhere other than in a toast. */
+  onFailure?(message: string): void;
 }
 
 // The second tap of a double tap can land after a quick save, while its screen is still sliding away.
@@ -29,7 +31,7 @@ class NotApproved extends Error {}
 /** Runs something that saves, once per tap or double tap, and tells the user if it fails. */
 export function useAttempt<Input, Result>(
   attempt: (actionId: string, input: Input) => Promise<Result>,
-  {form, onDone}: Options<Result, Input> = {},
+  {form, onDone, onFailure = toast.error}: Options<Result, Input> = {},
 ) {
   const {crypto, crashes, clock} = useServices();
   const [busy, setBusy] = useState(false);
@@ -40,13 +42,13 @@ export function useAttempt<Input, Result>(
       if (error.field && form && form.getValues(error.field as never) !== undefined) {
         form.setError(error.field as never, {message: error.text}, {shouldFocus: true});
       } else {
-        toast.error(error.text);
+        onFailure(error.text);
       }
     } else if (error instanceof ServerError) {
-      toast.error(serverErrorText(error));
+      onFailure(serverErrorText(error));
     } else if (!(error instanceof NotApproved)) {
       crashes.record(withoutUserData(error));
-      toast.error(t('session.nothingSaved'));
+      onFailure(t('session.nothingSaved'));
     }
   }
 

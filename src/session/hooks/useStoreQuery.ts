@@ -1,23 +1,9 @@
-import {NavigationContext} from '@react-navigation/native';
 import {keepPreviousData, useInfiniteQuery, useQuery} from '@tanstack/react-query';
-import {useCallback, useContext, useSyncExternalStore} from 'react';
+import {useInFront} from '@/lib/useInFront';
 import type {Page, StoreQuery} from '@/store';
 import {useShop} from './contexts';
 
 const PAGE_SIZE = 50;
-
-/** A covered screen stops reading, so that it never delays the one in front. It catches up when it is back. */
-function useInFront() {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (changed: () => void) => {
-      const stops = [navigation?.addListener('focus', changed), navigation?.addListener('blur', changed)];
-      return () => stops.forEach(stop => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
 
 function useOptions(query: Pick<StoreQuery<never, unknown>, 'key' | 'reads'>, args: unknown[]) {
   return {
@@ -25,6 +11,7 @@ function useOptions(query: Pick<StoreQuery<never, unknown>, 'key' | 'reads'>, ar
     meta: {reads: query.reads},
     staleTime: Infinity,
     retry: false,
+    // A covered screen stops reading, so that it never delays the one in front. It catches up when it is back.
     subscribed: useInFront(),
   };
 }

@@ -1,0 +1,23 @@
+import {CrashGuard} from '@/features/app/CrashGuard';
+import {Entrance} from '@/features/auth/components/Entrance';
+import {ServicesProvider} from '@/lib/useServices';
+import {Navigator} from '@/navigation/Navigator';
+import type {Services} from '@/services';
+import {KitProvider} from '@/ui';
+
+export function App({services}: {services: Services}) {
+  return (
+    <ServicesProvider value={services}>
+      <KitProvider>
+        <CrashGuard>
+          <Entrance>
+            {/* A screen's crash leads back to Home without asking for the PIN again. */}
+            <CrashGuard>
+              <Navigator />
+            </CrashGuard>
+          </Entrance>
+        </CrashGuard>
+      </KitProvider>
+    </ServicesProvider>
+  );
+}

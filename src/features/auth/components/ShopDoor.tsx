@@ -1,0 +1,71 @@
+import {useCallback, useState, type ReactNode} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {FormatProvider} from '@/lib/useFormat';
+import {chosenBranchId, holdsBranch, peopleAt} from '@/session';
+import {useShop, useStoreQuery, useSyncStatus} from '@/session/hooks';
+import {OpenCounter} from '@/session/providers/OpenCounter';
+import {shopDirectory} from '@/store';
+import {Covered} from '@/ui';
+import {DownloadScreen} from '../screens/DownloadScreen';
+import {OpeningScreen} from '../screens/OpeningScreen';
+import {PinScreen} from '../screens/PinScreen';
+import {SetUpScreen} from '../screens/SetUpScreen';
+import {useIdleLock} from '../useIdleLock';
+import {Approvals} from './Approvals';
+
+function Unlocking({children}: {children: ReactNode}) {
+  const shop = useShop();
+  const directory = useStoreQuery(shopDirectory).data;
+  const chosen = useStoreQuery(chosenBranchId).data;
+  const [{staffId, locked}, setWorking] = useState({staffId: '', locked: true});
+  const unlock = (id: string) => setWorking({staffId: id, locked: false});
+  const lock = useCallback(() => {
+    Keyboard.dismiss();
+    setWorking(working => ({...working, locked: true}));
+  }, []);
+  const noteUse = useIdleLock(!locked, lock);
+
+  const branchId = chosen && holdsBranch(shop, chosen) ? chosen : shop.identity.branchId;
+  const branch = directory?.branches.find(({id}) => id === branchId) ?? directory?.branches[0];
+  if (!directory || !branch || chosen === undefined) {
+    return <OpeningScreen />;
+  }
+  const owner = directory.people.find(({id}) => id === shop.identity.ownerId);
+  if (owner?.fields.pinHash === '') {
+    return <SetUpScreen onDone={() => unlock(owner.id)} />;
+  }
+
+  const people = peopleAt(directory, branch.id);
+  const person = people.find(({id}) => id === staffId);
+  // Someone deactivated or moved in mid-shift must enter their PIN again if they come back.
+  if (!person && !locked) {
+    setWorking({staffId: '', locked: true});
+  }
+  const {currency, grouping} = directory.settings;
+  return (
+    <FormatProvider currency={currency} grouping={grouping} timeZone={branch.fields.timeZone}>
+      {person && (
+        // Kept mounted behind the lock, so the same person finds a half-filled form as they left it.
+        <View
+          key={`${person.id} ${person.fields.role} ${branch.id}`}
+          style={locked ? styles.hidden : styles.shown}
+          onTouchStart={noteUse}
+          onPointerDown={noteUse}
+          onFocus={noteUse}>
+          <Covered.Provider value={locked}>
+            <OpenCounter directory={directory} person={person} branch={branch} lock={lock}>
+              <Approvals>{children}</Approvals>
+            </OpenCounter>
+          </Covered.Provider>
+        </View>
+      )}
+      {locked && <PinScreen shopName={directory.settings.name} branch={branch} people={people} onUnlock={unlock} />}
+    </FormatProvider>
+  );
+}
+
+export function ShopDoor({children}: {children: ReactNode}) {
+  return useSyncStatus().ready ? <Unlocking>{children}</Unlocking> : <DownloadScreen />;
+}
+
+const styles = StyleSheet.create({shown: {flex: 1}, hidden: {display: 'none'}});

@@ -1,0 +1,72 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {withoutUserData} from '@core/crashReport';
+import type {ShopRecord} from '@core/records';
+import {noteIncident} from '@/session';
+import {useShop} from '@/session/hooks';
+import {Button, GlowPage, Avatar, Stack, Text, BrandMark} from '@/ui';
+import {PeopleList} from '../components/PeopleList';
+import {PinEntry} from '../components/PinEntry';
+import {ForgotPinScreen} from './ForgotPinScreen';
+
+interface Props {
+  shopName: string;
+  branch: ShopRecord<'branch'>;
+  people: ShopRecord<'staff'>[];
+  onUnlock(staffId: string): void;
+}
+
+export function PinScreen({shopName, branch, people, onUnlock}: Props) {
+  const {t} = useTranslation();
+  const shop = useShop();
+  const [pickedId, pick] = useState<string | null>(null);
+  const [forgot, setForgot] = useState(false);
+  const person = people.find(({id}) => id === pickedId);
+
+  if (!person) {
+    return (
+      <GlowPage>
+        <BrandMark />
+        <Stack gap="xs">
+          <Text role="heading" variant="headline">
+            {t('auth.pin.who')}
+          </Text>
+          <Text color="muted">{`${shopName} · ${branch.fields.name}`}</Text>
+        </Stack>
+        <PeopleList people={people} onPick={pick} />
+      </GlowPage>
+    );
+  }
+
+  const unlock = () => {
+    onUnlock(person.id);
+    noteIncident({shop, staffId: person.id, branchId: branch.id}, {kind: 'unlock', subjectId: person.id}).catch(
+      (error: unknown) => shop.services.crashes.record(withoutUserData(error)),
+    );
+  };
+  if (forgot) {
+    return <ForgotPinScreen onDone={unlock} onCancel={() => setForgot(false)} />;
+  }
+  return (
+    <GlowPage centred>
+      <Stack align="center" gap="sm">
+        <Avatar name={person.fields.name} size={80} />
+        <Text role="heading" variant="headline" align="center">
+          {t('auth.pin.greeting', {name: person.fields.name})}
+        </Text>
+        <Text color="muted">{t('auth.pin.enter')}</Text>
+      </Stack>
+      <PinEntry key={person.id} person={person} branchId={branch.id} onRight={unlock} />
+      <Stack gap="xs" align="center">
+        <Button variant="plain" label={t('auth.pin.someoneElse')} onPress={() => pick(null)} />
+        {person.id === shop.identity.ownerId ? (
+          <Button variant="plain" label={t('auth.forgot.link')} onPress={() => setForgot(true)} />
+        ) : (
+          <Text variant="small" color="muted" align="center">
+            {t('auth.forgot.askOwner')}
+          </Text>
+        )}
+      </Stack>
+    </GlowPage>
+  );
+}
