@@ -1,70 +1,97 @@
 import {isPhoneNumber, phoneKey} from '@core/phone';
-import type {FieldsInput, ShopRecord} from '@core/records';
+import type {Fields} from '@core/records';
 import {perform, Refusal, type Shift, type Work} from '@/session';
-import {customersWithPhone, findCustomer} from '@/store';
+import {customersWithPhone, findCustomer, findRecords} from '@/store';
+import {hasLoans} from './queries';
 
-type SetByTheApp = `created${'At' | 'By' | 'In' | 'On'}` | 'importBatchId' | 'duplicateOf' | 'mergedInto';
+type Bookkeeping =
+  'createdAt' | 'createdBy' | 'createdIn' | 'createdOn' | 'importBatchId' | 'duplicateOf' | 'mergedInto';
+export type CustomerDetails = Omit<Fields<'customer'>, Bookkeeping>;
 
 /** The id of a stored customer edits them, and keeps what is left out. Any other id is given to a new one. */
-export type CustomerDetails = Omit<FieldsInput<'customer'>, SetByTheApp> & {id?: string};
+export type CustomerInput = Partial<CustomerDetails> & {id?: string};
 
-async function checkPhones(work: Work, details: CustomerDetails, stored: ShopRecord<'customer'> | null) {
+const trimmed = (input: CustomerInput): CustomerInput =>
+  Object.fromEntries(
+    Object.entries(input)
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => [name, typeof value === 'string' ? value.trim() : value]),
+  );
+
+/** Gives true if their own number changes. */
+async function checkPhones(work: Work, details: Partial<CustomerDetails>, before?: CustomerDetails) {
   for (const field of ['phone', 'contactPhone'] as const) {
-    const number = details[field];
-    if (number && number !== stored?.fields[field] && !isPhoneNumber(number)) {
+    const typed = details[field];
+    if (typed && typed !== before?.[field] && !isPhoneNumber(typed)) {
       throw new Refusal('problems.badPhone', {field});
     }
   }
   const {country} = work.settings;
-  const {phone = ''} = details;
-  // Two phones may have registered one number offline. Either customer can still be edited until they are merged.
-  if (phoneKey(phone, country) !== phoneKey(stored?.fields.phone ?? '', country)) {
-    const [other] = await customersWithPhone(work.db, phone, country);
-    if (other) {
-      throw new Refusal('customers.refusal.phoneTaken', {
-        field: 'phone',
-        values: {name: other.name, customerId: other.id},
-      });
-    }
+  if (details.phone === undefined || phoneKey(details.phone, country) === phoneKey(before?.phone ?? '', country)) {
+    return false;
   }
+  const [holder] = await customersWithPhone(work.db, details.phone, country);
+  if (holder) {
+    throw new Refusal('customers.duplicatePhone', {field: 'phone', values: {name: holder.name}});
+  }
+  return true;
 }
 
-const trimmed = (details: CustomerDetails) =>
-  Object.fromEntries(
-    Object.entries(details)
-      .filter(([, value]) => value !== undefined)
-      .map(([name, value]) => [name, typeof value === 'string' ? value.trim() : value]),
-  ) as CustomerDetails;
+/** Anyone may add an ID. Taking one off the record needs the right to see it. */
+const removesId = (
+  before: CustomerDetails,
+  {idNumber = before.idNumber, idPhotoKeys = before.idPhotoKeys}: Partial<CustomerDetails>,
+) =>
+  (before.idNumber !== '' && idNumber !== before.idNumber) ||
+  before.idPhotoKeys.some(key => !idPhotoKeys.includes(key));
 
-export function saveCustomer(shift: Shift, actionId: string, input: CustomerDetails) {
-  return perform(shift, actionId, async work => {
-    const {id, ...details} = trimmed(input);
-    const stored = id ? await findCustomer(work.db, id) : null;
-    await checkPhones(work, details, stored);
-    if (stored) {
-      work.edit(stored, details);
-    } else {
+/** Gives the customer's id. By default that is the action's, so that a repeat names the same customer. */
+export async function saveCustomer(shift: Shift, actionId: string, input: CustomerInput) {
+  const {id = actionId, ...details} = trimmed(input);
+  await perform(shift, actionId, async work => {
+    const customer = await findCustomer(work.db, id);
+    const newNumber = await checkPhones(work, details, customer?.fields);
+    if (!customer) {
       const origin = {
         createdAt: work.now(),
         createdBy: work.person.id,
         createdIn: work.branch.id,
         createdOn: work.today,
       };
-      work.put('customer', {...details, ...origin}, id);
+      work.put('customer', {name: '', ...details, ...origin}, id);
+      return;
     }
+    if (removesId(customer.fields, details)) {
+      work.require('idPhotos');
+    }
+    work.edit(customer, newNumber ? {...details, duplicateOf: null} : details);
   });
+  return id;
 }
 
 export function deleteCustomer(shift: Shift, actionId: string, {customerId}: {customerId: string}) {
   return perform(shift, actionId, async work => {
-    const customer = await findCustomer(work.db, customerId);
-    if (!customer) {
-      throw new Refusal('customers.refusal.notFound');
+    const id = (await findCustomer(work.db, customerId))?.id;
+ if (!id) {
+ throw new Refusal('customers.gone');
+}
+    if (await hasLoans(work.db, id)) {
+      throw new Refusal('customers.hasLoans');
     }
-    const loans = work.db.selectFrom('loans').select('id').where('customerId', '=', customer.id);
-    if (await loans.limit(1).executeTakeFirst()) {
-      throw new Refusal('customers.refusal.hasLoans');
-    }
-    work.remove(customer);
+    // Those merged into this customer go too, or they would stand in the list again.
+    const held = await work.db.selectFrom('customers').select('id').where('holderId', '=', id).execute();
+    const records = await findRecords(
+      work.db,
+      'customer',
+      held.map(row => row.id),
+    );
+    records.forEach(record => work.remove(record));
+  });
+}
+
+/** Puts on record that this person is about to see a customer's ID number and photos. */
+export function revealId(shift: Shift, actionId: string, {customerId}: {customerId: string}) {
+  return perform(shift, actionId, work => {
+    work.put('incident', {kind: 'idRevealed', subjectId: customerId, branchId: work.branch.id, date: work.today});
   });
 }

@@ -1,0 +1,3 @@
+export {Photo, Portrait} from './Photo';
+export {FormPhoto, PhotoBox} from './PhotoBox';
+export {usePhoto} from './usePhoto';
