@@ -8,6 +8,7 @@ export * from './queries/cash';
 export * from './queries/customers';
 export * from './queries/loanDetail';
 export * from './queries/loans';
+export * from './queries/rates';
 export * from './queries/records';
 export {storeQuery, type Page, type StoreQuery} from './query';
 export type * from './tables';

@@ -2,9 +2,9 @@ import {isDay, type Day} from '@core/dates';
 import {oldLoanPayoutDate, payoutOf} from '@core/loans';
 import {sum, type Money} from '@core/money';
 import {LIMITS, type Fields, type FieldsInput, type Method} from '@core/records';
+import {usualTerms} from '@core/usualTerms';
 import {mustBeWithinRateCap, perform, Refusal, type Shift, type Work} from '@/session';
 import {findCustomer, findRecord} from '@/store';
-import {usualTerms} from './terms';
 
 export type NewItem = Omit<FieldsInput<'item'>, 'loanId' | 'position' | 'category'> & {id?: string; category?: string};
 
@@ -26,9 +26,22 @@ export interface NewLoan {
   isOldEntry?: boolean;
   interestPaidUntil?: Day | null;
   oldNo?: string;
+  /** The voided loan that this one corrects. */
+  copyOfLoanId?: string;
 }
 
-function datesOf(work: Work, {startDate = work.today, interestPaidUntil = null, ...input}: NewLoan) {
+async function oldPayoutDate(work: Work, startDate: Day, copyOfLoanId?: string) {
+  const {today} = work;
+  const voided = copyOfLoanId ? await findRecord(work.db, 'loan', copyOfLoanId) : null;
+  if (voided) {
+    // The void put back whatever had been paid out. Taking it out again today leaves past days as they were.
+    return voided.fields.isOldEntry && voided.fields.payoutDate === null ? null : today;
+  }
+  const firstLedgerDay = work.branch.fields.firstLedgerDay ?? today;
+  return oldLoanPayoutDate({startDate, firstLedgerDay, today, byOwner: work.person.fields.role === 'owner'});
+}
+
+async function datesOf(work: Work, {startDate = work.today, interestPaidUntil = null, ...input}: NewLoan) {
   const {today} = work;
   if (!isDay(startDate) || startDate > today) {
     throw new Refusal(isDay(startDate) ? 'problems.futureDate' : 'problems.badDate', {field: 'startDate'});
@@ -37,9 +50,7 @@ function datesOf(work: Work, {startDate = work.today, interestPaidUntil = null, 
     throw new Refusal('pledge.refusal.paidUntil', {field: 'interestPaidUntil'});
   }
   const isOldEntry = Boolean(input.isOldEntry) || startDate < today;
-  const firstLedgerDay = work.branch.fields.firstLedgerDay ?? today;
-  const byOwner = work.person.fields.role === 'owner';
-  const payoutDate = isOldEntry ? oldLoanPayoutDate({startDate, firstLedgerDay, today, byOwner}) : null;
+  const payoutDate = isOldEntry ? await oldPayoutDate(work, startDate, input.copyOfLoanId) : null;
   return {startDate, interestPaidUntil, isOldEntry, payoutDate};
 }
 
@@ -84,7 +95,7 @@ export function createLoan(shift: Shift, actionId: string, input: NewLoan) {
     const scheme = await chosenScheme(work, input.schemeId);
     const usual = usualTerms(work.settings, scheme?.fields, principal);
     const terms: FieldsInput<'loan'> = {
-      ...datesOf(work, input),
+      ...(await datesOf(work, input)),
       branchId: work.branch.id,
       customerId: customer.id,
       provisionalNo: await work.number('loanNo'),

@@ -1,6 +1,6 @@
-import {percentOf, type Money} from '@core/money';
-import type {Fields} from '@core/records';
-import {schemeRate} from '@core/schemeRate';
+import {percentOf, type Money} from './money';
+import type {Fields} from './records';
+import {schemeRate} from './schemeRate';
 
 type Defaults = Pick<Fields<'business'>, 'defaultRatePct' | 'defaultTermMonths'>;
 
