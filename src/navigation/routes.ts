@@ -29,6 +29,7 @@ export type Routes = {
   OldLoan: {customerId?: string} | undefined;
 
   Receipt: {actionId: string};
+  PacketLabel: OfLoan;
   Statement: OfCustomer;
   Scan: undefined;
   Notices: undefined;

@@ -5,6 +5,11 @@ import {LoansScreen} from '@/features/loans/screens/LoansScreen';
 import {ReleaseScreen} from '@/features/loans/screens/ReleaseScreen';
 import {RenewScreen} from '@/features/loans/screens/RenewScreen';
 import {TakePaymentSheet} from '@/features/loans/screens/TakePaymentSheet';
+import {PacketLabelScreen} from '@/features/paper/screens/PacketLabelScreen';
+import {PrinterScreen} from '@/features/paper/screens/PrinterScreen';
+import {ReceiptScreen} from '@/features/paper/screens/ReceiptScreen';
+import {ScanScreen} from '@/features/paper/screens/ScanScreen';
+import {StatementScreen} from '@/features/paper/screens/StatementScreen';
 import type {RouteName, ScreenProps} from './routes';
 
 type Screens = {[Name in RouteName]?: ComponentType<ScreenProps<Name>>};
@@ -16,6 +21,12 @@ export const pages = {
   Loan: LoanScreen,
   Release: ReleaseScreen,
   Renew: RenewScreen,
+
+  PacketLabel: PacketLabelScreen,
+  Printer: PrinterScreen,
+  Receipt: ReceiptScreen,
+  Scan: ScanScreen,
+  Statement: StatementScreen,
 } satisfies Screens;
 
 /** These slide over the page that opened them. */

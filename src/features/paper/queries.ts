@@ -55,16 +55,17 @@ export const dealingOf = storeQuery(
   },
 );
 
-/** Each time that this action's paper left a phone. */
-export const copiesOf = storeQuery('copiesOf', ['incident'], (db: Db, actionId: string) =>
-  db
+/** How often this action's paper has left a phone. */
+export const copiesOf = storeQuery('copiesOf', ['incident'], async (db: Db, actionId: string) => {
+  const copies = await db
     .selectFrom('records')
-    .select(['id', fieldOf('detail').as('outlet')])
+    .select('id')
     .where('type', '=', sql.lit('incident'))
     .where(fieldOf('subjectId'), '=', actionId)
     .where(fieldOf('kind'), '=', 'printed')
-    .execute(),
-);
+    .execute();
+  return copies.length;
+});
 
 export interface CustomerAccount {
   customer: Customer;
@@ -131,5 +132,17 @@ export const addresseesOf = storeQuery(
       const file = files.get(loan.id);
       return file ? [{loan, file, customer: customers.get(loan.customerId) ?? null}] : [];
     });
+  },
+);
+
+export const packetOf = storeQuery(
+  'packetOf',
+  ['loans', 'customers'],
+  async (db: Db, loanId: string, branchIds: string[]) => {
+    const [file] = await loanFiles(db, [loanId]);
+    if (!file || !branchIds.includes(file.loan.fields.branchId)) {
+      return null;
+    }
+    return {file, customerName: (await findCustomer(db, file.loan.fields.customerId))?.fields.name ?? ''};
   },
 );

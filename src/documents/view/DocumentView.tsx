@@ -1,0 +1,83 @@
+import {useContext, useMemo, type ReactNode} from 'react';
+import {FlatList, useWindowDimensions, View} from 'react-native';
+import {themedStyles, useTheme} from '@/theme';
+import {PageFoot} from '@/ui/layout/pageFoot';
+import type {PaperDocument} from '../model';
+import {piecesOf} from '../pieces';
+import {penFor} from './pen';
+import {PieceView} from './PieceView';
+import {PenProvider} from './Words';
+
+/** Wide enough for ₹10,00,000.00. */
+const COLUMN_WIDTH = 96;
+const GUTTERS = 64;
+/** A whole receipt is drawn at once. Beyond that, pieces are drawn as they come into view. */
+const FIRST_PIECES = 40;
+
+/** A document as a scrolling sheet of paper, in a `Page` with `scroll={false}`. */
+export function DocumentView({document, header}: {document: PaperDocument; header?: ReactNode}) {
+  const styles = useStyles();
+  const {colors, tint, size} = useTheme();
+  const paddingBottom = useContext(PageFoot);
+  const {width, fontScale} = useWindowDimensions();
+  const mostColumns = Math.max(2, Math.floor((Math.min(width, size.content) - GUTTERS) / (COLUMN_WIDTH * fontScale)));
+
+  const pen = useMemo(() => {
+    const ink = {...colors, paper: colors.card, tint: tint('accent'), rule: colors.border, stamp: colors.danger};
+    return penFor(document.style, ink, 'screen');
+  }, [document.style, colors, tint]);
+  const pieces = useMemo(
+    () => document.sections.flatMap(section => piecesOf(section, mostColumns)),
+    [document, mostColumns],
+  );
+
+  return (
+    <PenProvider value={pen}>
+      <FlatList
+        tabIndex={0}
+        data={pieces}
+        keyExtractor={(_, at) => String(at)}
+        initialNumToRender={FIRST_PIECES}
+        windowSize={9}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.list, {paddingBottom}]}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        renderItem={({item, index}) => (
+          <View
+            style={[
+              styles.paper,
+              item.kind === 'head' && styles.top,
+              (pieces[index + 1]?.kind ?? 'head') === 'head' && styles.bottom,
+            ]}>
+            <PieceView piece={item} />
+          </View>
+        )}
+      />
+    </PenProvider>
+  );
+}
+
+const useStyles = themedStyles(({colors, space, radius}) => ({
+  list: {paddingHorizontal: space.lg},
+  header: {gap: space.md},
+  paper: {
+    paddingHorizontal: space.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  top: {
+    marginTop: space.md,
+    paddingTop: space.lg,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  bottom: {
+    paddingBottom: space.lg,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

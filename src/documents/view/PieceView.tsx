@@ -1,0 +1,117 @@
+import {Image} from 'expo-image';
+import {memo} from 'react';
+import {View} from 'react-native';
+import {isBlank, pictureUri, type Row} from '../model';
+import type {Piece} from '../pieces';
+import {HeadView} from './HeadView';
+import {usePen, Words} from './Words';
+
+type Of<Kind> = Extract<Piece, {kind: Kind}>;
+
+function Boxes({figures}: {figures: (Row & {note?: string})[]}) {
+  const {styles} = usePen();
+  return (
+    <View style={styles.grid}>
+      {figures.map(({label, value, note, strong}, at) => (
+        <View key={at} style={styles.box}>
+          <Words cell={label} style={styles.small} />
+          <Words cell={value} style={strong ? styles.strong : styles.value} />
+          <Words cell={note} style={styles.small} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function EntryView({entry, place}: Of<'entry'>) {
+  const {styles, thermal} = usePen();
+  return (
+    <View style={styles.entry}>
+      {entry.photo && !thermal && (
+        <Image alt="" source={pictureUri(entry.photo)} style={styles.photo} cachePolicy="none" />
+      )}
+      <View style={styles.entryWords}>
+        <Words cell={thermal ? `${place}. ${entry.name}` : entry.name} style={styles.value} />
+        <Words cell={entry.detail || undefined} style={styles.small} />
+      </View>
+      <Words cell={entry.value} style={[styles.value, styles.rowValue]} />
+    </View>
+  );
+}
+
+function LineView({cells, kinds, role}: Of<'line'>) {
+  const {styles} = usePen();
+  const type = {headings: styles.small, row: styles.cell, totals: styles.cellStrong}[role];
+  return (
+    <View style={[styles.line, role !== 'headings' && styles.lineAbove]}>
+      {kinds.map((kind, at) => (
+        <Words
+          key={at}
+          cell={cells[at] ?? null}
+          style={[type, kind === 'text' ? styles.fillWide : styles.fill, kind === 'number' && styles.right]}
+        />
+      ))}
+    </View>
+  );
+}
+
+function CardView({cells, columns, role}: Of<'card'>) {
+  const {styles} = usePen();
+  const figures = columns.map(({title}, at) => ({label: title, value: cells[at] ?? null, strong: role === 'totals'}));
+  return (
+    <View style={[styles.card, styles.lineAbove]}>
+      <Words cell={cells[0]} style={styles.strong} />
+      <Boxes figures={figures.slice(1).filter(({value}) => !isBlank(value))} />
+    </View>
+  );
+}
+
+export const PieceView = memo(function AnyPiece({piece, onLogoDrawn}: {piece: Piece; onLogoDrawn?(): void}) {
+  const {styles, thermal} = usePen();
+  const aligned = thermal && styles.centred;
+  switch (piece.kind) {
+    case 'head':
+      return <HeadView section={piece.section} onLogoDrawn={onLogoDrawn} />;
+    case 'title':
+      return (
+        <>
+          <View style={thermal ? styles.ruled : styles.gap} />
+          <Words cell={piece.title} style={[styles.subject, !thermal && styles.paragraph]} />
+        </>
+      );
+    case 'headline':
+      return (
+        <View style={styles.headline}>
+          <Words cell={piece.label} style={[styles.label, aligned]} />
+          <Words cell={piece.value} style={[styles.large, aligned]} />
+          <Words cell={piece.note} style={[styles.small, aligned]} />
+        </View>
+      );
+    case 'figures':
+      return <Boxes figures={piece.figures} />;
+    case 'row':
+      return (
+        <View style={styles.row}>
+          <Words cell={piece.row.label} style={piece.row.strong ? styles.strong : styles.label} />
+          <Words cell={piece.row.value} style={[piece.row.strong ? styles.strong : styles.value, styles.rowValue]} />
+        </View>
+      );
+    case 'entry':
+      return <EntryView {...piece} />;
+    case 'line':
+      return <LineView {...piece} />;
+    case 'card':
+      return <CardView {...piece} />;
+    case 'text':
+      return <Words cell={piece.text} style={[piece.small ? styles.small : styles.prose, styles.paragraph]} />;
+    case 'signatures':
+      // Nobody signs a screen.
+      return (thermal ? piece.labels : []).map(label => (
+        <View key={label} style={styles.signature}>
+          <Words cell={label} style={[styles.small, styles.centred]} />
+        </View>
+      ));
+    case 'footer':
+      return <Words cell={piece.text} style={[styles.small, styles.centred, styles.footer]} />;
+  }
+});

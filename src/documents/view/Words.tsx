@@ -1,0 +1,22 @@
+import {Text, type StyleProp, type TextStyle} from 'react-native';
+import {requiredContext} from '@/lib/requiredContext';
+import type {Cell} from '../model';
+import type {Pen} from './pen';
+
+export const [PenProvider, usePen] = requiredContext<Pen>('a document');
+
+interface Props {
+  /** Nothing is drawn for undefined. An empty cell keeps its place. */
+  cell: Cell | undefined;
+  style: StyleProp<TextStyle>;
+}
+
+export function Words({cell, style}: Props) {
+  const {text, thermal} = usePen();
+  // The paper is the same width whatever the phone's text size.
+  return cell === undefined ? null : (
+    <Text style={style} allowFontScaling={!thermal}>
+      {text(cell)}
+    </Text>
+  );
+}

@@ -1,0 +1,98 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {withoutUserData} from '@core/crashReport';
+import {pdfFile, workbookFile, type PaperDocument, type PaperSize} from '@/documents';
+import {useThermalPress} from '@/documents/view';
+import {useServices} from '@/lib/useServices';
+import type {FileContent, PairedPrinter, PrinterTrouble} from '@/services';
+import {Sheet, toast} from '@/ui';
+import {PrinterTroubleNotice} from './PrinterTroubleNotice';
+import {usePaperSetup} from './usePaperSetup';
+
+export type Outlet = 'pdf' | 'excel' | 'share' | 'print';
+
+export interface OutputOptions {
+  /** `receipt` is the size chosen on this phone. Receipts and labels go to its Bluetooth printer, if it has one. */
+  size: 'receipt' | Extract<PaperSize, 'a4' | 'a4Landscape' | 'label'>;
+  /** The document has left the app. */
+  onIssued?(outlet: Outlet): unknown;
+}
+
+/** Saves, shares and prints documents, one job at a time. Put `overlay` anywhere in the screen. */
+export function useDocumentOutput({size, onIssued}: OutputOptions) {
+  const {t} = useTranslation();
+  const {pdf, files, sharing, systemPrinter, thermalPrinters, crashes} = useServices();
+  const {setup} = usePaperSetup();
+  const {press, bed} = useThermalPress();
+  const [busy, setBusy] = useState<Outlet | null>(null);
+  const [stuck, setStuck] = useState<{trouble: PrinterTrouble; document: PaperDocument} | null>(null);
+  const running = useRef(false);
+  const chosenPrinter = size === 'receipt' || size === 'label' ? setup.printer : null;
+
+  const asPdf = (document: PaperDocument) => pdfFile(document, size === 'receipt' ? setup.size : size, pdf);
+
+  async function save({name, mimeType, bytes}: FileContent) {
+    toast.success(t('paper.output.saved', {place: await files.save(name, mimeType, [bytes])}));
+    return true;
+  }
+
+  async function print(document: PaperDocument, printer: PairedPrinter | null) {
+    if (!printer) {
+      await systemPrinter.print(await asPdf(document));
+      return true;
+    }
+    const job = await press(document, setup.roll);
+    const status = job && (await thermalPrinters.send(printer.address, job)).status;
+    if (status === 'sent') {
+      toast.success(t('paper.output.sent', {name: printer.name}));
+    } else if (status) {
+      setStuck({trouble: status, document});
+    }
+    return status === 'sent';
+  }
+
+  async function send(outlet: Outlet, document: PaperDocument, printer = chosenPrinter) {
+    const ways = {
+      pdf: async () => save(await asPdf(document)),
+      excel: async () => save(await workbookFile(document)),
+      share: async () => sharing.file(await asPdf(document)),
+      print: () => print(document, printer),
+    };
+    if (running.current) {
+      return;
+    }
+    running.current = true;
+    setBusy(outlet);
+    setStuck(null);
+    try {
+      // A long document holds up the screen while it is laid out, so the progress mark is drawn first.
+      await new Promise(drawn => setTimeout(drawn, 0));
+      if (await ways[outlet]()) {
+        await onIssued?.(outlet);
+      }
+    } catch (error) {
+      crashes.record(withoutUserData(error));
+      toast.error(t(`paper.output.failed.${outlet}`));
+    } finally {
+      running.current = false;
+      setBusy(null);
+    }
+  }
+
+  const overlay = (
+    <>
+      {bed}
+      {stuck && (
+        <Sheet
+          title={t('paper.trouble.title')}
+          subtitle={chosenPrinter?.name}
+          onClose={() => setStuck(null)}
+          action={{label: t('common.retry'), icon: 'refresh', onPress: () => send('print', stuck.document)}}
+          secondAction={{label: t('paper.trouble.otherPrinter'), onPress: () => send('print', stuck.document, null)}}>
+          <PrinterTroubleNotice trouble={stuck.trouble} />
+        </Sheet>
+      )}
+    </>
+  );
+  return {send, busy, overlay};
+}
