@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ShopRecord} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
 import {Row} from '@/ui';
+import {Photo} from '../photos';
 
 /** A pledged item, with all that tells it from another. */
 export function ItemRow({item: {fields}, trailing}: {item: ShopRecord<'item'>; trailing?: ReactNode}) {
@@ -17,5 +18,13 @@ export function ItemRow({item: {fields}, trailing}: {item: ShopRecord<'item'>; t
     fields.serial,
   ];
   const lines = [marks.filter(Boolean).join(' · '), t('loans.items.value', {amount: fields.appraisedValue})];
-  return <Row icon="tag-outline" title={fields.description} subtitle={lines.join('\n').trim()} trailing={trailing} />;
+  return (
+    <Row
+      icon="tag-outline"
+      leading={fields.photoKey && <Photo photoKey={fields.photoKey} label={fields.description} size={64} />}
+      title={fields.description}
+      subtitle={lines.join('\n').trim()}
+      trailing={trailing}
+    />
+  );
 }

@@ -4,8 +4,9 @@ import {totalOf} from '@core/ledger';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
 import {StatusPill, type LoanView} from '@/parts/loan';
+import {Portrait} from '@/parts/photos';
 import {size} from '@/theme';
-import {Avatar, Breakdown, Card, Icon, Inline, Meter, Rule, Stack, Tap, Text} from '@/ui';
+import {Breakdown, Card, Icon, Inline, Meter, Rule, Stack, Tap, Text} from '@/ui';
 
 /** The one figure that matters most, which depends on how the loan ended. */
 function headlineOf({state, figures, movements, summary}: LoanView) {
@@ -66,7 +67,7 @@ export function BalanceCard({loan}: {loan: LoanView}) {
     <Card>
       <Tap onPress={() => routes.navigate('Customer', {customerId})}>
         <Inline gap="md" style={styles.customer}>
-          <Avatar name={customerName} size={44} />
+          <Portrait name={customerName} photoKey={loan.customer?.fields.photoKey} size={44} />
           <Stack grow gap="xs">
             <Text variant="large" weight="semibold">
               {customerName}

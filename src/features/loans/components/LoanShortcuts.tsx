@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {forfeitBar, itemsHeld} from '@core/loans';
-import {ruleOf} from '@core/records';
 import {useRoutes} from '@/navigation/routes';
 import type {LoanView} from '@/parts/loan';
 import {useAction, useCounter} from '@/session/hooks';
 import {Confirmation, Inline, Shortcut, toast} from '@/ui';
 import {forfeitLoan} from '../actions';
+import {latestReceipt} from '../latestReceipt';
 
 function Forfeit({loan: {summary, state, file, figures}}: {loan: LoanView}) {
   const {t} = useTranslation();
@@ -44,30 +44,24 @@ export function LoanShortcuts({loan}: {loan: LoanView}) {
   const {may} = useCounter();
   const routes = useRoutes();
   const {id: loanId, standing} = loan.summary;
-  const receipts = loan.steps.filter(({event, voidedBy}) => ruleOf(event.type).numbered && !voidedBy);
-  const {actionId} = receipts.at(-1)?.event ?? loan.summary;
-  return (
+  return standing === 'open' ? (
     <Inline align="flex-start">
-      {standing === 'open' && (
-        <>
-          <Shortcut
-            icon="lock-open-variant-outline"
-            label={t('loans.action.release')}
-            onPress={() => routes.navigate('Release', {loanId})}
-          />
-          <Shortcut
-            icon="calendar-refresh-outline"
-            label={t('loans.action.renew')}
-            onPress={() => routes.navigate('Renew', {loanId})}
-          />
-          {may('forfeit') && <Forfeit loan={loan} />}
-        </>
-      )}
+      <Shortcut
+        icon="lock-open-variant-outline"
+        label={t('loans.action.release')}
+        onPress={() => routes.navigate('Release', {loanId})}
+      />
+      <Shortcut
+        icon="calendar-refresh-outline"
+        label={t('loans.action.renew')}
+        onPress={() => routes.navigate('Renew', {loanId})}
+      />
       <Shortcut
         icon="receipt-text-outline"
         label={t('loans.action.receipt')}
-        onPress={() => routes.navigate('Receipt', {actionId})}
+        onPress={() => routes.navigate('Receipt', latestReceipt(loan))}
       />
+      {may('forfeit') && <Forfeit loan={loan} />}
     </Inline>
-  );
+  ) : null;
 }

@@ -11,6 +11,7 @@ import {PledgedItems} from '../components/PledgedItems';
 import {RedeemLater} from '../components/RedeemLater';
 import {Timeline} from '../components/Timeline';
 import {useLoanMenu} from '../components/useLoanMenu';
+import {latestReceipt} from '../latestReceipt';
 
 const TABS = {
   overview: [LoanWarnings, BalanceCard, LoanShortcuts, PledgedItems, LoanTerms],
@@ -27,13 +28,15 @@ function LoanPage({loan}: {loan: LoanView}) {
   const tabs = (Object.keys(TABS) as Tab[]).map(value => ({value, label: t(`loans.tab.${value}`)}));
   const takePayment = {label: t('loans.action.takePayment'), onPress: () => routes.navigate('TakePayment', {loanId})};
   const release = {label: t('loans.action.release'), onPress: () => routes.navigate('Release', {loanId})};
+  const receipt = {label: t('loans.action.receipt'), onPress: () => routes.navigate('Receipt', latestReceipt(loan))};
   return (
     <Page
       title={number}
       menu={useLoanMenu(loan)}
       top={<Tabs label={t('loans.loan')} options={tabs} value={tab} onChange={setTab} />}
       scrollKey={tab}
-      action={standing === 'open' ? takePayment : standing === 'paid' && release}>
+      secondAction={standing === 'paid' && receipt}
+      action={standing === 'open' ? takePayment : standing === 'paid' ? release : receipt}>
       {TABS[tab].map((Part, index) => (
         <Part key={index} loan={loan} />
       ))}

@@ -86,7 +86,7 @@ function ReleaseForm({loan, method = 'cash'}: {loan: LoanView; method?: Method})
           <FormText control={control} name="waiverReason" label={t('loans.release.waiverReason')} />
         </>
       )}
-      {bill.total > 0 && <TenderFields form={form} total={bill.total} />}
+      {(bill.total > 0 || form.formState.errors.secondAmount) && <TenderFields form={form} total={bill.total} />}
       <Section title={t('loans.items.handOver')}>
         <PacketTiles {...summary} />
         <RowGroup>

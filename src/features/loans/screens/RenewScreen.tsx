@@ -31,7 +31,7 @@ function RenewalForm({loan}: {loan: LoanView}) {
   const [changingRate, setChangingRate] = useState(false);
   const form = useForm({
     resolver: zodResolver(renewalForm),
-    defaultValues: {...CASH_TENDER, interest: 'pay', ratePct: String(state.agreedRatePct)},
+    defaultValues: {...CASH_TENDER, interest: 'pay' as const, ratePct: String(state.agreedRatePct)},
   });
   const {control} = form;
   const interest = useWatch({control, name: 'interest'});
@@ -98,7 +98,7 @@ function RenewalForm({loan}: {loan: LoanView}) {
           options={INTEREST_CHOICES.map(value => ({value, label: t(`loans.renew.choice.${value}`)}))}
         />
       )}
-      {toCollect > 0 && <TenderFields form={form} total={toCollect} />}
+      {(toCollect > 0 || form.formState.errors.secondAmount) && <TenderFields form={form} total={toCollect} />}
       {changingRate && <FormDecimal control={control} name="ratePct" suffix="%" label={t('loans.renew.rate')} />}
     </Page>
   );
