@@ -6,7 +6,7 @@ import {present, type Letterhead, type Picture} from './model';
 
 export type Pictures = Record<string, Picture | undefined>;
 
-export interface StationeryOrder extends ShopDirectory {
+export interface StationeryOrder extends Pick<ShopDirectory, 'settings' | 'branches' | 'people'> {
   /** Null for a document about the whole business. */
   branchId: string | null;
   language: Language;

@@ -2,6 +2,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Day} from '@core/dates';
+import type {Language} from '@core/records';
+import type {WordingKind} from '@/documents/wording';
 import type {Method} from '@core/records';
 
 type OfLoan = {loanId: string};
@@ -33,9 +35,11 @@ export type Routes = {
   Statement: OfCustomer;
   Scan: undefined;
   Notices: undefined;
+  NoticeLetters: {kind: 'overdue' | 'auction'; lastDay: Day; loanIds: string[]};
   Printer: undefined;
   TicketSettings: undefined;
   Wording: undefined;
+  WordingEditor: {kind: WordingKind; language: Language};
 
   Payments: undefined;
   Ledger: {day?: Day} | undefined;

@@ -5,11 +5,16 @@ import {LoansScreen} from '@/features/loans/screens/LoansScreen';
 import {ReleaseScreen} from '@/features/loans/screens/ReleaseScreen';
 import {RenewScreen} from '@/features/loans/screens/RenewScreen';
 import {TakePaymentSheet} from '@/features/loans/screens/TakePaymentSheet';
+import {NoticeLettersScreen} from '@/features/paper/screens/NoticeLettersScreen';
+import {NoticesScreen} from '@/features/paper/screens/NoticesScreen';
 import {PacketLabelScreen} from '@/features/paper/screens/PacketLabelScreen';
 import {PrinterScreen} from '@/features/paper/screens/PrinterScreen';
 import {ReceiptScreen} from '@/features/paper/screens/ReceiptScreen';
 import {ScanScreen} from '@/features/paper/screens/ScanScreen';
 import {StatementScreen} from '@/features/paper/screens/StatementScreen';
+import {TicketSettingsScreen} from '@/features/paper/screens/TicketSettingsScreen';
+import {WordingEditorScreen} from '@/features/paper/screens/WordingEditorScreen';
+import {WordingScreen} from '@/features/paper/screens/WordingScreen';
 import type {RouteName, ScreenProps} from './routes';
 
 type Screens = {[Name in RouteName]?: ComponentType<ScreenProps<Name>>};
@@ -27,6 +32,11 @@ export const pages = {
   Receipt: ReceiptScreen,
   Scan: ScanScreen,
   Statement: StatementScreen,
+  Notices: NoticesScreen,
+  NoticeLetters: NoticeLettersScreen,
+  TicketSettings: TicketSettingsScreen,
+  Wording: WordingScreen,
+  WordingEditor: WordingEditorScreen,
 } satisfies Screens;
 
 /** These slide over the page that opened them. */

@@ -59,7 +59,7 @@ describe('notices', () => {
     const addressees = await addresseesOf(
       shop.db,
       loans.map(loan => loan.loanId),
-      today,
+      {kind: 'auction', dueBefore: today},
     );
     const {pages} = await shop.pdfOf(noticesDocument(await shop.order(), run, addressees));
     expect(pages).toHaveLength(2);

@@ -32,8 +32,8 @@ function Strip({pieces, pen, width, onDrawn}: StripProps) {
     if (laidOut && !awaitsLogo) {
       requestAnimationFrame(() => onDrawn(view.current));
     }
-    return () => void (view.current ?? onDrawn(null));
   }, [laidOut, awaitsLogo, onDrawn]);
+  useEffect(() => () => onDrawn(null), [onDrawn]);
 
   return (
     <View style={styles.outOfSight} aria-hidden>

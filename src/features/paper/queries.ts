@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {Day} from '@core/dates';
-import type {ShopRecord} from '@core/records';
+import type {Fields, ShopRecord} from '@core/records';
 import {
   anyOf,
   customerLoans,
@@ -89,16 +89,26 @@ export const accountOf = storeQuery(
   },
 );
 
+interface NoticeDue {
+  kind: Fields<'notice'>['kind'];
+  dueBefore: Day;
+}
+
+/** Overdue loans. Goods under a hold can't go to auction. */
+const selectNoticeable = (db: Db, {kind, dueBefore}: NoticeDue) =>
+  selectLoans(db)
+    .where('loans.standing', '=', 'open')
+    .where('loans.dueDate', '<', dueBefore)
+    .$if(kind === 'auction', query => query.where(sql`loans.state ->> 'onHold'`, '=', 0));
+
 /** Longest overdue first. */
-export const overdueLoans = storeQuery(
-  'overdueLoansForNotices',
+export const noticeCandidates = storeQuery(
+  'noticeCandidates',
   ['loans', 'customers'],
-  async (db: Db, branchId: string, dueBefore: Day, onlyUnnoticed: boolean, page: Page) => {
-    const rows = await selectLoans(db)
-      .where('loans.branchId', '=', branchId)
-      .where('loans.standing', '=', 'open')
-      .where('loans.dueDate', '<', dueBefore)
-      .$if(onlyUnnoticed, query => query.where(sql`loans.state ->> 'lastNoticeOn'`, 'is', null))
+  async (db: Db, wanted: NoticeDue & {branchId: string; withoutNotice: boolean}, page: Page) => {
+    const rows = await selectNoticeable(db, wanted)
+      .where('loans.branchId', '=', wanted.branchId)
+      .$if(wanted.withoutNotice, query => query.where(sql`loans.state ->> 'lastNoticeOn'`, 'is', null))
       .orderBy('loans.dueDate')
       .orderBy('loans.id')
       .limit(page.limit)
@@ -114,13 +124,16 @@ export interface Addressee {
   customer: Customer | null;
 }
 
-/** Those of these loans that are still overdue. */
+/** Those of these loans that may still get such a notice. */
 export const addresseesOf = storeQuery(
   'addresseesOf',
   ['loans', 'customers'],
-  async (db: Db, loanIds: string[], dueBefore: Day) => {
-    const rows = await selectLoans(db).where('loans.id', 'in', anyOf(loanIds)).orderBy('loans.number').execute();
-    const loans = rows.filter(row => row.standing === 'open' && row.dueDate < dueBefore).map(toSummary);
+  async (db: Db, loanIds: string[], due: NoticeDue) => {
+    const rows = await selectNoticeable(db, due)
+      .where('loans.id', 'in', anyOf(loanIds))
+      .orderBy('loans.number')
+      .execute();
+    const loans = rows.map(toSummary);
     const files = new Map((await loanFiles(db, loanIds)).map(file => [file.loan.id, file]));
     const people = await findRecords(
       db,

@@ -1,11 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import {useContext, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useServices} from '@/lib/useServices';
-import {useLocked} from '@/session/hooks';
 import {themedStyles} from '@/theme';
-import {Notice, Stack, Text, TextBox} from '@/ui';
+import {Covered, Notice, Stack, Text, TextBox} from '@/ui';
 
 /** No number of ours is longer. A stray QR code can hold kilobytes. */
 const LONGEST_CODE = 60;
@@ -26,7 +25,7 @@ export function CodeReader({label, onCode, children}: Props) {
   const [typed, setTyped] = useState('');
   const [denied, setDenied] = useState(false);
   const [byHand, setByHand] = useState(false);
-  const [inFront, locked] = [useIsFocused(), useLocked()];
+  const [inFront, locked] = [useIsFocused(), useContext(Covered)];
 
   function read(text: string) {
     const code = text.trim().slice(0, LONGEST_CODE);

@@ -1,0 +1,24 @@
+import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useKeptForm} from '@/lib/useKeptForm';
+import {useRoutes} from '@/navigation/routes';
+import {useCounter} from '@/session/hooks';
+import {toast} from '@/ui';
+
+/** Keeps what is typed on a settings page until `finish` closes it. */
+export function useSettingsDraft<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'reset' | 'subscribe'>,
+  name: string,
+) {
+  const {t} = useTranslation();
+  const routes = useRoutes();
+  const {shop, staffId} = useCounter().shift;
+  const draft = useKeptForm(form, {businessId: shop.identity.businessId, staffId, form: name});
+
+  function finish() {
+    draft.forget();
+    toast.success(t('common.saved'));
+    routes.goBack();
+  }
+  return {draft, finish};
+}
