@@ -1,5 +1,5 @@
 // Packages that ship only as ES modules, which Jest must pass through Babel.
-const esmOnly = ['jose', 'cookie', 'fast-png', 'iobuffer', '@point-of-sale'];
+const esmOnly = ['jose', 'cookie', 'fast-png', 'iobuffer'];
 
 module.exports = {
   testEnvironment: 'node',

@@ -13,7 +13,9 @@ export interface MenuRow {
 
 const counter: MenuRow[] = [{route: 'Home', label: 'navigation.home', icon: 'home-outline'}];
 
-const books: MenuRow[] = [];
+const books: MenuRow[] = [
+  {route: 'Notices', label: 'paper.notices.title', icon: 'email-alert-outline', extra: 'auctions'},
+];
 
 const shop: MenuRow[] = [];
 
