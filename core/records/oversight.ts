@@ -3,7 +3,15 @@ import {z} from 'zod';
 import * as field from './fields';
 import {itsBranch, recordRule} from './rule';
 
-export const INCIDENTS = ['unlock', 'pinLockout', 'idRevealed', 'export', 'printed', 'clockWrong'] as const;
+export const INCIDENTS = [
+  'unlock',
+  'pinLockout',
+  'idRevealed',
+  'export',
+  'printed',
+  'clockWrong',
+  'discarded',
+] as const;
 
 export const incident = recordRule({
   schema: z.object({

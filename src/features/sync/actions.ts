@@ -1,7 +1,8 @@
-import type {Money} from '@core/money';
-import type {Method} from '@core/records';
+import {formatMoney, type Money} from '@core/money';
+import type {Change, Method} from '@core/records';
 import {perform, Refusal, workOnLoan, type Shift, type Work} from '@/session';
-import {findCustomer} from '@/store';
+import {findCustomer, outlining} from '@/store';
+import {refusedAction} from './queries';
 
 export interface Refund {
   loanId: string;
@@ -81,4 +82,28 @@ export function acknowledge(shift: Shift, actionId: string, seen: {subjectId: st
       work.put('acknowledgement', {subjectId, branchId: branchId ?? work.branch.id});
     }
   });
+}
+
+/** Sends a refused action again. If a right was lacking, it goes with an owner's approval. */
+export async function retryRefused(shift: Shift, actionId: string, refusedId: string) {
+  const refused = await refusedAction(shift.shop.store.db, refusedId);
+  const needsOwner = refused?.refusalCode === 'notAllowed';
+  await perform(shift, actionId, work => needsOwner && work.require('oversee'));
+  await shift.shop.sync.retry(refusedId, needsOwner ? (shift.approvedBy ?? shift.staffId) : undefined);
+}
+
+/** Takes a refused action off this phone. If it moved cash or goods, an owner must agree, and that goes on record. */
+export async function discardRefused(shift: Shift, actionId: string, refusedId: string) {
+  await perform(shift, actionId, async work => {
+    const refused = await refusedAction(work.db, refusedId);
+    const changes: [Change] | null = refused ? JSON.parse(refused.changes) : null;
+    const about = changes && (await outlining(work.db, changes))(changes);
+    if (about?.movesValue) {
+      work.require('oversee');
+      const amount = about.amount === null ? '' : formatMoney(about.amount, work.settings);
+      const noted = {subjectId: about.loan?.id, detail: `${about.loan?.number ?? ''} ${amount}`.trim()};
+      work.put('incident', {kind: 'discarded', branchId: work.branch.id, date: work.today, ...noted});
+    }
+  });
+  await shift.shop.sync.discard(refusedId);
 }
