@@ -1,5 +1,5 @@
 // Packages that ship only as ES modules, which Jest must pass through Babel.
-const esmOnly = ['jose', 'cookie', 'fast-png', 'iobuffer'];
+const esmOnly = ['jose', 'cookie'];
 
 module.exports = {
   testEnvironment: 'node',
