@@ -11,7 +11,10 @@ export interface MenuRow {
   extra?: Extra;
 }
 
-const counter: MenuRow[] = [{route: 'Home', label: 'navigation.home', icon: 'home-outline'}];
+const counter: MenuRow[] = [
+  {route: 'Home', label: 'navigation.home', icon: 'home-outline'},
+  {route: 'Customers', label: 'navigation.customers', icon: 'account-multiple-outline'},
+];
 
 const books: MenuRow[] = [
   {route: 'Notices', label: 'paper.notices.title', icon: 'email-alert-outline', extra: 'auctions'},

@@ -19,7 +19,8 @@ export type Routes = {
   Search: undefined;
   Customers: undefined;
   Customer: OfCustomer;
-  CustomerForm: {customerId?: string; thenLend?: boolean} | undefined;
+  /** `thenLend` goes on to a loan form after saving. `typed` is a search that found nobody. */
+  CustomerForm: {customerId?: string; thenLend?: true | 'OldLoan'; typed?: string} | undefined;
 
   Loans: {filter?: LoanFilter} | undefined;
   Loan: OfLoan;

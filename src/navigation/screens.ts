@@ -1,4 +1,7 @@
 import type {ComponentType} from 'react';
+import {CustomerFormScreen} from '@/features/customers/screens/CustomerFormScreen';
+import {CustomerScreen} from '@/features/customers/screens/CustomerScreen';
+import {CustomersScreen} from '@/features/customers/screens/CustomersScreen';
 import {HomeScreen} from '@/features/home/screens/HomeScreen';
 import {LoanScreen} from '@/features/loans/screens/LoanScreen';
 import {LoansScreen} from '@/features/loans/screens/LoansScreen';
@@ -15,12 +18,18 @@ import {StatementScreen} from '@/features/paper/screens/StatementScreen';
 import {TicketSettingsScreen} from '@/features/paper/screens/TicketSettingsScreen';
 import {WordingEditorScreen} from '@/features/paper/screens/WordingEditorScreen';
 import {WordingScreen} from '@/features/paper/screens/WordingScreen';
+import {SearchScreen} from '@/features/search/screens/SearchScreen';
 import type {RouteName, ScreenProps} from './routes';
 
 type Screens = {[Name in RouteName]?: ComponentType<ScreenProps<Name>>};
 
 export const pages = {
   Home: HomeScreen,
+
+  Search: SearchScreen,
+  Customers: CustomersScreen,
+  Customer: CustomerScreen,
+  CustomerForm: CustomerFormScreen,
 
   Loans: LoansScreen,
   Loan: LoanScreen,

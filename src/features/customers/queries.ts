@@ -48,7 +48,7 @@ export const phoneHolders = storeQuery('phoneHolders', ['customers'], (db: Db, p
 export function redeemingRecord(loans: LoanSummary[], graceDays: number) {
   const released = loans.filter(loan => loan.standing === 'released');
   const late = released.filter(loan => (loan.closedOn ?? '') > addDays(loan.dueDate, graceDays)).length;
-  const forfeited = loans.filter(loan => loan.standing === 'forfeited').length;
+  const forfeited = loans.filter(({standing}) => standing === 'forfeited' || standing === 'sold').length;
   return {
     onTime: released.length - late,
     late,

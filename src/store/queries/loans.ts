@@ -94,7 +94,9 @@ export const loansByNumber = storeQuery(
       .orderBy('records.updatedAt', 'desc')
       .limit(MOST_NUMBER_MATCHES)
       .execute();
-    const byLoan = new Map(matches.map(match => [match.loanId ?? '', match]));
+    // Where a loan's packet or receipt has the same number as the loan itself, the loan's own counts.
+    const ownLast = [...matches, ...matches.filter(({kind}) => kind === 'loan')];
+    const byLoan = new Map(ownLast.map(match => [match.loanId ?? '', match]));
     const rows = await selectLoans(db).where('loans.id', 'in', anyOf(byLoan.keys())).execute();
     return rows.flatMap(row => {
       const match = byLoan.get(row.id);

@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import {useContext, useMemo, useState, type ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useContext, useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {themedStyles} from '@/theme';
 import {PageFoot} from '../layout/pageFoot';
@@ -25,7 +25,9 @@ interface Props<Item> {
   look?: 'grouped' | 'spaced' | 'bare';
   header?: ReactNode;
   footer?: ReactNode;
-  empty: EmptyProps;
+  empty: EmptyProps | false;
+  /** The list returns to its top when this changes, as for a new search or filter. */
+  scrollKey?: string;
 }
 
 const NO_ANCHOR = {disabled: true};
@@ -39,6 +41,7 @@ export function PagedList<Item>({
   header,
   footer,
   empty,
+  scrollKey,
 }: Props<Item>) {
   const styles = useStyles();
   const foot = useContext(PageFoot);
@@ -46,6 +49,10 @@ export function PagedList<Item>({
   const [sized, setSized] = useState(true);
   const {data, isError, hasNextPage} = query;
   const items = useMemo(() => (data && 'pages' in data ? data.pages.flat() : (data ?? [])), [data]);
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop({animated: false});
+  }, [scrollKey]);
 
   function renderItem({item, index}: {item: Item; index: number}) {
     const section = sectionOf?.(item);
@@ -69,6 +76,7 @@ export function PagedList<Item>({
     <View style={styles.fill} onLayout={event => setSized(event.nativeEvent.layout.width > 0)}>
       {sized && (
         <FlashList
+          ref={list}
           data={items}
           keyExtractor={keyOf}
           renderItem={renderItem}
@@ -82,7 +90,7 @@ export function PagedList<Item>({
           ListFooterComponent={
             <View style={[styles.gutter, styles.footer, {paddingBottom: foot}]}>
               {isError && <LoadFailure onRetry={query.refetch} />}
-              {!isError && items.length === 0 && (data ? <Empty {...empty} /> : <LoadingRows />)}
+              {!isError && items.length === 0 && (data ? empty && <Empty {...empty} /> : <LoadingRows />)}
               {footer}
             </View>
           }

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormat} from '@/lib/useFormat';
+import {useCounter} from '@/session/hooks';
+import {themedStyles} from '@/theme';
+import {Icon, Inline, Pill, present, Tap, Text} from '@/ui';
+import {StatusPill} from '../loan/StatusPill';
+import {Portrait} from '../photos';
+import type {CustomerCard} from './queries';
+
+const LOANS_SHOWN = 2;
+
+export function CustomerRow({customer, onPress}: {customer: CustomerCard; onPress(): unknown}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {money} = useFormat();
+  const detailed = useCounter().isOn('customerDetails');
+  const {fields, open, closedCount} = customer;
+  const phone = fields.phone || fields.contactPhone;
+  const namesakeHint = detailed ? present([fields.relativeName, fields.place]).join(' · ') : '';
+  const others = present([
+    open.length > LOANS_SHOWN && t('customers.moreOpen', {count: open.length - LOANS_SHOWN}),
+    closedCount > 0 && t('customers.closed', {count: closedCount}),
+  ]).join(' · ');
+  return (
+    <Tap onPress={onPress} style={styles.row}>
+      <Inline gap="md">
+        <Portrait name={fields.name} photoKey={detailed ? fields.photoKey : null} />
+        <View style={styles.grow}>
+          <Text weight="semibold" numberOfLines={2}>
+            {fields.name}
+          </Text>
+          <Text variant="small" color="muted">
+            {phone || t('customers.noPhone')}
+          </Text>
+          {namesakeHint ? (
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {namesakeHint}
+            </Text>
+          ) : null}
+          <Inline wrap gap="xs">
+            {!phone && <Pill tone="warning" label={t('customers.incomplete')} />}
+            {detailed && fields.warning !== '' && <Pill tone="danger" label={t('customers.warned')} />}
+          </Inline>
+        </View>
+        <Icon name="chevron-right" color="muted" />
+      </Inline>
+      {open.slice(0, LOANS_SHOWN).map(loan => (
+        <Inline key={loan.id} style={styles.loan}>
+          <Inline grow wrap style={styles.figures}>
+            <Text variant="label" tabular>
+              {loan.needsUpdate ? t('loans.row.needsUpdate') : money(loan.principal)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {loan.number}
+            </Text>
+          </Inline>
+          <StatusPill loan={loan} />
+        </Inline>
+      ))}
+      {others ? (
+        <Text variant="caption" color="muted">
+          {others}
+        </Text>
+      ) : null}
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(({colors, space, radius}) => ({
+  row: {gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md},
+  grow: {flex: 1},
+  figures: {rowGap: 0},
+  loan: {padding: space.sm, paddingLeft: space.md, borderRadius: radius.md, borderWidth: 1, borderColor: colors.border},
+}));

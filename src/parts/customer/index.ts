@@ -1,0 +1,2 @@
+export {CustomerRow} from './CustomerRow';
+export {customerCards, type CustomerCard} from './queries';
