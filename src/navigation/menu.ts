@@ -14,13 +14,19 @@ export interface MenuRow {
 const counter: MenuRow[] = [
   {route: 'Home', label: 'navigation.home', icon: 'home-outline'},
   {route: 'Customers', label: 'navigation.customers', icon: 'account-multiple-outline'},
+  {route: 'NewLoan', label: 'navigation.newLoan', icon: 'plus-circle-outline'},
+  {route: 'OldLoan', label: 'navigation.oldLoan', icon: 'book-clock-outline'},
+  {route: 'Calculator', label: 'pledge.calculator.title', icon: 'calculator-variant-outline'},
 ];
 
 const books: MenuRow[] = [
   {route: 'Notices', label: 'paper.notices.title', icon: 'email-alert-outline', extra: 'auctions'},
 ];
 
-const shop: MenuRow[] = [];
+const shop: MenuRow[] = [
+  {route: 'MetalRates', label: 'schemes.metal.title', icon: 'gold', permission: 'manageSettings', extra: 'valuation'},
+  {route: 'Schemes', label: 'schemes.title', icon: 'percent-outline', permission: 'manageSettings', extra: 'schemes'},
+];
 
 export const menu: {title: TextKey; rows: MenuRow[]}[] = [
   {title: 'navigation.counter', rows: counter},

@@ -9,6 +9,12 @@ import type {Method} from '@core/records';
 type OfLoan = {loanId: string};
 type OfCustomer = {customerId: string};
 
+/** What was typed in the calculator. */
+type Quotation = {
+  quoted?: {principal: string; ratePct: string | null; termMonths: string | null; schemeId: string};
+  weighed?: {goods: 'gold' | 'silver' | 'other'; weightG: string; stoneWeightG: string; purity: string};
+};
+
 export type LoanFilter = 'open' | 'overdue' | 'dueSoon' | 'paid' | 'released' | 'forfeited' | 'void' | 'all';
 
 export type Routes = {
@@ -28,8 +34,12 @@ export type Routes = {
   Release: OfLoan & {method?: Method};
   Renew: OfLoan;
 
-  NewLoan: {customerId?: string} | undefined;
+  NewLoan: ({customerId?: string; copyOfLoanId?: string} & Quotation) | undefined;
   OldLoan: {customerId?: string} | undefined;
+  Calculator: undefined;
+  Schemes: undefined;
+  SchemeForm: {schemeId: string} | undefined;
+  MetalRates: undefined;
 
   Receipt: {actionId: string};
   PacketLabel: OfLoan;

@@ -18,6 +18,11 @@ import {StatementScreen} from '@/features/paper/screens/StatementScreen';
 import {TicketSettingsScreen} from '@/features/paper/screens/TicketSettingsScreen';
 import {WordingEditorScreen} from '@/features/paper/screens/WordingEditorScreen';
 import {WordingScreen} from '@/features/paper/screens/WordingScreen';
+import {CalculatorScreen} from '@/features/pledge/screens/CalculatorScreen';
+import {LoanFormScreen} from '@/features/pledge/screens/LoanFormScreen';
+import {MetalRatesScreen} from '@/features/schemes/screens/MetalRatesScreen';
+import {SchemeFormScreen} from '@/features/schemes/screens/SchemeFormScreen';
+import {SchemesScreen} from '@/features/schemes/screens/SchemesScreen';
 import {SearchScreen} from '@/features/search/screens/SearchScreen';
 import type {RouteName, ScreenProps} from './routes';
 
@@ -30,6 +35,13 @@ export const pages = {
   Customers: CustomersScreen,
   Customer: CustomerScreen,
   CustomerForm: CustomerFormScreen,
+
+  NewLoan: LoanFormScreen,
+  OldLoan: LoanFormScreen,
+  Calculator: CalculatorScreen,
+  Schemes: SchemesScreen,
+  SchemeForm: SchemeFormScreen,
+  MetalRates: MetalRatesScreen,
 
   Loans: LoansScreen,
   Loan: LoanScreen,

@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
+import {searchCustomers, type CustomerRow} from '@/store';
+import {Avatar, Page, PagedList, Row, SearchBox, Stack, type PageProps} from '@/ui';
+import {recentBorrowers} from '../queries';
+
+interface Props {
+  frame: PageProps;
+  onPick(customerId: string): void;
+  onAdd(typed: string): void;
+}
+
+export function CustomerStep({frame, onPick, onAdd}: Props) {
+  const {t} = useTranslation();
+  const {branch} = useCounter();
+  const [typed, setTyped] = useState('');
+  const search = typed.trim();
+  const found = usePagedQuery(searchCustomers, search);
+  const borrowers = useStoreQuery(recentBorrowers, branch.id);
+  const recent = (search === '' && borrowers.data) || [];
+  const isRecent = (customer: CustomerRow) => recent.some(({id}) => id === customer.id);
+  const others = borrowers.isPending ? undefined : found.data?.pages.flat().filter(customer => !isRecent(customer));
+  const customers = others && [...recent, ...others];
+
+  function pickOnlyMatch() {
+    const [only, another] = customers ?? [];
+    if (search && only && !another && !found.isPlaceholderData) {
+      onPick(only.id);
+    }
+  }
+
+  return (
+    <Page
+      {...frame}
+      scroll={false}
+      top={
+        <Stack gap="sm">
+          {frame.top}
+          <SearchBox
+            autoFocus
+            label={t('pledge.customer.search')}
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={pickOnlyMatch}
+          />
+        </Stack>
+      }
+      action={{label: t('pledge.customer.add'), icon: 'account-plus-outline', onPress: () => onAdd(search)}}>
+      <PagedList
+        query={{...found, data: customers}}
+        keyOf={customer => customer.id}
+        sectionOf={
+          recent.length > 0
+            ? customer => ({title: t(isRecent(customer) ? 'pledge.customer.recent' : 'pledge.customer.others')})
+            : undefined
+        }
+        renderRow={({id, name, phone}) => (
+          <Row leading={<Avatar name={name} />} title={name} subtitle={phone} onPress={() => onPick(id)} />
+        )}
+        empty={{
+          icon: 'account-search-outline',
+          title: t(search ? 'pledge.customer.noMatch' : 'pledge.customer.none'),
+          message: t('pledge.customer.addHint'),
+        }}
+      />
+    </Page>
+  );
+}
