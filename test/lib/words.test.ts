@@ -1,0 +1,40 @@
+import {translator} from '@/i18n';
+import {en} from '@/i18n/en';
+import {hi} from '@/i18n/hi';
+import {createFormat} from '@/lib/format';
+
+const flatten = (words: object, path = ''): [string, string][] =>
+  Object.entries(words).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[path + key, value]] : flatten(value, `${path}${key}.`),
+  );
+
+// A language may spell out the count of one.
+const blanksIn = (words: object) =>
+  Object.fromEntries(flatten(words).map(([key, text]) => [key, [...new Set(text.match(/{{(?!count}).*?}}/g))].sort()]));
+
+test('Hindi has every English sentence, with the same blanks', () => {
+  expect(blanksIn(hi)).toEqual(blanksIn(en));
+});
+
+test.each(['<b>Ravi</b> & "Sons"', '{{name}} {{count}}', '$t(common.save) $& $1', 'முருகன் 💍'])(
+  '%s stays as typed',
+  name => {
+    const t = translator({currency: '₹', grouping: 'indian', language: 'en'});
+    expect(t('customers.open', {name})).toBe(`Open ${name}`);
+  },
+);
+
+test('figures follow the shop and the language', () => {
+  const indian = createFormat({currency: '₹', grouping: 'indian', language: 'en', timeZone: 'Asia/Kolkata'});
+  const western = createFormat({currency: '$', grouping: 'western', language: 'hi'});
+  expect([0, 50_000, 1_000_000, 12_599_999, 1_500_000_000].map(indian.shortMoney)).toEqual([
+    '₹0',
+    '₹500',
+    '₹10K',
+    '₹1.25L',
+    '₹1.5Cr',
+  ]);
+  expect(western.shortMoney(-150_000_000)).toBe('-$1.5M');
+  expect(indian.dayAndTime('2027-02-01T20:00:00Z')).toBe('2 Feb 2027, 1:30 AM');
+  expect(western.day('2027-03-02')).toBe('2 मार्च 2027');
+});
