@@ -26,6 +26,7 @@ const books: MenuRow[] = [
 const shop: MenuRow[] = [
   {route: 'MetalRates', label: 'schemes.metal.title', icon: 'gold', permission: 'manageSettings', extra: 'valuation'},
   {route: 'Schemes', label: 'schemes.title', icon: 'percent-outline', permission: 'manageSettings', extra: 'schemes'},
+  {route: 'Sync', label: 'sync.title', icon: 'sync'},
 ];
 
 export const menu: {title: TextKey; rows: MenuRow[]}[] = [

@@ -63,6 +63,8 @@ export type Routes = {
 
   Sync: undefined;
   NeedsAttention: undefined;
+  Refund: OfLoan & {targetId: string};
+  MergeCustomers: OfCustomer & {otherId: string};
 };
 
 export type RouteName = keyof Routes;

@@ -24,6 +24,10 @@ import {MetalRatesScreen} from '@/features/schemes/screens/MetalRatesScreen';
 import {SchemeFormScreen} from '@/features/schemes/screens/SchemeFormScreen';
 import {SchemesScreen} from '@/features/schemes/screens/SchemesScreen';
 import {SearchScreen} from '@/features/search/screens/SearchScreen';
+import {MergeCustomersScreen} from '@/features/sync/screens/MergeCustomersScreen';
+import {NeedsAttentionScreen} from '@/features/sync/screens/NeedsAttentionScreen';
+import {RefundSheet} from '@/features/sync/screens/RefundSheet';
+import {SyncScreen} from '@/features/sync/screens/SyncScreen';
 import type {RouteName, ScreenProps} from './routes';
 
 type Screens = {[Name in RouteName]?: ComponentType<ScreenProps<Name>>};
@@ -58,9 +62,14 @@ export const pages = {
   TicketSettings: TicketSettingsScreen,
   Wording: WordingScreen,
   WordingEditor: WordingEditorScreen,
+
+  Sync: SyncScreen,
+  NeedsAttention: NeedsAttentionScreen,
+  MergeCustomers: MergeCustomersScreen,
 } satisfies Screens;
 
 /** These slide over the page that opened them. */
 export const sheets = {
   TakePayment: TakePaymentSheet,
+  Refund: RefundSheet,
 } satisfies Screens;

@@ -10,6 +10,7 @@ export interface Outline extends Pick<Change, 'type' | 'id' | 'actionId' | 'staf
   amount: number | null;
   movesValue: boolean;
   loan: {id: string; number: string} | null;
+  branchId: string | null;
   date: string | null;
 }
 
@@ -25,7 +26,7 @@ export async function outlining(db: Db, changes: Change[]) {
   const rows = await db
     .selectFrom('loans')
     .leftJoin('customers', 'customers.id', 'loans.customerId')
-    .select(['loans.id', 'number', 'name'])
+    .select(['loans.id', 'number', 'name', 'branchId'])
     .where('loans.id', 'in', anyOf(changes.map(loanIdIn)))
     .execute();
   const loans = new Map(rows.map(row => [row.id, row]));
@@ -48,6 +49,7 @@ export async function outlining(db: Db, changes: Change[]) {
       amount,
       movesValue,
       loan,
+      branchId: loan?.branchId ?? textIn(fields.branchId),
       date: textIn(fields.countsOn ?? fields.date),
     };
   };

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '@/lib/useFormat';
+import {useDevices} from '@/parts/useDevices';
+import {useCounter, useShop} from '@/session/hooks';
+import {Loaded, Pill, Row, RowGroup, Section} from '@/ui';
+
+const QUIET_MS = 24 * 3_600_000;
+
+export function DeviceTimes() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {identity, clock} = useShop();
+  const {branches} = useCounter();
+  const {data, isError, refetch} = useDevices();
+  const others = data?.filter(device => device.revokedAt === null && device.id !== identity.deviceId);
+  return (
+    <Section title={t('sync.devices.title')}>
+      <Loaded
+        query={{data: others, isError: isError && !others, refetch}}
+        failure={t('session.server.unreachable')}
+        empty={{icon: 'cellphone', title: t('sync.devices.none')}}>
+        {devices => (
+          <RowGroup>
+            {devices.map(({id, name, suffix, branchId, lastSyncedAt}) => {
+              const place =
+                branches.find(branch => branch.id === branchId)?.fields.name ?? t('sync.devices.allBranches');
+              const when = lastSyncedAt ? t('sync.syncedAt', {time: format.dayAndTime(lastSyncedAt)}) : t('sync.never');
+              const quiet = lastSyncedAt !== null && clock.now() - Date.parse(lastSyncedAt) > QUIET_MS;
+              return (
+                <Row
+                  key={id}
+                  icon="cellphone"
+                  title={`${name} (${suffix})`}
+                  subtitle={`${place}\n${when}`}
+                  trailing={quiet && !isError && <Pill tone="warning" label={t('sync.devices.quiet')} />}
+                />
+              );
+            })}
+          </RowGroup>
+        )}
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,19 @@
+import {useQuery} from '@tanstack/react-query';
+import {useInFront} from '@/lib/useInFront';
+import {useShop} from '@/session/hooks';
+
+const REFRESH_MS = 30_000;
+
+/** The business's devices, for an owner's phone. Offline it gives the last answer. */
+export function useDevices() {
+  const {server} = useShop();
+  return useQuery({
+    queryKey: ['server', 'devices'],
+    queryFn: server.devices,
+    meta: {kept: true},
+    gcTime: Infinity,
+    retry: false,
+    refetchInterval: REFRESH_MS,
+    subscribed: useInFront(),
+  });
+}
