@@ -1,10 +1,10 @@
+import {cardsOf} from '@/parts/customer/queries';
 import {
   allSchemes,
   anyOf,
   latestMetalRates,
   loanFile,
   loansByNumber,
-  selectCustomers,
   selectLoans,
   storeQuery,
   toSummary,
@@ -31,7 +31,7 @@ const RECENT_CUSTOMERS = 5;
 export const recentBorrowers = storeQuery(
   'recentBorrowers',
   ['loans', 'customers'],
-  async (db: Db, branchId: string) => {
+  async (db: Db, branchId: string, branchIds: string[]) => {
     const loans = await db
       .selectFrom('loans')
       .select('customerId')
@@ -41,8 +41,7 @@ export const recentBorrowers = storeQuery(
       .limit(RECENT_CUSTOMERS * 4)
       .execute();
     const ids = [...new Set(loans.map(loan => loan.customerId))].slice(0, RECENT_CUSTOMERS);
-    const customers = await selectCustomers(db).selectAll().where('id', 'in', anyOf(ids)).execute();
-    return customers.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+    return cardsOf(db, ids, branchIds);
   },
 );
 

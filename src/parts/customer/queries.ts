@@ -1,26 +1,30 @@
 import {anyOf, findRecords, groupBy, searchCustomers, storeQuery, type Db, type Page} from '@/store';
 
 /** Customers as a list shows them: each with their loans in these branches, soonest due first. */
+export async function cardsOf(db: Db, ids: string[], branchIds: string[]) {
+  const records = new Map((await findRecords(db, 'customer', ids)).map(record => [record.id, record.fields]));
+  const loans = await db
+    .selectFrom('loans')
+    .select(['id', 'customerId', 'branchId', 'number', 'principal', 'standing', 'dueDate', 'needsUpdate'])
+    .where('customerId', 'in', anyOf(ids))
+    .orderBy('dueDate')
+    .execute();
+  const visible = loans.filter(loan => loan.standing !== 'void' && branchIds.includes(loan.branchId));
+  const byCustomer = groupBy(visible, loan => loan.customerId);
+  return ids.flatMap(id => {
+    const fields = records.get(id);
+    const own = byCustomer.get(id) ?? [];
+    const open = own.filter(({standing}) => standing === 'open' || standing === 'paid');
+    return fields ? [{id, fields, open, closedCount: own.length - open.length}] : [];
+  });
+}
+
 export const customerCards = storeQuery(
   'customerCards',
   ['customers', 'loans'],
   async (db: Db, typed: string, branchIds: string[], page: Page) => {
     const ids = (await searchCustomers(db, typed, page)).map(row => row.id);
-    const records = new Map((await findRecords(db, 'customer', ids)).map(record => [record.id, record.fields]));
-    const loans = await db
-      .selectFrom('loans')
-      .select(['id', 'customerId', 'branchId', 'number', 'principal', 'standing', 'dueDate', 'needsUpdate'])
-      .where('customerId', 'in', anyOf(ids))
-      .orderBy('dueDate')
-      .execute();
-    const visible = loans.filter(loan => loan.standing !== 'void' && branchIds.includes(loan.branchId));
-    const byCustomer = groupBy(visible, loan => loan.customerId);
-    return ids.flatMap(id => {
-      const fields = records.get(id);
-      const own = byCustomer.get(id) ?? [];
-      const open = own.filter(({standing}) => standing === 'open' || standing === 'paid');
-      return fields ? [{id, fields, open, closedCount: own.length - open.length}] : [];
-    });
+    return cardsOf(db, ids, branchIds);
   },
 );
 

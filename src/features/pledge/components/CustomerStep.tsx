@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {customerCards, CustomerRow, type CustomerCard} from '@/parts/customer';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
-import {searchCustomers, type CustomerRow} from '@/store';
-import {Avatar, Page, PagedList, Row, SearchBox, Stack, type PageProps} from '@/ui';
+import {Page, PagedList, SearchBox, Stack, type PageProps} from '@/ui';
 import {recentBorrowers} from '../queries';
 
 interface Props {
@@ -13,13 +13,13 @@ interface Props {
 
 export function CustomerStep({frame, onPick, onAdd}: Props) {
   const {t} = useTranslation();
-  const {branch} = useCounter();
+  const {branch, visibleBranchIds} = useCounter();
   const [typed, setTyped] = useState('');
   const search = typed.trim();
-  const found = usePagedQuery(searchCustomers, search);
-  const borrowers = useStoreQuery(recentBorrowers, branch.id);
+  const found = usePagedQuery(customerCards, search, visibleBranchIds);
+  const borrowers = useStoreQuery(recentBorrowers, branch.id, visibleBranchIds);
   const recent = (search === '' && borrowers.data) || [];
-  const isRecent = (customer: CustomerRow) => recent.some(({id}) => id === customer.id);
+  const isRecent = (customer: CustomerCard) => recent.some(({id}) => id === customer.id);
   const others = borrowers.isPending ? undefined : found.data?.pages.flat().filter(customer => !isRecent(customer));
   const customers = others && [...recent, ...others];
 
@@ -55,9 +55,8 @@ export function CustomerStep({frame, onPick, onAdd}: Props) {
             ? customer => ({title: t(isRecent(customer) ? 'pledge.customer.recent' : 'pledge.customer.others')})
             : undefined
         }
-        renderRow={({id, name, phone}) => (
-          <Row leading={<Avatar name={name} />} title={name} subtitle={phone} onPress={() => onPick(id)} />
-        )}
+        scrollKey={search}
+        renderRow={customer => <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />}
         empty={{
           icon: 'account-search-outline',
           title: t(search ? 'pledge.customer.noMatch' : 'pledge.customer.none'),
