@@ -1,4 +1,16 @@
-import type {Method, ShopRecord} from './records';
+import type {Fields, Method, ShopRecord} from './records';
+
+export type Direction = Fields<'ledgerEntry'>['direction'];
+export type EntryKind = Fields<'ledgerEntry'>['entryKind'];
+
+/** The kinds of manual entry that bring money in, and those that take it out. */
+export const KINDS_GOING: Record<Direction, readonly EntryKind[]> = {
+  in: ['capital', 'bankWithdrawal', 'other'],
+  out: ['expense', 'drawings', 'bankDeposit', 'other'],
+};
+
+/** Cash taken to or from the bank is still the shop's: one balance falls as the other rises. */
+export const isBanking = (kind: EntryKind) => kind === 'bankDeposit' || kind === 'bankWithdrawal';
 
 export interface CashMove {
   date: string;
@@ -18,7 +30,5 @@ export function cashMovesOf(record: ShopRecord<'ledgerEntry' | 'transfer' | 'tra
   const {direction, method, entryKind} = record.fields;
   const amount = direction === 'in' ? record.fields.amount : -record.fields.amount;
   const move: CashMove = {date, kind: 'manual', method, amount};
-  // Cash taken to or from the bank is still the shop's: one balance falls as the other rises.
-  const viaBank = method === 'cash' && (entryKind === 'bankDeposit' || entryKind === 'bankWithdrawal');
-  return viaBank ? [move, {...move, method: 'bank', amount: -amount}] : [move];
+  return method === 'cash' && isBanking(entryKind) ? [move, {...move, method: 'bank', amount: -amount}] : [move];
 }

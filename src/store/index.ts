@@ -12,6 +12,7 @@ export * from './queries/loans';
 export * from './queries/rates';
 export * from './queries/outlines';
 export * from './queries/records';
+export * from './queries/transfers';
 export {storeQuery, type Page, type StoreQuery} from './query';
 export type * from './tables';
 export {toChange, toRecord} from './versions';

@@ -10,6 +10,8 @@ const figureColumns = `interest integer not null, fees integer not null, waived 
   closedShort integer not null, saleResult integer not null, saleInterest integer not null,
   owed integer not null, opened integer not null`;
 
+const bookedDay = `coalesce(fields ->> 'countsOn', fields ->> 'date')`;
+
 /** One list of statements per format version. A released list never changes: add the next one. */
 const migrations = [
   [
@@ -21,6 +23,10 @@ const migrations = [
     `create index incidentsBySubject on records (type, fields ->> 'subjectId') where type = 'incident'`,
     'create index flaggedRecords on records (updatedAt) where flags is not null',
     "create index wrongClocks on records (updatedAt) where type = 'incident' and fields ->> 'kind' = 'clockWrong'",
+    `create index closesByDay on records (type, fields ->> 'branchId', ${bookedDay}, updatedAt, id)
+      where type = 'dayClose'`,
+    `create index removedEntries on records (type, ${bookedDay}) where type = 'ledgerEntry' and deleted = 1`,
+    `create index acceptancesByTransfer on records (type, fields ->> 'targetId') where type = 'transferAcceptance'`,
     `create table history (${versionColumns}, primary key (id, actionId))`,
     'create index historyByAction on history (actionId)',
     'create index historyByTime on history (updatedAt)',
@@ -47,9 +53,11 @@ const migrations = [
     'create index unreadableLoans on loans (branchId) where needsUpdate = 1',
     `create table movements (sourceId text not null, loanId text, recordId text not null, actionId text not null,
       branchId text not null, staffId text not null, date text not null, madeAt text not null, kind text not null,
-      method text, amount integer not null, ${figureColumns})`,
+      method text, amount integer not null, voided integer not null, ${figureColumns})`,
     'create index movementsBySource on movements (sourceId)',
     'create index movementsByDay on movements (branchId, date, madeAt)',
+    `create index paymentsByDay on movements (branchId, date, madeAt, method, staffId, voided, amount)
+      where kind = 'payment'`,
     `create table dayTotals (branchId text not null, date text not null, cashIn integer not null,
       cashOut integer not null, ${figureColumns}, primary key (branchId, date)) without rowid`,
     `create table customers (id text primary key, holderId text not null, mergedInto text, duplicateOf text,

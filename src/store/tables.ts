@@ -58,6 +58,8 @@ export interface MovementRow extends Omit<Movement, 'kind'> {
   actionId: string;
   staffId: string;
   madeAt: string;
+  /** A void has undone it. It still counts on its own day, and the void's movement reverses it. */
+  voided: 0 | 1;
 }
 
 export type DayTotalsRow = Record<(typeof MOVEMENT_FIGURES)[number] | 'cashIn' | 'cashOut', number> & {

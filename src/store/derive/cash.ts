@@ -20,7 +20,7 @@ function rowsOf(change: Change): MovementRow[] {
   const record = {...change, fields: withDefaults(change)} as CashRecord;
   const {id, actionId, staffId, updatedAt, fields} = record;
   const origin = {sourceId: id, recordId: id, loanId: null, branchId: fields.branchId, actionId, staffId};
-  return cashMovesOf(record).map(move => ({...noFigures, ...origin, ...move, madeAt: updatedAt}));
+  return cashMovesOf(record).map(move => ({...noFigures, ...origin, ...move, madeAt: updatedAt, voided: 0}));
 }
 
 /** Every acceptance of the transfers that these records accept, earliest first. */

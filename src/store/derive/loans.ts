@@ -9,9 +9,11 @@ import {replaceMovements} from './movements';
 
 function summarise(file: LoanFile, holderId: string): {summary: LoanRow; moved: MovementRow[]} {
   const {loan, items, packet, records} = file;
-  const {state, movements} = replayLoan(file);
+  const {state, steps, movements} = replayLoan(file);
   const {branchId} = loan.fields;
   const byId = new Map(records.map(record => [record.id, record]));
+  const undone = new Set(steps.flatMap(step => (step.voidedBy ? [step.event.id] : [])));
+  const isVoided = (recordId: string) => (recordId === loan.id ? state.standing === 'void' : undone.has(recordId));
   return {
     summary: {
       id: loan.id,
@@ -38,7 +40,8 @@ function summarise(file: LoanFile, holderId: string): {summary: LoanRow; moved: 
     },
     moved: movements.map(movement => {
       const {actionId, staffId, updatedAt} = byId.get(movement.recordId) ?? loan;
-      return {...movement, sourceId: loan.id, loanId: loan.id, branchId, actionId, staffId, madeAt: updatedAt};
+      const voided = isVoided(movement.recordId) ? 1 : 0;
+      return {...movement, voided, sourceId: loan.id, loanId: loan.id, branchId, actionId, staffId, madeAt: updatedAt};
     }),
   };
 }

@@ -1,6 +1,8 @@
 import {sql} from 'kysely';
 import {addDays, type Day} from '@core/dates';
 import {MOVEMENT_FIGURES} from '@core/ledger';
+import {sum, type Money} from '@core/money';
+import type {Method} from '@core/records';
 import {anyOf} from '../bulk';
 import {storeQuery} from '../query';
 import type {DayTotalsRow, Db} from '../tables';
@@ -30,15 +32,17 @@ export const totalsBetween = storeQuery(
       .executeTakeFirstOrThrow(),
 );
 
+/** The day that a manual entry, a close or a transfer counts on. */
+export const bookedDay = sql<Day>`coalesce(${fieldOf('countsOn')}, ${fieldOf('date')})`;
+
 async function lastCloseUpTo(db: Db, branchId: string, day: Day) {
-  const closedDay = sql<string>`coalesce(${fieldOf('countsOn')}, ${fieldOf('date')})`;
   const row = await db
     .selectFrom('records')
     .selectAll()
-    .select(closedDay.as('day'))
-    .where('type', '=', 'dayClose')
+    .select(bookedDay.as('day'))
+    .where('type', '=', sql.lit('dayClose'))
     .where(fieldOf('branchId'), '=', branchId)
-    .where(closedDay, '<=', day)
+    .where(bookedDay, '<=', day)
     .orderBy('day', 'desc')
     .orderBy('updatedAt', 'desc')
     .orderBy('id', 'desc')
@@ -73,3 +77,34 @@ export const dayBalance = storeQuery(
     return {opening, cashIn, cashOut, closing: opening + cashIn - cashOut, close, entriesFrom};
   },
 );
+
+/** A day's balance, with what came in and went out by each kind of entry and each method. */
+export const ledgerDay = storeQuery('ledgerDay', dayBalance.reads, async (db: Db, branchId: string, day: Day) => {
+  const balance = await dayBalance(db, branchId, day);
+  const flows = await db
+    .selectFrom('movements')
+    .select([
+      'kind',
+      'method',
+      db.fn.countAll<number>().as('count'),
+      sql<Money>`sum(max(amount, 0))`.as('cameIn'),
+      sql<Money>`sum(max(-amount, 0))`.as('wentOut'),
+    ])
+    .where('branchId', '=', branchId)
+    .where('date', '>=', balance.entriesFrom)
+    .where('date', '<=', day)
+    .where('method', 'is not', null)
+    .groupBy(['kind', 'method'])
+    .execute();
+  const by = (method: Method) => {
+    const own = flows.filter(flow => flow.method === method);
+    return {method, cameIn: sum(own.map(flow => flow.cameIn)), wentOut: sum(own.map(flow => flow.wentOut))};
+  };
+  return {
+    ...balance,
+    day,
+    cashFlows: flows.filter(flow => flow.method === 'cash'),
+    otherMethods: [by('bank'), by('card')].filter(({cameIn, wentOut}) => cameIn + wentOut > 0),
+  };
+});
+export type LedgerDay = Awaited<ReturnType<typeof ledgerDay>>;
