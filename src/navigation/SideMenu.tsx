@@ -1,5 +1,6 @@
-import type {DrawerContentComponentProps} from '@react-navigation/drawer';
+import {useDrawerStatus, type DrawerContentComponentProps} from '@react-navigation/drawer';
 import {StackActions} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,7 +9,11 @@ import {space} from '@/theme';
 import {Avatar, Row, RowGroup, Section, Stack} from '@/ui';
 import {menu, type MenuRow} from './menu';
 
-export function SideMenu({navigation}: Pick<DrawerContentComponentProps, 'navigation'>) {
+type Props = Pick<DrawerContentComponentProps, 'navigation'>;
+
+const SLIDE_MS = 300;
+
+function Rows({navigation}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const {person, branch, may, isOn, lock} = useCounter();
@@ -51,4 +56,15 @@ export function SideMenu({navigation}: Pick<DrawerContentComponentProps, 'naviga
       </Stack>
     </ScrollView>
   );
+}
+
+/** Drawn only while the drawer is in sight, which keeps it out of the app's start and a screen reader's way. */
+export function SideMenu({navigation}: Props) {
+  const open = useDrawerStatus() === 'open';
+  const [wasOpen, setWasOpen] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setWasOpen(open), open ? 0 : SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [open]);
+  return (open || wasOpen) && <Rows navigation={navigation} />;
 }

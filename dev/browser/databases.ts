@@ -1,0 +1,38 @@
+import type {Databases} from '@/services';
+import type {DatabaseReply, DatabaseRequest} from './databaseWorker';
+
+export function browserDatabases(folder: string): Databases & {removeAll(): Promise<void>} {
+  const worker = new Worker(new URL('./databaseWorker.ts', import.meta.url), {type: 'module', name: folder});
+  const waiting = new Map<number, (reply: DatabaseReply) => void>();
+  let lastId = 0;
+
+  worker.onmessage = ({data}: MessageEvent<{id: number; reply: DatabaseReply}>) => {
+    waiting.get(data.id)?.(data.reply);
+    waiting.delete(data.id);
+  };
+
+  async function ask(request: DatabaseRequest) {
+    const id = ++lastId;
+    const reply = await new Promise<DatabaseReply>(resolve => {
+      waiting.set(id, resolve);
+      worker.postMessage({id, request});
+    });
+    if ('error' in reply) throw new Error(reply.error);
+    return reply.rows;
+  }
+  async function tell(request: DatabaseRequest) {
+    await ask(request);
+  }
+
+  return {
+    async open(name) {
+      await tell({job: 'open', name});
+      return {
+        execute: (sql, params) => ask({job: 'execute', name, sql, params}),
+        close: () => tell({job: 'close', name}),
+      };
+    },
+    remove: name => tell({job: 'remove', name}),
+    removeAll: () => tell({job: 'removeAll'}),
+  };
+}

@@ -1,0 +1,3 @@
+import {devProcessAt} from '../devState';
+
+export const devProcess = devProcessAt(location.origin);

@@ -1,0 +1,48 @@
+// The browser's entry point: one pretend phone, named by `?device=`.
+import {createRoot} from 'react-dom/client';
+import {App} from '../../App';
+import {browserDatabases} from './databases';
+import {devProcess} from './devProcess';
+import {createHandset} from './handset';
+import {browserServices} from './services';
+import {eraseOtherData, eraseTexts, storageName} from './storage';
+
+const root = createRoot(document.getElementById('root') ?? document.body);
+const say = (words: string) => root.render(<p className="boot">{words}</p>);
+
+/** A phone's files can be open in one tab at a time. The lock lasts as long as the page. */
+async function claimPhone(storage: string) {
+  const notice = setTimeout(() => say('This phone is open in another tab. Close that one to go on here.'), 1500);
+  await new Promise(claimed => navigator.locks.request(storage, lock => new Promise(() => claimed(lock))));
+  clearTimeout(notice);
+}
+
+async function start() {
+  const address = new URL(location.href);
+  const name = address.searchParams.get('device')?.replace(/[^\w-]/g, '') || 'demo-1';
+  const {dataId, clockLead} = await devProcess.state();
+  const storage = storageName(dataId, name);
+  await Promise.all([claimPhone(storage), eraseOtherData(dataId)]);
+
+  const databases = browserDatabases(storage);
+  if (address.searchParams.has('erase')) {
+    eraseTexts(storage);
+    await databases.removeAll();
+    address.searchParams.delete('erase');
+    history.replaceState(null, '', address);
+  }
+
+  const handset = createHandset(`${storage}.handset`, clockLead);
+  const services = browserServices({name, storage, handset, databases});
+  window.handset = handset;
+  window.frameElement?.dispatchEvent(new Event('handset'));
+
+  // A phone has its fonts before the first screen is measured.
+  await Promise.all([...document.fonts].map(font => font.load()));
+  root.render(<App services={services} />);
+}
+
+start().catch((error: Error) => {
+  say(`The phone could not start: ${error.message}`);
+  throw error;
+});

@@ -1,0 +1,27 @@
+// The real server with what a developer has at hand: a fixed master key, and stand-ins for whatever is not set.
+import {createHash} from 'node:crypto';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {buildServer, type ServerOptions} from '../../server/app';
+import {smtpMailer, type Mailer} from '../../server/mail';
+import type {SentCode} from '../devState';
+import {folderBucket} from '../node/folderBucket';
+
+const DEV_MASTER_KEY = Buffer.alloc(32, 'development only');
+
+export const fingerprint = (text: string) => createHash('sha256').update(text).digest('hex').slice(0, 12);
+
+/** Sends by SMTP if SMTP_URL is set, and otherwise shows the code. */
+export function devMailer(show: (sent: SentCode) => void): Mailer {
+  const {SMTP_URL, MAIL_FROM = 'Pledgewell <pledgewell@example.com>'} = process.env;
+  return SMTP_URL
+    ? smtpMailer(SMTP_URL, MAIL_FROM)
+    : {send: async ({to, text}) => show({email: to, code: /\b\d{6}\b/.exec(text)?.[0] ?? text})};
+}
+
+export function realServer(options: Omit<ServerOptions, 'masterKeys' | 'bucket'>) {
+  const bucket = folderBucket(join(tmpdir(), `pledgewell-photos-${fingerprint(options.databaseUrl)}`));
+  return buildServer({...options, masterKeys: [DEV_MASTER_KEY], bucket}).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`The server could not start on DATABASE_URL: ${error.message || error.code}`);
+  });
+}

@@ -1,0 +1,49 @@
+// `npm run dev`: the app in a browser, with a backend behind it.
+import {randomUUID} from 'node:crypto';
+import {parseArgs} from 'node:util';
+import {z} from 'zod';
+import {NO_RATE_LIMITS} from '../server/limits';
+import type {DevState, SentCode} from './devState';
+import {movableClock} from './host/clock';
+import {controlRoutes} from './host/controls';
+import {servePages} from './host/pages';
+import {openPrintShop} from './host/printShop';
+import {portSetting, runUntilStopped} from './host/program';
+import {devMailer, fingerprint, realServer} from './host/realServer';
+import {standInServer} from './standIns';
+
+const KEPT_CODES = 20;
+
+runUntilStopped(async () => {
+  const {values} = parseArgs({options: {pages: {type: 'string', default: 'live'}}});
+  const source = z.enum(['live', 'fixed', 'built']).parse(values.pages);
+  const databaseUrl = process.env.DATABASE_URL;
+  const clock = movableClock();
+  let codes: SentCode[] = [];
+  const showCode = (sent: SentCode) => {
+    codes = [sent, ...codes].slice(0, KEPT_CODES);
+  };
+
+  const api = databaseUrl
+    ? await realServer({databaseUrl, mailer: devMailer(showCode), now: clock.now, limits: NO_RATE_LIMITS})
+    : await standInServer({now: clock.now, showCode});
+  const backend = databaseUrl ? 'server' : 'stand-ins';
+  const dataId = `${backend}-${databaseUrl ? fingerprint(databaseUrl) : randomUUID()}`;
+  const state = (): DevState => ({dataId, backend, clockLead: clock.lead(), codes});
+
+  const printShop = openPrintShop();
+  const controls = controlRoutes({clock, pdf: printShop, state});
+  await Promise.all([api.ready(), controls.ready()]);
+  const pages = await servePages({
+    port: portSetting(),
+    source,
+    mounts: {'/dev': controls.routing, '/api': api.routing},
+  });
+  console.log(
+    databaseUrl
+      ? 'Running on the real server and PostgreSQL.'
+      : 'Running on stand-ins for sign-in, sync and photos, which forget everything when stopped. Set DATABASE_URL to run the real server.',
+  );
+  console.log(`Pledgewell is at ${pages.address}`);
+  return () => Promise.all([pages.close(), printShop.close(), api.close()]);
+});

@@ -1,0 +1,88 @@
+import {test as base, expect, type BrowserContextOptions} from '@playwright/test';
+import {storageName} from '../../../dev/browser/storage';
+import {openDevice, servicesFor, signIn} from '../../../dev/node';
+import {scratchDatabase} from '../postgres';
+import {startDevProcess, type DevProcess} from './devProcess';
+import {phoneOn, type Login, type Phone} from './phone';
+import {foundShop, OWNER, startWorld, TIME_ZONE, type SeededShop, type World} from './world';
+
+export {expect};
+export type {Phone, SeededShop, World};
+export {FIRST_DAY, OWNER} from './world';
+
+interface Fixtures {
+  world: World;
+  shop: SeededShop;
+  /** A phone out of its box, at the sign-in screen. */
+  newPhone(options?: BrowserContextOptions): Promise<Phone>;
+  /** A phone of `shop`, unlocked: the owner's, or a counter phone paired to the branch `pairedTo`. */
+  openPhone(options?: BrowserContextOptions & {as?: Login; pairedTo?: string; locked?: boolean}): Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures, {dev: DevProcess}>({
+  dev: [
+    async ({browserName: _}, use) => {
+      const database = await scratchDatabase();
+      const dev = await startDevProcess(database.url);
+      await use(dev);
+      await dev.stop();
+      await database.drop();
+    },
+    {scope: 'worker', timeout: 120_000},
+  ],
+
+  world: async ({dev}, use) => use(await startWorld(dev)),
+
+  shop: async ({world}, use) => {
+    const shop = await foundShop(world);
+    await use(shop);
+    await shop.device.close();
+  },
+
+  // Any error on a page fails the test. A refused or cut request is no such error.
+  newPhone: async ({browser, dev, world}, use) => {
+    const errors: string[] = [];
+    await use(async options => {
+      const page = await browser.newPage({
+        viewport: {width: 390, height: 844},
+        timezoneId: TIME_ZONE,
+        reducedMotion: 'reduce',
+        ...options,
+      });
+      page.on('pageerror', error => errors.push(error.stack ?? error.message));
+      page.on(
+        'console',
+        line =>
+          line.type() === 'error' && !line.text().startsWith('Failed to load resource') && errors.push(line.text()),
+      );
+      await page.goto(`${dev.origin}/phone.html?device=test`, {timeout: 90_000});
+      await page.waitForFunction(() => window.handset);
+      world.phones.push(phoneOn(page, OWNER));
+      return world.phones.at(-1)!;
+    });
+    await Promise.all(world.phones.map(({page}) => page.close()));
+    expect(errors).toEqual([]);
+  },
+
+  openPhone: async ({dev, world, shop, newPhone}, use) =>
+    use(async ({as = OWNER, pairedTo, locked, ...options} = {}) => {
+      // Signs in from Node, and hands the page that keychain.
+      const twin = await openDevice(servicesFor(world));
+      if (pairedTo) {
+        await twin.account.pair((await shop.device.shop.server.createPairing(pairedTo)).qrText);
+      } else {
+        await signIn(twin, world, shop.email);
+      }
+      const name = `${storageName((await dev.state()).dataId, 'test')}.secrets.session`;
+      const localStorage = [{name, value: (await twin.services.secrets.getItem('session'))!}];
+      await twin.close();
+      const phone = await newPhone({
+        ...options,
+        storageState: {cookies: [], origins: [{origin: dev.origin, localStorage}]},
+      });
+      if (!locked) {
+        await phone.unlock(as);
+      }
+      return phone;
+    }),
+});
