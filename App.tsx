@@ -1,5 +1,6 @@
+import {Reminders} from '@/features/alerts/components/Reminders';
 import {CrashGuard} from '@/features/app/CrashGuard';
-import {Entrance} from '@/features/auth/components/Entrance';
+import {Entrance, OpenAccount} from '@/features/auth/components/Entrance';
 import {ServicesProvider} from '@/lib/useServices';
 import {Navigator} from '@/navigation/Navigator';
 import type {Services} from '@/services';
@@ -10,12 +11,16 @@ export function App({services}: {services: Services}) {
     <ServicesProvider value={services}>
       <KitProvider>
         <CrashGuard>
-          <Entrance>
-            {/* A screen's crash leads back to Home without asking for the PIN again. */}
-            <CrashGuard>
-              <Navigator />
-            </CrashGuard>
-          </Entrance>
+          <OpenAccount>
+            <Reminders>
+              <Entrance>
+                {/* A screen's crash leads back to Home without asking for the PIN again. */}
+                <CrashGuard>
+                  <Navigator />
+                </CrashGuard>
+              </Entrance>
+            </Reminders>
+          </OpenAccount>
         </CrashGuard>
       </KitProvider>
     </ServicesProvider>

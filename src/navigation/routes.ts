@@ -20,6 +20,7 @@ export type LoanFilter = 'open' | 'overdue' | 'dueSoon' | 'paid' | 'released' | 
 export type Routes = {
   Home: undefined;
   Due: undefined;
+  Remind: OfLoan;
   Alerts: undefined;
 
   Search: undefined;

@@ -1,8 +1,11 @@
 import type {ComponentType} from 'react';
+import {AlertsScreen} from '@/features/alerts/screens/AlertsScreen';
 import {CustomerFormScreen} from '@/features/customers/screens/CustomerFormScreen';
 import {CustomerScreen} from '@/features/customers/screens/CustomerScreen';
 import {CustomersScreen} from '@/features/customers/screens/CustomersScreen';
+import {DueScreen} from '@/features/home/screens/DueScreen';
 import {HomeScreen} from '@/features/home/screens/HomeScreen';
+import {RemindSheet} from '@/features/home/screens/RemindSheet';
 import {LoanScreen} from '@/features/loans/screens/LoanScreen';
 import {LoansScreen} from '@/features/loans/screens/LoansScreen';
 import {ReleaseScreen} from '@/features/loans/screens/ReleaseScreen';
@@ -34,6 +37,8 @@ type Screens = {[Name in RouteName]?: ComponentType<ScreenProps<Name>>};
 
 export const pages = {
   Home: HomeScreen,
+  Due: DueScreen,
+  Alerts: AlertsScreen,
 
   Search: SearchScreen,
   Customers: CustomersScreen,
@@ -70,6 +75,7 @@ export const pages = {
 
 /** These slide over the page that opened them. */
 export const sheets = {
+  Remind: RemindSheet,
   TakePayment: TakePaymentSheet,
   Refund: RefundSheet,
 } satisfies Screens;

@@ -4,6 +4,7 @@ export {rebuildDerived} from './derive';
 export {readFact, writeFact} from './facts';
 export {NewerFormatError} from './migrations';
 export {openStore, type Store} from './open';
+export * from './queries/alerts';
 export * from './queries/attention';
 export * from './queries/cash';
 export * from './queries/customers';

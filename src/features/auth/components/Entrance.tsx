@@ -12,7 +12,8 @@ import {OpeningScreen} from '../screens/OpeningScreen';
 import {ShopDoor} from './ShopDoor';
 import {StatusStrip} from './StatusStrip';
 
-function SignedIn({children}: {children: ReactNode}) {
+/** All that stands before the counter: sign-in, the first download, set-up and the PIN. */
+export function Entrance({children}: {children: ReactNode}) {
   const {shop, access} = useAccess();
   const [signingInAgain, setSigningInAgain] = useState(false);
   if (signingInAgain && access !== 'sessionLost') {
@@ -30,8 +31,8 @@ function SignedIn({children}: {children: ReactNode}) {
   );
 }
 
-/** All that stands before the counter: opening the phone's records, sign-in, set-up and the PIN. */
-export function Entrance({children}: {children: ReactNode}) {
+/** Opens the records of the business that this phone is signed in to, if there is one. */
+export function OpenAccount({children}: {children: ReactNode}) {
   const {t} = useTranslation();
   const services = useServices();
   const [account, setAccount] = useState<Account | null>(null);
@@ -64,11 +65,5 @@ export function Entrance({children}: {children: ReactNode}) {
       </GlowPage>
     );
   }
-  return account ? (
-    <AccountProvider value={account}>
-      <SignedIn>{children}</SignedIn>
-    </AccountProvider>
-  ) : (
-    <OpeningScreen />
-  );
+  return account ? <AccountProvider value={account}>{children}</AccountProvider> : <OpeningScreen />;
 }

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {billFor} from '@core/loans';
+import {useServices} from '@/lib/useServices';
+import {useRoutes} from '@/navigation/routes';
+import {LoanRow} from '@/parts/loan';
+import {useCounter} from '@/session/hooks';
+import type {LoanSummary} from '@/store';
+import {space} from '@/theme';
+import {IconButton, Inline, Stack, Text, toast} from '@/ui';
+
+export function DueRow({loan}: {loan: LoanSummary}) {
+  const {t} = useTranslation();
+  const {otherApps} = useServices();
+  const {today} = useCounter();
+  const routes = useRoutes();
+  const {id: loanId, customerName: name, customerPhone, state} = loan;
+  const call = () => otherApps.call(customerPhone).catch(() => toast.error(t('home.noApp')));
+  return (
+    <>
+      <LoanRow loan={loan} onPress={() => routes.navigate('Loan', {loanId})} />
+      <Inline gap="xs" style={styles.foot}>
+        <Stack grow gap="xs">
+          {!loan.needsUpdate && (
+            <Text variant="label" tabular>
+              {t('home.due.interest', {amount: billFor(state, today).total})}
+            </Text>
+          )}
+          {state.lastReminderOn && (
+            <Text variant="caption" color="muted">
+              {t('home.due.reminded', {day: state.lastReminderOn})}
+            </Text>
+          )}
+        </Stack>
+        {customerPhone !== '' && <IconButton icon="phone-outline" label={t('home.due.call', {name})} onPress={call} />}
+        <IconButton
+          icon="message-text-outline"
+          label={t('home.due.remind', {name})}
+          onPress={() => routes.navigate('Remind', {loanId})}
+        />
+        <IconButton
+          icon="cash-plus"
+          variant="tonal"
+          label={t('home.due.take', {name})}
+          onPress={() => routes.navigate('TakePayment', {loanId})}
+        />
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: {marginTop: -space.sm, paddingLeft: space.lg, paddingRight: space.md, paddingBottom: space.sm},
+});

@@ -1,0 +1,3 @@
+export {ReminderInvitation} from './ReminderInvitation';
+export {useAlerts} from './useAlerts';
+export {RemindersProvider, useReminders} from './useReminders';
