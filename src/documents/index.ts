@@ -1,4 +1,5 @@
 // The part of documents that runs in Node too. What draws on a screen is in `@/documents/view`.
+export {present} from '@/lib/present';
 export {pdfFile, workbookFile} from './files';
 export * from './model';
 export {isRoll, RECEIPT_SIZES, type PaperSize, type ReceiptSize, type Roll} from './sizes';

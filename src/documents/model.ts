@@ -2,6 +2,7 @@
 import type {Day} from '@core/dates';
 import type {Money} from '@core/money';
 import type {Format, FormatSettings} from '@/lib/format';
+import {present, type Optional} from '@/lib/present';
 
 export type Figure = {kind: 'money' | 'grams' | 'percent'; value: number} | {kind: 'day'; value: Day};
 
@@ -85,15 +86,10 @@ export interface PaperDocument {
   sections: Section[];
 }
 
-type Maybe<Value> = Value | false | null | undefined | '';
-
-/** Lets a list be written with `condition && value`. */
-export const present = <Value>(values: readonly Maybe<Value>[]) => values.filter(Boolean) as Value[];
-
 export const isBlank = (cell: Cell | undefined) => cell === null || cell === undefined || cell === '';
 
 /** Titled rows, without those that have nothing to say. */
-export function rows(title: string | undefined, candidates: readonly Maybe<Row>[]): Block {
+export function rows(title: string | undefined, candidates: readonly Optional<Row>[]): Block {
   return {kind: 'rows', title, rows: present(candidates).filter(row => !isBlank(row.value))};
 }
 

@@ -2,7 +2,7 @@ import {DEFAULT_SCHEME} from '@core/loans';
 import {HUNDREDTHS} from '@core/money';
 import type {SchemeTerms} from '@core/records';
 import type {Translate} from '@/i18n';
-import {present} from './model';
+import {present} from '@/lib/present';
 
 /** How a loan's interest is charged, in sentences that a customer can follow. */
 export function schemeInWords(t: Translate, ratePct: number, scheme: SchemeTerms | null): string[] {

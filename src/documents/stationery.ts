@@ -1,8 +1,9 @@
 import type {Language} from '@core/records';
 import {translator} from '@/i18n';
 import {createFormat} from '@/lib/format';
+import {present} from '@/lib/present';
 import type {ShopDirectory} from '@/store';
-import {present, type Letterhead, type Picture} from './model';
+import {type Letterhead, type Picture} from './model';
 
 export type Pictures = Record<string, Picture | undefined>;
 

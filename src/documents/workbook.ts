@@ -1,7 +1,8 @@
 // The single-thread entry needs neither Blob nor Worker, which Hermes lacks.
 import writeXlsxFile, {type CellObject} from 'write-excel-file/universal-single-thread';
+import {present} from '@/lib/present';
 import {SHEET_INK} from '@/theme/paper';
-import {present, type Block, type Cell, type PaperDocument, type Row, type Table} from './model';
+import {type Block, type Cell, type PaperDocument, type Row, type Table} from './model';
 
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 

@@ -110,6 +110,13 @@ describe('a PDF', () => {
     expect(toHtml(document, 'a4').html + toHtml(document, 'roll58').html).not.toContain('<script');
   });
 
+  test('holds a batch’s logo once', () => {
+    const document = documentOf([]);
+    const letterhead = {name: 'Shop', lines: [], logo: {mimeType: 'image/jpeg', base64: 'TheLogo='}};
+    document.sections = Array(200).fill({...document.sections[0], letterhead});
+    expect(toHtml(document, 'a4').html.match(/TheLogo=/g)).toHaveLength(1);
+  });
+
   test('repeats a long table’s headings on each page, and its totals only on the last', async () => {
     const lines = Array.from({length: 150}, (_, at) => [`Line ${at}`, money(100)]);
     const {pages, text} = await drawn(documentOf([tableOf(lines, {totals: ['Sum', money(15000)]})]), 'a4');

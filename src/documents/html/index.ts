@@ -1,7 +1,8 @@
 import {createFormat, type Format} from '@/lib/format';
 import {qrShape} from '@/lib/qr';
+import {present} from '@/lib/present';
 import type {PageSize} from '@/services';
-import {pictureUri, type Letterhead, type PaperDocument, type Section} from '../model';
+import {pictureUri, type Letterhead, type PaperDocument, type Picture, type Section} from '../model';
 import {sectionLengthMm} from '../rollLength';
 import {isRoll, PAPERS, type PaperSize, type Roll} from '../sizes';
 import {blocksMarkup, type Setting} from './blocks';
@@ -22,19 +23,33 @@ function codeMarkup(text: string) {
 
 const linesMarkup = (lines: string[]) => lines.map(line => markup`<p>${line}</p>`);
 
-function letterheadMarkup({logo, name, lines}: Letterhead) {
-  const picture = logo && markup`<img class="logo" alt="" src="${pictureUri(logo)}">`;
+/** A logo is embedded once, however many letters of a batch show it. */
+function logosMarkup(logos: Picture[]) {
+  const images = logos.map(
+    (logo, at) => markup`<image id="logo${at}" width="100" height="100" href="${pictureUri(logo)}"/>`,
+  );
+  return markup`<svg width="0" height="0" style="position: absolute"><defs>${images}</defs></svg>`;
+}
+
+function letterheadMarkup({logo, name, lines}: Letterhead, logos: Picture[]) {
+  const picture =
+    logo && markup`<svg class="logo" viewBox="0 0 100 100"><use href="#logo${logos.indexOf(logo)}"/></svg>`;
   return markup`${picture}<div class="shop"><h1>${name}</h1>${linesMarkup(lines)}</div>`;
 }
 
-function sectionMarkup({letterhead, title, number, lines, stamp, code, blocks, footer}: Section, setting: Setting) {
+function sectionMarkup(
+  {letterhead, title, number, lines, stamp, code, blocks, footer}: Section,
+  setting: Setting,
+  logos: Picture[],
+) {
   const serial = number && markup`<b class="serial">${number}</b>`;
   const subject = markup`<div class="subject"><h2>${title}</h2>${serial}${linesMarkup(lines)}</div>`;
+  // The footer repeats the number, since the page that is signed may not be the first.
   return markup`<article>
-<header>${letterhead && letterheadMarkup(letterhead)}${subject}${code && codeMarkup(code)}</header>
+<header>${letterhead && letterheadMarkup(letterhead, logos)}${subject}${code && codeMarkup(code)}</header>
 ${stamp && markup`<div class="stamp">${stamp}</div>`}
 ${blocksMarkup(blocks, setting)}
-${footer && markup`<footer>${footer}</footer>`}
+${footer && markup`<footer>${present([number, footer]).join(' · ')}</footer>`}
 </article>`;
 }
 
@@ -52,12 +67,13 @@ export function toHtml(document: PaperDocument, size: PaperSize): {html: string;
   const {name, style, sections} = document;
   const setting = {format: createFormat(style), roll: isRoll(size)};
   const {widthMm, heightMm} = PAPERS[size];
+  const logos = [...new Set(present(sections.map(section => section.letterhead?.logo)))];
   // The pages of a batch go to different people, so they are not numbered as one.
   const styles = new Markup(styleSheet(size, sections.length === 1));
   const whole = markup`<!doctype html><html lang="${style.language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <title>${name}</title><style>${styles}</style></head>
-<body>${sections.map(section => sectionMarkup(section, setting))}</body></html>`;
+<body>${logosMarkup(logos)}${sections.map(section => sectionMarkup(section, setting, logos))}</body></html>`;
 
   const lengthMm = isRoll(size) ? rollLengthMm(sections, size, setting.format) : (heightMm ?? LONGEST_PAGE_MM);
   return {html: whole.source, page: {width: points(widthMm), height: points(lengthMm)}};

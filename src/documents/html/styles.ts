@@ -19,7 +19,6 @@ h2 { font-size: 1.15em; color: ${ink.accent}; }
 h3 { font-size: 1em; color: ${ink.accent}; padding-bottom: .3em; break-after: avoid; }
 header p, footer, .empty { color: ${ink.muted}; }
 .serial { display: block; font-size: 1.45em; font-weight: 700; line-height: 1.3; }
-.logo { object-fit: contain; }
 .stamp { margin-top: .9em; padding: .15em; border: .14em solid; border-radius: .3em; color: ${ink.stamp};
   font-size: 1.3em; font-weight: 700; text-align: center; }
 section { margin-top: 1.1em; }
@@ -49,7 +48,7 @@ footer { margin-top: 1.1em; font-size: .9em; text-align: center; break-before: a
 
 const sheet = (ink: Ink) => `
 header { display: flex; align-items: center; padding-bottom: .8em; border-bottom: 1.5pt solid ${ink.accent}; }
-.logo { width: 5em; height: 5em; margin-right: 1em; border-radius: .6em; }
+.logo { width: 5em; height: 5em; margin-right: 1em; flex: none; }
 .shop { flex: 1; margin-right: 1.5em; }
 .shop + .subject { max-width: 45%; text-align: right; }
 .code { flex: none; width: 7em; height: 7em; margin: -.5em -.7em -.5em .6em; }

@@ -93,7 +93,14 @@ export const PieceView = memo(function AnyPiece({piece, onLogoDrawn}: {piece: Pi
       return (
         <View style={styles.row}>
           <Words cell={piece.row.label} style={piece.row.strong ? styles.strong : styles.label} />
-          <Words cell={piece.row.value} style={[piece.row.strong ? styles.strong : styles.value, styles.rowValue]} />
+          <Words
+            cell={piece.row.value}
+            style={[
+              piece.row.strong ? styles.strong : styles.value,
+              styles.rowValue,
+              typeof piece.row.value === 'string' && styles.rowWords,
+            ]}
+          />
         </View>
       );
     case 'entry':

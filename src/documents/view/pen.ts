@@ -11,7 +11,6 @@ function stylesFor(ink: Ink, scale: number, thermal: boolean) {
     fontFamily,
     fontSize: at(size),
     lineHeight: at(size * 1.45),
-    fontVariant: ['tabular-nums'],
   });
   // Thin strokes fade on thermal paper.
   const light = thermal ? fonts.medium : fonts.regular;
@@ -31,7 +30,7 @@ function stylesFor(ink: Ink, scale: number, thermal: boolean) {
     cellStrong: type(13, fonts.bold),
     stampText: type(16, fonts.bold, ink.stamp),
     centred: {textAlign: 'center'},
-    right: {textAlign: 'right'},
+    right: {textAlign: 'right', fontVariant: ['tabular-nums']},
     fill: {flex: 1},
     fillWide: {flex: 1.4},
     beside: {flexDirection: 'row', alignItems: 'center', columnGap: at(12)},
@@ -46,6 +45,8 @@ function stylesFor(ink: Ink, scale: number, thermal: boolean) {
       : {marginTop: 14, padding: 14, borderRadius: 12, backgroundColor: ink.tint},
     row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: at(12), paddingVertical: at(thermal ? 1 : 4)},
     rowValue: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
+    // Words wrap beside their label. A figure moves to the next line whole.
+    rowWords: {flexBasis: '55%'},
     entry: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -53,7 +54,7 @@ function stylesFor(ink: Ink, scale: number, thermal: boolean) {
       columnGap: at(10),
       paddingVertical: at(thermal ? 3 : 6),
     },
-    entryWords: {flexGrow: 100, flexShrink: 1, flexBasis: thermal ? '70%' : '40%'},
+    entryWords: {flexGrow: 100, flexShrink: 1, flexBasis: '40%'},
     photo: {width: 44, height: 44, borderRadius: 8},
     line: {flexDirection: 'row', columnGap: at(8), paddingVertical: at(6)},
     lineAbove: {...rule, borderTopWidth: 1},

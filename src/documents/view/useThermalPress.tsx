@@ -84,5 +84,5 @@ export function useThermalPress() {
 
 const styles = StyleSheet.create({
   outOfSight: {position: 'absolute', top: 0, left: -2 * ROLL_DOTS.roll80},
-  paper: {backgroundColor: BLACK_INK.paper},
+  paper: {paddingHorizontal: 4, backgroundColor: BLACK_INK.paper},
 });

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {themedStyles, type ColorName} from '@/theme';
 import {Text} from '../basics/Text';
 import {Stack} from '../layout/Stack';
-import {present, type Optional} from '../present';
+import {present, type Optional} from '@/lib/present';
 
 export interface Line {
   label: string;

@@ -4,7 +4,7 @@ import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Card} from '../layout/Card';
 import {Inline} from '../layout/Stack';
-import {present, type Optional} from '../present';
+import {present, type Optional} from '@/lib/present';
 import type {Line} from './Breakdown';
 
 export interface Figure extends Line {

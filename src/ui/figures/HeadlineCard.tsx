@@ -5,7 +5,7 @@ import {IconButton} from '../basics/IconButton';
 import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
 import {Gradient} from '../layout/Gradient';
-import {present, type Optional} from '../present';
+import {present, type Optional} from '@/lib/present';
 import type {Figure} from './FigureTiles';
 
 export const HIDDEN_FIGURE = '••••';

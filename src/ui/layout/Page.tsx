@@ -3,7 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space, themedStyles} from '@/theme';
 import {Button, type ButtonProps} from '../basics/Button';
-import {present, type Optional} from '../present';
+import {present, type Optional} from '@/lib/present';
 import {Gradient} from './Gradient';
 import {KeyboardSafe} from './KeyboardSafe';
 import {PageFoot} from './pageFoot';

@@ -8,7 +8,7 @@ import {size, space, useTheme} from '@/theme';
 import {IconButton, type IconButtonProps} from '../basics/IconButton';
 import {Text} from '../basics/Text';
 import {ActionMenu, type MenuItem} from '../overlays/ActionMenu';
-import {present, type Optional} from '../present';
+import {present, type Optional} from '@/lib/present';
 import {Gradient} from './Gradient';
 
 export interface PageHeaderProps {

@@ -1,7 +1,7 @@
 import {RowGroup} from '../layout/Card';
 import {Row} from '../layout/Row';
 import type {IconName} from '../basics/Icon';
-import {present, type Optional} from '../present';
+import {present, type Optional} from '@/lib/present';
 import {Sheet, type SheetProps} from './Sheet';
 
 export interface MenuItem {

@@ -11,7 +11,7 @@ import {IconButton} from '../basics/IconButton';
 import {Text} from '../basics/Text';
 import {KeyboardSafe} from '../layout/KeyboardSafe';
 import {Inline} from '../layout/Stack';
-import type {Optional} from '../present';
+import type {Optional} from '@/lib/present';
 import {Layer} from './Layer';
 
 interface PanelProps {

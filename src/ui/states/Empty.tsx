@@ -5,7 +5,7 @@ import {Button, type ButtonProps} from '../basics/Button';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Card} from '../layout/Card';
-import type {Optional} from '../present';
+import type {Optional} from '@/lib/present';
 
 export interface EmptyProps {
   icon: IconName;

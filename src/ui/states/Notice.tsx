@@ -5,7 +5,7 @@ import {Button, type ButtonProps} from '../basics/Button';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Inline} from '../layout/Stack';
-import {present, type Optional} from '../present';
+import {present, type Optional} from '@/lib/present';
 
 const ICONS = {
   info: 'information-outline',

@@ -6,12 +6,16 @@ import {receiptSection} from './receipt';
 import {ticketSection} from './ticket';
 
 /** The loans that this action made. One entered and released at once needs no ticket. */
-export const ticketedLoans = ({actionId, files}: Dealing) =>
+const ticketedLoans = ({actionId, files}: Dealing) =>
   files.filter(
     file =>
       file.loan.actionId === actionId &&
       !file.events.some(event => event.actionId === actionId && event.type === 'release'),
   );
+
+/** Only a ticket shows the goods' photos. */
+export const ticketPhotoKeys = (dealing: Dealing) =>
+  ticketedLoans(dealing).flatMap(file => file.items.map(item => item.fields.photoKey));
 
 /** A sale's paper is for the buyer and the books. */
 export const isForCustomer = ({actionId, files}: Dealing) =>

@@ -39,7 +39,8 @@ export function NoticesScreen({navigation}: ScreenProps<'Notices'>) {
     <CheckRow
       title={customerName}
       subtitle={present([
-        `${number} · ${t('paper.notices.due', {date: state.dueDate})}`,
+        number,
+        t('paper.notices.due', {date: state.dueDate}),
         state.lastNoticeOn && t('paper.notices.lastNotice', {date: state.lastNoticeOn}),
       ]).join('\n')}
       value={format.money(settlementBill(state, today).total)}

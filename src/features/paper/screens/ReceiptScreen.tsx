@@ -8,7 +8,7 @@ import {Sheet} from '@/ui';
 import {MessageShortcuts} from '../components/MessageShortcuts';
 import {otherLanguageItem} from '../components/otherLanguageItem';
 import {PaperSizeRows} from '../components/PaperSizeRows';
-import {dealingDocument, dealingMessage, isForCustomer, ticketedLoans} from '../documents/dealing';
+import {dealingDocument, dealingMessage, isForCustomer, ticketPhotoKeys} from '../documents/dealing';
 import {dealingOf} from '../queries';
 import {useCopies} from '../useCopies';
 
@@ -23,11 +23,10 @@ export function ReceiptScreen({route, navigation}: ScreenProps<'Receipt'>) {
   const dealing = source.data;
   const {known, duplicate, onIssued} = useCopies(dealing?.actionId ?? route.params.actionId);
   const customer = dealing?.customer?.fields;
-  const ticketed = dealing ? ticketedLoans(dealing) : [];
   const paper = useStationery({
     branchId: dealing?.branchId,
     language: language ?? customer?.language,
-    photoKeys: ticketed.flatMap(file => file.items.map(item => item.fields.photoKey)),
+    photoKeys: dealing ? ticketPhotoKeys(dealing) : [],
   });
   const document = useMemo(
     () => (known ? dealing && dealingDocument(paper, dealing, duplicate) : undefined),

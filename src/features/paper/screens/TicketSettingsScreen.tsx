@@ -37,7 +37,14 @@ export function TicketSettingsScreen() {
         autoCapitalize="characters"
         optional
       />
-      <FormText control={control} name="ticketTerms" label={t('paper.settings.terms')} multiline optional />
+      <FormText
+        control={control}
+        name="ticketTerms"
+        label={t('paper.settings.terms')}
+        multiline
+        numberOfLines={6}
+        optional
+      />
       {!form.watch('ticketTerms')?.trim() && (
         <Card inset>
           <Text variant="label">{t('paper.settings.standardTerms')}</Text>

@@ -67,6 +67,7 @@ export function WordingEditorScreen({route}: ScreenProps<'WordingEditor'>) {
         name="text"
         label={t('paper.wording.text')}
         multiline
+        numberOfLines={8}
         onSelectionChange={({nativeEvent}) => {
           selection.current = nativeEvent.selection;
         }}
