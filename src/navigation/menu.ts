@@ -14,6 +14,7 @@ export interface MenuRow {
 const counter: MenuRow[] = [
   {route: 'Home', label: 'navigation.home', icon: 'home-outline'},
   {route: 'Customers', label: 'navigation.customers', icon: 'account-multiple-outline'},
+  {route: 'Loans', label: 'navigation.loans', icon: 'ring'},
   {route: 'NewLoan', label: 'navigation.newLoan', icon: 'plus-circle-outline'},
   {route: 'OldLoan', label: 'navigation.oldLoan', icon: 'book-clock-outline'},
   {route: 'Calculator', label: 'pledge.calculator.title', icon: 'calculator-variant-outline'},

@@ -44,7 +44,7 @@ export function LoansScreen({route, navigation}: ScreenProps<'Loans'>) {
       top={<FilterChips label={t('loans.filter.label')} options={chips} value={filter} onChange={choose} />}
       action={!noneYet && newLoan}>
       <PagedList
-        key={filter + order}
+        scrollKey={filter + order}
         query={loans}
         keyOf={loan => loan.id}
         renderRow={loan => <LoanRow loan={loan} onPress={() => navigation.navigate('Loan', {loanId: loan.id})} />}
