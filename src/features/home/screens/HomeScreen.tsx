@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
 import {useRemembered} from '@/lib/useRemembered';
 import type {ScreenProps} from '@/navigation/routes';
-import {ReminderInvitation, useAlerts} from '@/parts/alerts';
+import {ReminderInvitation, useAlerts, useReminders} from '@/parts/alerts';
 import {useCounter, useStoreQuery} from '@/session/hooks';
 import {Inline, Loaded, Page, Row, RowGroup, Section, Shortcut} from '@/ui';
 import {DueRow} from '../components/DueRow';
