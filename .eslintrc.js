@@ -41,6 +41,7 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [
+    {files: ['*.mts'], parser: '@typescript-eslint/parser', rules: {'no-undef': 'off', 'no-unused-vars': 'off'}},
     {
       files: ['src/**/*.{ts,tsx}'],
       excludedFiles: ['src/theme/**'],

@@ -1,6 +1,7 @@
 import {Reminders} from '@/features/alerts/components/Reminders';
 import {CrashGuard} from '@/features/app/CrashGuard';
-import {Entrance, OpenAccount} from '@/features/auth/components/Entrance';
+import {Entrance} from '@/features/auth/components/Entrance';
+import {OpenAccount} from '@/features/auth/components/OpenAccount';
 import {ServicesProvider} from '@/lib/useServices';
 import {Navigator} from '@/navigation/Navigator';
 import type {Services} from '@/services';

@@ -5,7 +5,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-s
 const MAC_APPS = ['Chromium', 'Google Chrome'].map(name => `/Applications/${name}.app/Contents/MacOS/${name}`);
 
 export const placesOnPath = (program: string) =>
-  (process.env.PATH ?? '').split(delimiter).map(folder => join(folder, program));
+  (process.env.PATH ?? '').split(delimiter).map((folder: string) => join(folder, program));
 
 export function findChromium(): string {
   const {CHROMIUM_PATH} = process.env;

@@ -21,28 +21,28 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, {dev: DevProcess}>({
   dev: [
-    async ({browserName: _}, use) => {
+    async ({browserName: _}, provide) => {
       const database = await scratchDatabase();
       const dev = await startDevProcess(database.url);
-      await use(dev);
+      await provide(dev);
       await dev.stop();
       await database.drop();
     },
     {scope: 'worker', timeout: 120_000},
   ],
 
-  world: async ({dev}, use) => use(await startWorld(dev)),
+  world: async ({dev}, provide) => provide(await startWorld(dev)),
 
-  shop: async ({world}, use) => {
+  shop: async ({world}, provide) => {
     const shop = await foundShop(world);
-    await use(shop);
+    await provide(shop);
     await shop.device.close();
   },
 
   // Any error on a page fails the test. A refused or cut request is no such error.
-  newPhone: async ({browser, dev, world}, use) => {
+  newPhone: async ({browser, dev, world}, provide) => {
     const errors: string[] = [];
-    await use(async options => {
+    await provide(async options => {
       const page = await browser.newPage({
         viewport: {width: 390, height: 844},
         timezoneId: TIME_ZONE,
@@ -64,8 +64,8 @@ export const test = base.extend<Fixtures, {dev: DevProcess}>({
     expect(errors).toEqual([]);
   },
 
-  openPhone: async ({dev, world, shop, newPhone}, use) =>
-    use(async ({as = OWNER, pairedTo, locked, ...options} = {}) => {
+  openPhone: async ({dev, world, shop, newPhone}, provide) =>
+    provide(async ({as = OWNER, pairedTo, locked, ...options} = {}) => {
       // Signs in from Node, and hands the page that keychain.
       const twin = await openDevice(servicesFor(world));
       if (pairedTo) {
