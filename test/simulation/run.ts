@@ -43,7 +43,7 @@ async function playMove(world, phone) {
   const staffId = move.byOwner || dice.chance(0.2) ? world.ownerId : world.clerkIds[branchId];
   const actionId = dice.uuid();
   const play = () => move.play({dice, world, actionId, db: phone.db, shift: {shop: phone.shop, staffId, branchId}});
-  const failing = dice.chance(0.02) && dice.pick(['power', 'disk']);
+  const failing = dice.chance(0.04) && dice.pick(['power', 'disk']);
   try {
     const deed = await (failing ? phone.whileFailing(failing, play) : play());
     if (deed) {

@@ -1,6 +1,5 @@
+import {deleteCustomer, saveCustomer} from '@/features/customers/actions';
 import {mergeCustomers} from '@/features/sync/actions';
-import {perform} from '@/session';
-import {findRecord} from '@/store';
 import {act, anyCustomer} from './choose';
 
 // Few enough numbers that two offline phones often register the same one.
@@ -13,24 +12,23 @@ const onCustomer = (condition, play) => async turn => {
 export const customerMoves = {
   'add a customer': {
     weight: 12,
-    play: turn =>
-      act(turn, perform, work => work.put('customer', {name: `Customer ${turn.dice.hex(3)}`, phone: anyPhone(turn)})),
+    play: turn => act(turn, saveCustomer, {name: `Customer ${turn.dice.hex(3)}`, phone: anyPhone(turn)}),
   },
   'edit a customer': {
     weight: 5,
-    play: onCustomer('true', (turn, {id}) =>
-      act(turn, perform, async work =>
-        work.edit(
-          await findRecord(work.db, 'customer', id),
-          turn.dice.chance(0.3) ? {phone: anyPhone(turn)} : {address: turn.dice.hex(4)},
-        ),
-      ),
+    play: onCustomer('true', (turn, {id, name, phone}) =>
+      act(turn, saveCustomer, {
+        id,
+        name,
+        phone: turn.dice.chance(0.3) ? anyPhone(turn) : phone,
+        address: turn.dice.hex(4),
+      }),
     ),
   },
   'delete a customer': {
     weight: 2,
-    play: onCustomer('id not in (select customerId from loans)', (turn, {id}) =>
-      act(turn, perform, async work => work.remove(await findRecord(work.db, 'customer', id))),
+    play: onCustomer('not exists (select 1 from loans where customerId = customers.id)', (turn, {id}) =>
+      act(turn, deleteCustomer, {customerId: id}),
     ),
   },
   'merge duplicates': {

@@ -1,5 +1,6 @@
 import {billFor, settlementBill} from '@core/loans';
 import {forfeitLoan, releaseLoan, renewLoan, takePayment} from '@/features/loans/actions';
+import {createLoan} from '@/features/pledge/actions';
 import {refundCredit} from '@/features/sync/actions';
 import {perform, workOnLoan} from '@/session';
 import {loanFile} from '@/store';
@@ -14,29 +15,33 @@ export const loanMoves = {
     weight: 20,
     async play(turn) {
       const customer = await anyCustomer(turn);
+      const {dice} = turn;
+      const [principal, fee, payoutMethod] = [
+        dice.between(500, 90_000) * 100,
+        dice.pick([0, 0, 5000]),
+        anyMethod(turn),
+      ];
+      const items = dice
+        .pick([['Ring'], ['Ring', 'Chain']])
+        .map(description => ({description, appraisedValue: 1.5 * principal}));
+      const terms = {customerId: customer?.id, principal, fee, payoutMethod, items, termMonths: 1};
+      return customer && act(turn, createLoan, terms, {cash: inCash(payoutMethod, fee - principal)});
+    },
+  },
+  'add an old loan': {
+    weight: 5,
+    async play(turn) {
+      const customer = await anyCustomer(turn);
       const principal = turn.dice.between(500, 90_000) * 100;
-      const payoutMethod = anyMethod(turn);
+      // Lent before the ledger began, so no cash leaves the drawer.
+      const terms = {
+        customerId: customer?.id,
+        principal,
+        isOldEntry: true,
+        startDate: `2025-0${turn.dice.between(1, 9)}-28`,
+      };
       return (
-        customer &&
-        act(
-          turn,
-          perform,
-          async work => {
-            const loan = work.put('loan', {
-              principal,
-              payoutMethod,
-              ratePct: 2,
-              termMonths: 1,
-              splitMode: 'value',
-              startDate: work.today,
-              branchId: work.branch.id,
-              customerId: customer.id,
-              provisionalNo: await work.number('loanNo'),
-            });
-            work.put('item', {loanId: loan.id, description: 'Ring', category: 'Gold', appraisedValue: 2 * principal});
-          },
-          {cash: -inCash(payoutMethod, principal)},
-        )
+        customer && act(turn, createLoan, {...terms, items: [{description: 'Bangle', appraisedValue: 2 * principal}]})
       );
     },
   },

@@ -1,3 +1,5 @@
+import {saveSettings} from '@/features/settings/actions';
+import {saveStaff} from '@/features/staff/actions';
 import {perform} from '@/session';
 import {act, ZONE} from './choose';
 
@@ -27,21 +29,13 @@ export const officeMoves = {
     byOwner: true,
     play(turn) {
       const {dice, world, shift} = turn;
-      const rights = {active: dice.chance(0.75), lendingLimit: dice.pick([null, 5_000_000])};
-      return act(turn, perform, work =>
-        work.edit(
-          work.directory.people.find(({id}) => id === world.clerkIds[shift.branchId]),
-          rights,
-        ),
-      );
+      const rights = {active: dice.chance(0.75), lendingLimit: dice.between(5_000_000, 12_000_000)};
+      return act(turn, saveStaff, {id: world.clerkIds[shift.branchId], ...rights});
     },
   },
   'change the settings': {
     weight: 1,
     byOwner: true,
-    play: turn =>
-      act(turn, perform, work =>
-        work.editSettings({defaultRatePct: turn.dice.pick([1.5, 2]), graceDays: turn.dice.between(0, 7)}),
-      ),
+    play: turn => act(turn, saveSettings, {defaultRatePct: turn.dice.pick([1.5, 2]), receiptHeader: turn.dice.hex(4)}),
   },
 };
