@@ -15,7 +15,8 @@ export function ScanScreen({navigation}: ScreenProps<'Scan'>) {
   const loans = matches.data?.map(match => match.loan) ?? [];
   const lost = loans.some(loan => loan.state.ticketLost);
   // A ticket that was reported lost stops here, so that the warning can't be missed.
-  const loanId = useIsFocused() && loans.length === 1 && !lost && loans[0]?.id;
+  // The answer kept from an earlier scan may predate that report, so the fresh one is awaited.
+  const loanId = useIsFocused() && !matches.isFetching && loans.length === 1 && !lost && loans[0]?.id;
 
   useEffect(() => {
     if (loanId) {
