@@ -14,7 +14,7 @@ function themeFor(mode: keyof typeof palettes) {
     fonts,
     type: typeScale,
     /** The soft ground on which that tone's own text keeps a contrast of 4.5. */
-    tint: (tone: Tone) => (tone === 'muted' ? colors.inset : faded(colors[tone], dark ? 0.14 : 0.08)),
+    tint: (tone: Tone) => (tone === 'muted' ? colors.inset : faded(colors[tone], dark ? 0.1 : 0.08)),
     shadow: {card: `0 2px 10px ${shade(0.04)}`, floating: `0 6px 18px ${shade(0.24)}`},
   };
 }

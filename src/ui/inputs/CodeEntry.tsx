@@ -66,6 +66,7 @@ export function CodeEntry({
         secureTextEntry={kind === 'pin'}
         autoComplete={kind === 'digits' ? 'one-time-code' : 'off'}
         rootStyle={styles.cells}
+        textInputStyle={styles.unseen}
         renderCell={({index, symbol, isFocused}) => (
           <View
             key={index}
@@ -88,6 +89,7 @@ export function CodeEntry({
 
 const useStyles = themedStyles(({colors, space, radius}) => ({
   cells: {alignSelf: 'stretch', justifyContent: 'center', gap: space.sm},
+  unseen: {color: 'transparent'},
   cell: {flex: 1, maxWidth: 52, minHeight: 56, paddingLeft: 0, justifyContent: 'center'},
   dot: {width: 12, height: 12, borderRadius: radius.pill, backgroundColor: colors.text},
 }));

@@ -54,6 +54,8 @@ function Panel({title, subtitle, children, action, secondAction, holdOpen, onClo
             animationConfigs={SLIDE}
             enablePanDownToClose={!holdOpen}
             enableContentPanningGesture={false}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             android_keyboardInputMode="adjustResize"
             backgroundComponent={Ground}
             handleComponent={Grip}

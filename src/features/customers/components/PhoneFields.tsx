@@ -2,7 +2,7 @@ import {useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useRoutes} from '@/navigation/routes';
 import {useCounter, useStoreQuery} from '@/session/hooks';
-import {Button, FormText, Inline} from '@/ui';
+import {FormText, Row, RowGroup} from '@/ui';
 import type {CustomerOutput, CustomerValues} from '../form';
 import {phoneHolders} from '../queries';
 
@@ -40,20 +40,14 @@ export function PhoneFields({form, customerId, onSubmit}: Props) {
         hint={holder && t('customers.duplicatePhone', {name: holder.name})}
       />
       {holder && (
-        <Inline wrap>
-          <Button
-            variant="secondary"
+        <RowGroup>
+          <Row
             icon="account-outline"
-            label={t('customers.open', {name: holder.name})}
+            title={t('customers.open', {name: holder.name})}
             onPress={() => navigation.push('Customer', {customerId: holder.id})}
           />
-          <Button
-            variant="secondary"
-            icon="account-multiple-plus-outline"
-            label={t('customers.addFamily')}
-            onPress={shareNumber}
-          />
-        </Inline>
+          <Row icon="account-multiple-plus-outline" title={t('customers.addFamily')} onPress={shareNumber} />
+        </RowGroup>
       )}
       {sharesPhone && (
         <FormText
