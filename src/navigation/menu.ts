@@ -25,9 +25,12 @@ const books: MenuRow[] = [
 ];
 
 const shop: MenuRow[] = [
+  {route: 'Staff', label: 'navigation.staff', icon: 'badge-account-outline', permission: 'manageStaff'},
+  {route: 'Branches', label: 'navigation.branches', icon: 'storefront-outline', permission: 'manageBranches'},
   {route: 'MetalRates', label: 'schemes.metal.title', icon: 'gold', permission: 'manageSettings', extra: 'valuation'},
   {route: 'Schemes', label: 'schemes.title', icon: 'percent-outline', permission: 'manageSettings', extra: 'schemes'},
   {route: 'Sync', label: 'sync.title', icon: 'sync'},
+  {route: 'Settings', label: 'navigation.settings', icon: 'cog-outline'},
 ];
 
 export const menu: {title: TextKey; rows: MenuRow[]}[] = [

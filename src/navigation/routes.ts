@@ -59,8 +59,17 @@ export type Routes = {
   Reports: undefined;
 
   Staff: undefined;
+  StaffMember: {staffId: string};
+  StaffForm: {staffId: string} | undefined;
   Branches: undefined;
+  BranchForm: {branchId: string} | undefined;
   Settings: undefined;
+  Extras: undefined;
+  SettingList: {name: 'categories' | 'expenseHeads' | 'denominations'};
+  DeleteBusiness: undefined;
+  Devices: undefined;
+  PairDevice: undefined;
+  Activity: {loanId?: string; customerId?: string; staffId?: string} | undefined;
 
   Sync: undefined;
   NeedsAttention: undefined;

@@ -1,8 +1,13 @@
 import type {ComponentType} from 'react';
+import {ActivityScreen} from '@/features/activity/screens/ActivityScreen';
 import {AlertsScreen} from '@/features/alerts/screens/AlertsScreen';
+import {BranchFormScreen} from '@/features/branches/screens/BranchFormScreen';
+import {BranchesScreen} from '@/features/branches/screens/BranchesScreen';
 import {CustomerFormScreen} from '@/features/customers/screens/CustomerFormScreen';
 import {CustomerScreen} from '@/features/customers/screens/CustomerScreen';
 import {CustomersScreen} from '@/features/customers/screens/CustomersScreen';
+import {DevicesScreen} from '@/features/devices/screens/DevicesScreen';
+import {PairDeviceScreen} from '@/features/devices/screens/PairDeviceScreen';
 import {DueScreen} from '@/features/home/screens/DueScreen';
 import {HomeScreen} from '@/features/home/screens/HomeScreen';
 import {RemindSheet} from '@/features/home/screens/RemindSheet';
@@ -27,6 +32,13 @@ import {MetalRatesScreen} from '@/features/schemes/screens/MetalRatesScreen';
 import {SchemeFormScreen} from '@/features/schemes/screens/SchemeFormScreen';
 import {SchemesScreen} from '@/features/schemes/screens/SchemesScreen';
 import {SearchScreen} from '@/features/search/screens/SearchScreen';
+import {DeleteBusinessScreen} from '@/features/settings/screens/DeleteBusinessScreen';
+import {ExtrasScreen} from '@/features/settings/screens/ExtrasScreen';
+import {SettingListScreen} from '@/features/settings/screens/SettingListScreen';
+import {SettingsScreen} from '@/features/settings/screens/SettingsScreen';
+import {StaffFormScreen} from '@/features/staff/screens/StaffFormScreen';
+import {StaffMemberScreen} from '@/features/staff/screens/StaffMemberScreen';
+import {StaffScreen} from '@/features/staff/screens/StaffScreen';
 import {MergeCustomersScreen} from '@/features/sync/screens/MergeCustomersScreen';
 import {NeedsAttentionScreen} from '@/features/sync/screens/NeedsAttentionScreen';
 import {RefundSheet} from '@/features/sync/screens/RefundSheet';
@@ -71,6 +83,19 @@ export const pages = {
   Sync: SyncScreen,
   NeedsAttention: NeedsAttentionScreen,
   MergeCustomers: MergeCustomersScreen,
+
+  Staff: StaffScreen,
+  StaffMember: StaffMemberScreen,
+  StaffForm: StaffFormScreen,
+  Branches: BranchesScreen,
+  BranchForm: BranchFormScreen,
+  Settings: SettingsScreen,
+  Extras: ExtrasScreen,
+  SettingList: SettingListScreen,
+  DeleteBusiness: DeleteBusinessScreen,
+  Devices: DevicesScreen,
+  PairDevice: PairDeviceScreen,
+  Activity: ActivityScreen,
 } satisfies Screens;
 
 /** These slide over the page that opened them. */

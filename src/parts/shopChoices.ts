@@ -1,7 +1,9 @@
 // The choices that first-run set-up and Settings both offer.
 import {COUNTRY_CODES} from '@core/countries';
+import {dayFrom} from '@core/dates';
 import {groupDigits} from '@core/money';
 import type {Translate} from '@/i18n';
+import type {Format} from '@/lib/format';
 
 export const countryOptions = (t: Translate) =>
   COUNTRY_CODES.map(value => ({value, label: t(`auth.country.${value}`)}));
@@ -10,6 +12,13 @@ export const groupingOptions = (['indian', 'western'] as const).map(value => ({
   value,
   label: groupDigits('100000', value),
 }));
+
+/** January is 1. Each is named by its first day. */
+export const monthOptions = (format: Format) =>
+  Array.from({length: 12}, (_, index) => ({
+    value: String(index + 1),
+    label: format.shortDay(dayFrom(2001, index + 1, 1)),
+  }));
 
 /** Each in its own script, so that it can be found from the other. */
 export const languageOptions = [

@@ -5,15 +5,16 @@ import {useShop} from '@/session/hooks';
 const REFRESH_MS = 30_000;
 
 /** The business's devices, for an owner's phone. Offline it gives the last answer. */
-export function useDevices() {
-  const {server} = useShop();
+export function useDevices(refreshMs = REFRESH_MS) {
+  const {server, identity} = useShop();
   return useQuery({
     queryKey: ['server', 'devices'],
     queryFn: server.devices,
     meta: {kept: true},
     gcTime: Infinity,
     retry: false,
-    refetchInterval: REFRESH_MS,
+    enabled: identity.kind === 'owner',
+    refetchInterval: refreshMs,
     subscribed: useInFront(),
   });
 }

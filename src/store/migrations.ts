@@ -19,8 +19,8 @@ const migrations = [
     'create index recordsByLoan on records (loanId) where loanId is not null',
     'create index recordsByAction on records (actionId)',
     'create index recordsByType on records (type, updatedAt)',
-    'create index recordsByTime on records (updatedAt)',
-    `create index incidentsBySubject on records (type, fields ->> 'subjectId') where type = 'incident'`,
+    'create index recordsByTime on records (updatedAt, staffId)',
+    `create index incidentsBySubject on records (type, fields ->> 'subjectId', updatedAt) where type = 'incident'`,
     'create index flaggedRecords on records (updatedAt) where flags is not null',
     "create index wrongClocks on records (updatedAt) where type = 'incident' and fields ->> 'kind' = 'clockWrong'",
     `create index closesByDay on records (type, fields ->> 'branchId', ${bookedDay}, updatedAt, id)

@@ -24,7 +24,11 @@ interface Session {
   access: Access;
 }
 
-export async function openAccount(services: BaseServices): Promise<Account> {
+/** `eraseRest` removes what a deleted business has left outside its database. */
+export async function openAccount(
+  services: BaseServices,
+  eraseRest?: (businessId: string) => Promise<void>,
+): Promise<Account> {
   const {secrets, network, device} = services;
   const state = observable(SIGNED_OUT);
   const takeTurn = inTurn();
@@ -54,6 +58,7 @@ export async function openAccount(services: BaseServices): Promise<Account> {
     const erase = async () => {
       await closeShop();
       await services.databases.remove(databaseNameOf(own.identity.businessId));
+      await eraseRest?.(own.identity.businessId);
       await secrets.removeItem(SESSION);
     };
     return {

@@ -1,6 +1,6 @@
 import type {Extra, Fields} from '@core/records';
 import {changedFields, hasChanges} from '@/lib/changedFields';
-import {perform, Refusal, type Shift} from '@/session';
+import {mustBeWithinRateCap, perform, Refusal, type Shift} from '@/session';
 import type {Account} from '@/sync';
 
 export type SettingsChange = Partial<Omit<Fields<'business'>, 'ownerUserId'>>;
@@ -13,6 +13,7 @@ export function saveSettings(shift: Shift, actionId: string, settings: SettingsC
       throw new Refusal('problems.required', {field: 'name'});
     }
     const changed = changedFields(work.settings, {...settings, name, currency: settings.currency?.trim()});
+    mustBeWithinRateCap(work, changed.defaultRatePct ?? 0);
     if (hasChanges(changed)) {
       work.editSettings(changed);
     }
@@ -32,4 +33,10 @@ export function switchExtra(shift: Shift, actionId: string, {extra, on}: {extra:
 export async function signOut(shift: Shift, actionId: string, account: Account) {
   await perform(shift, actionId, work => work.require('manageDevices'));
   await account.signOut();
+}
+
+/** Needs a fresh code from the owner's e-mail. Other phones erase their copy when they next connect. */
+export async function deleteBusiness(shift: Shift, actionId: string, code: string) {
+  await perform(shift, actionId, work => work.require('deleteBusiness'));
+  await shift.shop.server.deleteBusiness(shift.shop.identity.email ?? '', code);
 }

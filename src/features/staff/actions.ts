@@ -2,6 +2,7 @@ import type {Fields, ShopRecord} from '@core/records';
 import {changedFields, hasChanges} from '@/lib/changedFields';
 import {sameName} from '@/lib/sameName';
 import {hashPin, perform, Refusal, type Shift, type Work} from '@/session';
+import type {ShopDirectory} from '@/store';
 
 type Staff = Fields<'staff'>;
 
@@ -14,17 +15,16 @@ export interface StaffInput extends Partial<Pick<Staff, 'name' | 'role' | 'branc
 
 const isActiveOwner = ({role, active}: Staff) => role === 'owner' && active;
 
-function mustKeepOwner(work: Work, before: ShopRecord<'staff'>, after: Staff) {
-  if (!isActiveOwner(before.fields) || isActiveOwner(after)) {
-    return;
+/** The reason why a person can be neither deactivated nor made staff, if there is one. */
+export function whyStaysOwner({people, settings}: ShopDirectory, person: ShopRecord<'staff'>) {
+  if (!isActiveOwner(person.fields)) {
+    return null;
   }
-  if (!work.directory.people.some(({id, fields}) => id !== before.id && isActiveOwner(fields))) {
-    throw new Refusal('staff.lastOwner', {field: 'role'});
+  if (!people.some(({id, fields}) => id !== person.id && isActiveOwner(fields))) {
+    return 'staff.lastOwner';
   }
   // An e-mail code resets this person's PIN, which is the shop's only way back in.
-  if (before.id === work.settings.ownerUserId) {
-    throw new Refusal('staff.accountHolder', {field: 'role'});
-  }
+  return person.id === settings.ownerUserId ? 'staff.accountHolder' : null;
 }
 
 /** The lock and the receipts show nothing but a name. */
@@ -57,7 +57,10 @@ export async function saveStaff(shift: Shift, actionId: string, input: StaffInpu
       const changed = changedFields(stored.fields, {name, role, branchId, active, lendingLimit, permissions, ...pin});
       if (hasChanges(changed)) {
         const edited = work.edit(stored, changed);
-        mustKeepOwner(work, stored, edited.fields);
+        const staysOwner = whyStaysOwner(work.directory, stored);
+        if (staysOwner && !isActiveOwner(edited.fields)) {
+          throw new Refusal(staysOwner, {field: 'role'});
+        }
         if (changed.name || changed.role || changed.branchId || changed.active) {
           mustBeToldApart(work, edited);
         }

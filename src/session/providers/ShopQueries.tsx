@@ -1,13 +1,11 @@
-import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {QueryCache, QueryClient, QueryClientProvider} from '@tanstack/react-query';
-import {persistQueryClient} from '@tanstack/react-query-persist-client';
 import {useEffect, useMemo, type ReactNode} from 'react';
 import {withoutUserData} from '@core/crashReport';
 import {useServices} from '@/lib/useServices';
-import type {Services} from '@/services';
 import type {Topic} from '@/store';
 import {ServerError, type Shop} from '@/sync';
 import {ShopProvider} from '../hooks/contexts';
+import {keepServerAnswers} from './serverAnswers';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -20,8 +18,6 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const KEPT_FOR_MS = 30 * 24 * 3_600_000;
-
 function createClient({services: {crashes}}: Shop) {
   return new QueryClient({
     defaultOptions: {queries: {networkMode: 'always'}, mutations: {networkMode: 'always'}},
@@ -30,14 +26,6 @@ function createClient({services: {crashes}}: Shop) {
     }),
   });
 }
-
-const sealedPersister = ({preferences, crypto}: Services) =>
-  createAsyncStoragePersister({
-    storage: preferences,
-    key: 'serverAnswers',
-    serialize: answers => crypto.seal(JSON.stringify(answers)),
-    deserialize: async sealed => JSON.parse(await crypto.unseal(sealed)),
-  });
 
 /** Runs a shop's sync, and keeps every query of its store fresh. */
 export function ShopQueries({shop, children}: {shop: Shop; children: ReactNode}) {
@@ -53,13 +41,7 @@ export function ShopQueries({shop, children}: {shop: Shop; children: ReactNode})
         .cancelQueries({predicate: query => outdated.has(query)})
         .then(() => client.invalidateQueries({predicate: query => outdated.has(query)}));
     });
-    const [stopKeeping] = persistQueryClient({
-      queryClient: client,
-      persister: sealedPersister(services),
-      maxAge: KEPT_FOR_MS,
-      buster: shop.identity.businessId,
-      dehydrateOptions: {shouldDehydrateQuery: query => query.meta?.kept === true && query.state.data !== undefined},
-    });
+    const stopKeeping = keepServerAnswers(services, client, shop.identity.businessId);
     shop.sync.start();
     return () => {
       shop.sync.stop();

@@ -97,6 +97,11 @@ export function CustomerScreen({route, navigation}: ScreenProps<'Customer'>) {
           label: t('customers.statement'),
           onPress: () => navigation.navigate('Statement', {customerId}),
         },
+        customer && {
+          icon: 'history',
+          label: t('activity.title'),
+          onPress: () => navigation.navigate('Activity', {customerId: customer.id}),
+        },
       ]}
       action={
         customer && {

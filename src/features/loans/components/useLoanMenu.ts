@@ -15,5 +15,6 @@ export function useLoanMenu({summary: {id: loanId, actionId, customerId}}: LoanV
       icon: 'file-document-outline',
       onPress: () => routes.navigate('Statement', {customerId}),
     },
+    {label: t('activity.title'), icon: 'history', onPress: () => routes.navigate('Activity', {loanId})},
   ];
 }

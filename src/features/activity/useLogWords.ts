@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '@/lib/useFormat';
+import {useDeviceNames} from '@/parts/useDeviceNames';
+import {useCounter} from '@/session/hooks';
+import {differencesOf} from './describe';
+import type {Step} from './queries';
+
+export function useLogWords() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {branches, nameOf} = useCounter();
+  const branchName = (branchId: string) => branches.find(({id}) => id === branchId)?.fields.name ?? '';
+  return {
+    nameOf,
+    deviceName: useDeviceNames(),
+    differences: (step: Step) => differencesOf(step, {t, format, branchName}),
+  };
+}
+
+export type LogWords = ReturnType<typeof useLogWords>;

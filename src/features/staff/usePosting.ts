@@ -1,0 +1,13 @@
+import {useTranslation} from 'react-i18next';
+import type {Fields} from '@core/records';
+import {useCounter} from '@/session/hooks';
+
+/** Words a person's role, and where they work. */
+export function usePosting() {
+  const {t} = useTranslation();
+  const {branches} = useCounter();
+  return ({role, branchId}: Fields<'staff'>) => {
+    const place = role === 'owner' ? t('staff.allBranches') : branches.find(({id}) => id === branchId)?.fields.name;
+    return [t(`auth.role.${role}`), place].filter(Boolean).join(' · ');
+  };
+}
