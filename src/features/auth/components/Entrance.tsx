@@ -1,7 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useAccess} from '@/session/hooks';
 import {ShopQueries} from '@/session/providers/ShopQueries';
-import {forgetBusiness} from '../forgetBusiness';
 import {SignInScreen} from '../screens/SignInScreen';
 import {ShopDoor} from './ShopDoor';
 import {StatusStrip} from './StatusStrip';

@@ -6,6 +6,7 @@ import {AccountProvider} from '@/session/hooks';
 import {NewerFormatError} from '@/store';
 import {openAccount, type Account} from '@/sync';
 import {Empty, GlowPage} from '@/ui';
+import {forgetBusiness} from '../forgetBusiness';
 import {OpeningScreen} from '../screens/OpeningScreen';
 
 /** Opens the records of the business that this phone is signed in to, if there is one. */
@@ -19,11 +20,13 @@ export function OpenAccount({children}: {children: ReactNode}) {
     if (trouble) {
       return;
     }
-    const opening = openAccount(services).catch((error: unknown) => {
-      services.crashes.record(withoutUserData(error));
-      setTrouble(error instanceof NewerFormatError ? 'newerFormat' : 'storage');
-      return null;
-    });
+    const opening = openAccount(services, businessId => forgetBusiness(services, businessId)).catch(
+      (error: unknown) => {
+        services.crashes.record(withoutUserData(error));
+        setTrouble(error instanceof NewerFormatError ? 'newerFormat' : 'storage');
+        return null;
+      },
+    );
     void opening.then(setAccount);
     return () => {
       void opening.then(opened => opened?.close());
