@@ -98,12 +98,12 @@ async function derivedRows(db) {
 
 function* sameBalances(phone, own, fresh) {
   for (const table of DERIVED.filter(name => name !== 'numbers' || !phone.branchId)) {
-    const expected = fresh[table].filter(row => row.startsWith('|') || row.startsWith(phone.branchId ?? ''));
-    if (!isDeepStrictEqual(own[table], expected)) {
-      const [has, wants] = [
-        own[table].find(row => !expected.includes(row)),
-        expected.find(row => !own[table].includes(row)),
-      ];
+    // A counter phone also books the far end of its own transfers, which is only a part of that branch's ledger.
+    const [held, expected] = [own, fresh].map(tables =>
+      tables[table].filter(row => row.startsWith('|') || row.startsWith(phone.branchId ?? '')),
+    );
+    if (!isDeepStrictEqual(held, expected)) {
+      const [has, wants] = [held.find(row => !expected.includes(row)), expected.find(row => !held.includes(row))];
       yield `${table} on ${phone.name} differs from a fresh replay: ${has} in place of ${wants}`;
     }
   }
