@@ -12,6 +12,9 @@ export const KINDS_GOING: Record<Direction, readonly EntryKind[]> = {
 /** Cash taken to or from the bank is still the shop's: one balance falls as the other rises. */
 export const isBanking = (kind: EntryKind) => kind === 'bankDeposit' || kind === 'bankWithdrawal';
 
+export const signedAmountOf = ({direction, amount}: {direction: Direction; amount: number}) =>
+  direction === 'in' ? amount : -amount;
+
 export interface CashMove {
   date: string;
   kind: 'manual' | 'transfer';
@@ -27,8 +30,8 @@ export function cashMovesOf(record: ShopRecord<'ledgerEntry' | 'transfer' | 'tra
     const {amount} = record.fields;
     return [{date, kind: 'transfer', method: 'cash', amount: record.type === 'transfer' ? -amount : amount}];
   }
-  const {direction, method, entryKind} = record.fields;
-  const amount = direction === 'in' ? record.fields.amount : -record.fields.amount;
+  const {method, entryKind} = record.fields;
+  const amount = signedAmountOf(record.fields);
   const move: CashMove = {date, kind: 'manual', method, amount};
   return method === 'cash' && isBanking(entryKind) ? [move, {...move, method: 'bank', amount: -amount}] : [move];
 }

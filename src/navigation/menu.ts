@@ -21,6 +21,8 @@ const counter: MenuRow[] = [
 ];
 
 const books: MenuRow[] = [
+  {route: 'Payments', label: 'navigation.payments', icon: 'receipt-text-outline'},
+  {route: 'Ledger', label: 'navigation.ledger', icon: 'book-open-outline'},
   {route: 'Notices', label: 'paper.notices.title', icon: 'email-alert-outline', extra: 'auctions'},
 ];
 

@@ -55,6 +55,12 @@ export type Routes = {
 
   Payments: undefined;
   Ledger: {day?: Day} | undefined;
+  NewEntry: {day?: Day} | undefined;
+  LedgerEntry: {entryId: string};
+  DayClose: {day: Day};
+  DaySummary: {day: Day};
+  Transfers: undefined;
+  SendCash: undefined;
 
   Reports: undefined;
 

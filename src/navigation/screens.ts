@@ -3,6 +3,10 @@ import {ActivityScreen} from '@/features/activity/screens/ActivityScreen';
 import {AlertsScreen} from '@/features/alerts/screens/AlertsScreen';
 import {BranchFormScreen} from '@/features/branches/screens/BranchFormScreen';
 import {BranchesScreen} from '@/features/branches/screens/BranchesScreen';
+import {DayCloseScreen} from '@/features/cash/screens/DayCloseScreen';
+import {DaySummaryScreen} from '@/features/cash/screens/DaySummaryScreen';
+import {SendCashSheet} from '@/features/cash/screens/SendCashSheet';
+import {TransfersScreen} from '@/features/cash/screens/TransfersScreen';
 import {CustomerFormScreen} from '@/features/customers/screens/CustomerFormScreen';
 import {CustomerScreen} from '@/features/customers/screens/CustomerScreen';
 import {CustomersScreen} from '@/features/customers/screens/CustomersScreen';
@@ -11,6 +15,8 @@ import {PairDeviceScreen} from '@/features/devices/screens/PairDeviceScreen';
 import {DueScreen} from '@/features/home/screens/DueScreen';
 import {HomeScreen} from '@/features/home/screens/HomeScreen';
 import {RemindSheet} from '@/features/home/screens/RemindSheet';
+import {LedgerEntryScreen, NewEntryScreen} from '@/features/ledger/screens/EntryScreens';
+import {LedgerScreen} from '@/features/ledger/screens/LedgerScreen';
 import {LoanScreen} from '@/features/loans/screens/LoanScreen';
 import {LoansScreen} from '@/features/loans/screens/LoansScreen';
 import {ReleaseScreen} from '@/features/loans/screens/ReleaseScreen';
@@ -26,6 +32,7 @@ import {StatementScreen} from '@/features/paper/screens/StatementScreen';
 import {TicketSettingsScreen} from '@/features/paper/screens/TicketSettingsScreen';
 import {WordingEditorScreen} from '@/features/paper/screens/WordingEditorScreen';
 import {WordingScreen} from '@/features/paper/screens/WordingScreen';
+import {PaymentsScreen} from '@/features/payments/screens/PaymentsScreen';
 import {CalculatorScreen} from '@/features/pledge/screens/CalculatorScreen';
 import {LoanFormScreen} from '@/features/pledge/screens/LoanFormScreen';
 import {MetalRatesScreen} from '@/features/schemes/screens/MetalRatesScreen';
@@ -96,11 +103,20 @@ export const pages = {
   Devices: DevicesScreen,
   PairDevice: PairDeviceScreen,
   Activity: ActivityScreen,
+
+  Payments: PaymentsScreen,
+  Ledger: LedgerScreen,
+  NewEntry: NewEntryScreen,
+  LedgerEntry: LedgerEntryScreen,
+  DayClose: DayCloseScreen,
+  DaySummary: DaySummaryScreen,
+  Transfers: TransfersScreen,
 } satisfies Screens;
 
 /** These slide over the page that opened them. */
 export const sheets = {
   Remind: RemindSheet,
   TakePayment: TakePaymentSheet,
+  SendCash: SendCashSheet,
   Refund: RefundSheet,
 } satisfies Screens;

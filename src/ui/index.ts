@@ -42,7 +42,7 @@ export {Confirmation} from './overlays/Confirmation'; // Asks a second time, and
 export {Covered} from './overlays/Layer'; // Hides the sheets of screens that are behind the lock.
 
 export {FormAmount, FormChoice, FormDay, FormDecimal, FormPicker, FormSwitch, FormText} from './inputs/formFields'; // By `control` and `name`.
-export {SearchBox, TextBox} from './inputs/TextBox'; // The same fields outside a form, by value.
+export {BareBox, SearchBox, TextBox} from './inputs/TextBox'; // The same fields outside a form, by value.
 export {AmountBox} from './inputs/AmountBox';
 export {Calendar, DayBox} from './inputs/DayBox';
 export {PickerBox} from './inputs/PickerBox';

@@ -20,7 +20,8 @@ interface InputProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
   large?: boolean;
 }
 
-function Input({
+/** A box without a label above it, for a table of fields. Give it an `aria-label`. */
+export function BareBox({
   icon,
   prefix,
   suffix,
@@ -75,7 +76,7 @@ export type TextBoxProps = InputProps & LabelProps;
 export function TextBox({label, optional, hint, error, ...input}: TextBoxProps) {
   return (
     <Labelled label={label} optional={optional} hint={hint} error={error}>
-      <Input aria-label={label} wrong={Boolean(error)} {...input} />
+      <BareBox aria-label={label} wrong={Boolean(error)} {...input} />
     </Labelled>
   );
 }
@@ -91,7 +92,7 @@ export function SearchBox({label, ...input}: InputProps & {label: string}) {
     />
   );
   return (
-    <Input
+    <BareBox
       role="searchbox"
       aria-label={label}
       placeholder={label}

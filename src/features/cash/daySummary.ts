@@ -1,0 +1,78 @@
+import type {ShopRecord} from '@core/records';
+import {money, present, rows, type PaperDocument, type Stationery} from '@/documents';
+import {differenceOf} from '@/lib/cashWords';
+import {amountText} from '@/lib/inputs';
+import type {LedgerDay} from '@/store';
+import {countedIn} from './actions';
+
+/** On one line, so that thirty kinds of note and coin still leave the summary on one page. */
+function piecesText({t, format}: Stationery, {pieces, counted}: ShopRecord<'dayClose'>['fields']) {
+  const loose = counted - countedIn({pieces});
+  return present([
+    ...pieces.map(
+      ({value, count}) => `${format.currency}${amountText(value, format.grouping)} × ${format.count(count)}`,
+    ),
+    loose > 0 && `${t('cash.close.loose')} ${format.money(loose)}`,
+  ]).join(' · ');
+}
+
+/** A closed day on one page. Null until the drawer has been counted. */
+export function daySummaryDocument(paper: Stationery, figures: LedgerDay): PaperDocument | null {
+  const {t, format, style, letterhead, staffName} = paper;
+  const {day, opening, cashIn, cashOut, closing, close, cashFlows, otherMethods} = figures;
+  if (!close) {
+    return null;
+  }
+  const {counted, expected, reason, pieces} = close.fields;
+  const title = t('cash.summary.title');
+  const inAndOut = [{title: t('cash.summary.in')}, {title: t('cash.summary.out')}];
+  const countedBy = present([staffName(close.staffId), format.dayAndTime(close.updatedAt)]).join(' · ');
+  return {
+    name: `${title} ${day}`,
+    style,
+    sections: [
+      {
+        letterhead,
+        title,
+        lines: [format.longDay(day)],
+        blocks: present([
+          {
+            kind: 'headline',
+            label: t('cash.summary.counted'),
+            value: money(counted),
+            note: differenceOf(t, counted, closing).label,
+          },
+          rows(undefined, [
+            {label: t('ledger.opening'), value: money(opening)},
+            {label: t('ledger.cashIn'), value: money(cashIn)},
+            {label: t('ledger.cashOut'), value: money(cashOut)},
+            {label: t('ledger.closing'), value: money(closing), strong: true},
+            expected !== closing && {label: t('cash.summary.whenCounted'), value: money(expected)},
+            {label: t('cash.summary.countedBy'), value: countedBy},
+          ]),
+          reason && {kind: 'text', title: t('common.reason'), text: reason},
+          pieces.length > 0 && {kind: 'text', title: t('cash.close.pieces'), text: piecesText(paper, close.fields)},
+          cashFlows.length > 0 && {
+            kind: 'table',
+            columns: [{title: t('common.method.cash')}, ...inAndOut],
+            rows: cashFlows.map(({kind, count, cameIn, wentOut}) => [
+              `${t(`ledger.kind.${kind}`)} (${format.count(count)})`,
+              money(cameIn),
+              money(wentOut),
+            ]),
+          },
+          otherMethods.length > 0 && {
+            kind: 'table',
+            columns: [{title: t('cash.summary.otherMethods')}, ...inAndOut],
+            rows: otherMethods.map(({method, cameIn, wentOut}) => [
+              t(`common.method.${method}`),
+              money(cameIn),
+              money(wentOut),
+            ]),
+          },
+          {kind: 'signatures', labels: [t('cash.summary.countedBy'), t('cash.summary.checkedBy')]},
+        ]),
+      },
+    ],
+  };
+}

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {signedAmountOf} from '@core/cash';
+import type {ShopRecord} from '@core/records';
+import {signedMoney} from '@/lib/cashWords';
+import {useFormat} from '@/lib/useFormat';
+import {useCounter} from '@/session/hooks';
+import {Card, present, Section, Trail, type TrailEntry} from '@/ui';
+import {kindOfEntry} from '../lineWords';
+
+/** Every value that an entry has had, newest first. */
+export function EntryVersions({versions}: {versions: ShopRecord<'ledgerEntry'>[]}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {nameOf} = useCounter();
+  const entries = versions.map(({actionId: id, fields, deleted, updatedAt, staffId, approvedBy}, age): TrailEntry => {
+    const made = present([
+      format.dayAndTime(updatedAt),
+      nameOf(staffId),
+      approvedBy && t('ledger.entry.approvedBy', {name: nameOf(approvedBy)}),
+    ]).join(' · ');
+    if (deleted) {
+      return {id, title: t('ledger.entry.removed'), detail: made, tone: 'danger'};
+    }
+    return {
+      id,
+      title: fields.reason,
+      detail: `${present([kindOfEntry(t, fields), t(`common.method.${fields.method}`)]).join(' · ')}\n${made}`,
+      value: signedMoney(format, signedAmountOf(fields)),
+      tone: age === 0 ? 'accent' : 'muted',
+      struck: age > 0,
+    };
+  });
+  return (
+    <Section title={t('ledger.entry.history')}>
+      <Card>
+        <Trail entries={entries} />
+      </Card>
+    </Section>
+  );
+}

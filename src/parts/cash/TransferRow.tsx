@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '@/lib/useFormat';
+import {useCounter} from '@/session/hooks';
+import type {Transfer} from '@/store';
+import {Pill, present, Row} from '@/ui';
+
+const TONES = {inTransit: 'warning', accepted: 'success', takenBack: 'muted'} as const;
+
+function stageOf({sent, taken}: Transfer) {
+  if (!taken) {
+    return 'inTransit';
+  }
+  return taken.fields.branchId === sent.fields.branchId ? 'takenBack' : 'accepted';
+}
+
+/** A transfer as the present branch sees it. */
+export function TransferRow({transfer, onPress}: {transfer: Transfer; onPress?(): void}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {branch, branches, nameOf} = useCounter();
+  const {sent, taken} = transfer;
+  const {branchId, toBranchId, amount, note} = sent.fields;
+  const incoming = toBranchId === branch.id;
+  const other = branches.find(({id}) => id === (incoming ? branchId : toBranchId))?.fields.name ?? '';
+  const stage = stageOf(transfer);
+  const {updatedAt, staffId} = taken ?? sent;
+  return (
+    <Row
+      icon={incoming ? 'bank-transfer-in' : 'bank-transfer-out'}
+      title={t(incoming ? 'cash.transfer.from' : 'cash.transfer.to', {branch: other})}
+      subtitle={present([note, format.dayAndTime(updatedAt), nameOf(staffId)]).join(' · ')}
+      value={format.money(amount)}
+      trailing={<Pill label={t(`cash.transfer.${stage}`)} tone={TONES[stage]} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export {DrawerWarning} from './DrawerWarning';
+export {PastDayNotice} from './PastDayNotice';
+export {TransferRow} from './TransferRow';
