@@ -23,7 +23,7 @@ export function SendCashSheet({navigation}: ScreenProps<'SendCash'>) {
   const others = branches.filter(({id}) => id !== branch.id).map(({id, fields}) => ({value: id, label: fields.name}));
   const form = useForm({
     resolver: zodResolver(sendingForm),
-    defaultValues: {toBranchId: others.length === 1 ? others[0]?.value : '', amount: '', note: ''},
+    defaultValues: {toBranchId: others[0] && others.length === 1 ? others[0].value : '', amount: '', note: ''},
   });
   const {control, formState} = form;
   const send = useAction(sendCash, {
