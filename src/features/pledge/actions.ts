@@ -32,13 +32,12 @@ export interface NewLoan {
 
 async function oldPayoutDate(work: Work, startDate: Day, copyOfLoanId?: string) {
   const {today} = work;
-  const voided = copyOfLoanId ? await findRecord(work.db, 'loan', copyOfLoanId) : null;
-  if (voided) {
-    // The void put back whatever had been paid out. Taking it out again today leaves past days as they were.
-    return voided.fields.isOldEntry && voided.fields.payoutDate === null ? null : today;
-  }
   const firstLedgerDay = work.branch.fields.firstLedgerDay ?? today;
-  return oldLoanPayoutDate({startDate, firstLedgerDay, today, byOwner: work.person.fields.role === 'owner'});
+  const usualDay = oldLoanPayoutDate({startDate, firstLedgerDay, today, byOwner: work.person.fields.role === 'owner'});
+  const voided = copyOfLoanId ? (await findRecord(work.db, 'loan', copyOfLoanId))?.fields : undefined;
+  // The void put back what had been paid out. Taking it out again today leaves past days as they were.
+  const wasPutBack = voided && (!voided.isOldEntry || voided.payoutDate !== null);
+  return usualDay && wasPutBack ? today : usualDay;
 }
 
 async function datesOf(work: Work, {startDate = work.today, interestPaidUntil = null, ...input}: NewLoan) {

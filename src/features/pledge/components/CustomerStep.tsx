@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {customerCards, CustomerRow, type CustomerCard} from '@/parts/customer';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
@@ -7,11 +7,12 @@ import {recentBorrowers} from '../queries';
 
 interface Props {
   frame: PageProps;
+  notice: ReactNode;
   onPick(customerId: string): void;
   onAdd(typed: string): void;
 }
 
-export function CustomerStep({frame, onPick, onAdd}: Props) {
+export function CustomerStep({frame, notice, onPick, onAdd}: Props) {
   const {t} = useTranslation();
   const {branch, visibleBranchIds} = useCounter();
   const [typed, setTyped] = useState('');
@@ -56,6 +57,7 @@ export function CustomerStep({frame, onPick, onAdd}: Props) {
             : undefined
         }
         scrollKey={search}
+        header={notice}
         renderRow={customer => <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />}
         empty={{
           icon: 'account-search-outline',

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useKeptForm} from '@/lib/useKeptForm';
@@ -13,6 +14,9 @@ import type {FormBasis} from '../queries';
 import {CustomerStep} from './CustomerStep';
 import {ItemsStep} from './ItemsStep';
 import {TermsStep, type Afterwards} from './TermsStep';
+
+/** Picking a customer, and nothing more, is not worth a draft. */
+const UNTYPED = {step: null, customerId: null};
 
 interface Props {
   title: string;
@@ -59,6 +63,8 @@ export function LoanForm({title, route, basis, start, draftName, handedCustomerI
       if (event.data.action.type === 'GO_BACK' && step > STEPS.indexOf(start.step ?? 'customer')) {
         event.preventDefault();
         goTo(step - 1);
+      } else if (equal({...form.getValues(), ...UNTYPED}, {...form.formState.defaultValues, ...UNTYPED})) {
+        draft.forget();
       }
     }),
   );
@@ -95,6 +101,7 @@ export function LoanForm({title, route, basis, start, draftName, handedCustomerI
     return (
       <CustomerStep
         frame={frame}
+        notice={draft.restored && <DraftNotice {...draft} />}
         onPick={pick}
         onAdd={typed => navigation.navigate('CustomerForm', {thenLend, typed})}
       />

@@ -16,6 +16,7 @@ import {useLoanEntry, type LoanEntry} from '../form/useLoanEntry';
 import {blankItem} from '../form/values';
 import {formBasis, type FormBasis} from '../queries';
 
+const WEIGHING = ['items.0.weightG', 'items.0.stoneWeightG', 'items.0.purity'] as const;
 const MONTHS_ASKED_ABOUT = [1, 2, 3, 6, 12];
 
 function CostOverTime({state}: {state: LoanState}) {
@@ -64,15 +65,16 @@ function Calculator({basis}: {basis: FormBasis}) {
   const {t} = useTranslation();
   const navigation = useRoutes();
   const {isOn} = useCounter();
-  const entry = useLoanEntry(basis, {items: [blankItem()]});
+  const entry = useLoanEntry(basis, {items: [{...blankItem(), goods: 'gold'}]});
   const [item] = entry.shown.items;
 
   async function lend() {
-    if (await entry.form.trigger(['principal', 'ratePct', 'termMonths'], {shouldFocus: true})) {
+    if (await entry.form.trigger(['principal', 'ratePct', 'termMonths', ...WEIGHING], {shouldFocus: true})) {
       const {principal, ratePct, termMonths, schemeId} = entry.form.getValues();
-      const weighed = item?.byWeight
-        ? {goods: item.goods, weightG: item.weightG, stoneWeightG: item.stoneWeightG, purity: item.purity}
-        : undefined;
+      const weighed =
+        item?.byWeight && item.weightG
+          ? {goods: item.goods, weightG: item.weightG, stoneWeightG: item.stoneWeightG, purity: item.purity}
+          : undefined;
       navigation.replace('NewLoan', {quoted: {principal, ratePct, termMonths, schemeId}, weighed});
     }
   }
