@@ -41,6 +41,9 @@ function Panel({title, subtitle, children, action, secondAction, holdOpen, onClo
   const styles = useStyles();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  // The actions stay in sight below whatever scrolls, also with the keyboard open.
+  const hasActions = Boolean(action || secondAction);
+  const foot = insets.bottom + space.lg;
   const onOutside = () => (holdOpen || Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   return (
     <View style={styles.scrim}>
@@ -61,7 +64,7 @@ function Panel({title, subtitle, children, action, secondAction, holdOpen, onClo
             handleComponent={Grip}
             onClose={onClose}>
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, {paddingBottom: insets.bottom + space.lg}]}>
+              <View style={[styles.content, {paddingBottom: hasActions ? space.sm : foot}]}>
                 <Inline style={styles.head}>
                   <View style={styles.titles}>
                     <Text role="heading" variant="title">
@@ -76,16 +79,16 @@ function Panel({title, subtitle, children, action, secondAction, holdOpen, onClo
                   <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
                 </Inline>
                 {children}
-                {action || secondAction ? (
-                  <Inline wrap justify="flex-end">
-                    {secondAction ? <Button variant="secondary" {...secondAction} /> : null}
-                    {action ? <Button {...action} /> : null}
-                  </Inline>
-                ) : null}
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
+        {hasActions && (
+          <Inline wrap justify="flex-end" style={[styles.actions, {paddingBottom: foot}]}>
+            {secondAction ? <Button variant="secondary" {...secondAction} /> : null}
+            {action ? <Button {...action} /> : null}
+          </Inline>
+        )}
       </KeyboardSafe>
     </View>
   );
@@ -124,6 +127,15 @@ const useStyles = themedStyles(({colors, radius, size, dark}) => ({
     backgroundColor: colors.outline,
   },
   content: {gap: space.lg, paddingHorizontal: space.lg},
+  actions: {
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    marginTop: -1,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    backgroundColor: colors.card,
+  },
   head: {marginRight: -space.md, marginBottom: -space.sm},
   titles: {flex: 1},
 }));

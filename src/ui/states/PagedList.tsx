@@ -50,6 +50,14 @@ export function PagedList<Item>({
   const {data, isError, hasNextPage} = query;
   const items = useMemo(() => (data && 'pages' in data ? data.pages.flat() : (data ?? [])), [data]);
   const list = useRef<FlashListRef<Item>>(null);
+  const firstInSight = useRef(0);
+  const [resumeAt, setResumeAt] = useState(0);
+  function onSize(width: number) {
+    setSized(width > 0);
+    if (width === 0) {
+      setResumeAt(firstInSight.current);
+    }
+  }
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
   }, [scrollKey]);
@@ -73,7 +81,7 @@ export function PagedList<Item>({
   }
 
   return (
-    <View style={styles.fill} onLayout={event => setSized(event.nativeEvent.layout.width > 0)}>
+    <View style={styles.fill} onLayout={event => onSize(event.nativeEvent.layout.width)}>
       {sized && (
         <FlashList
           ref={list}
@@ -81,6 +89,10 @@ export function PagedList<Item>({
           keyExtractor={keyOf}
           renderItem={renderItem}
           drawDistance={500}
+          initialScrollIndex={resumeAt > 0 && resumeAt < items.length ? resumeAt : undefined}
+          onScroll={() => {
+            firstInSight.current = list.current?.getFirstVisibleIndex() ?? 0;
+          }}
           maintainVisibleContentPosition={NO_ANCHOR}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}

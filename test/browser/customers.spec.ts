@@ -1,0 +1,112 @@
+import {randomUUID} from 'node:crypto';
+import {recordsOfType} from '@/store';
+import {expect, OWNER, test, type Phone} from '../support/browser';
+
+async function startCustomer(phone: Phone, name: string, number: string) {
+  await phone.tap('Add customer');
+  await phone.field('Name').fill(name);
+  await phone.field('Phone').fill(number);
+}
+
+test('an empty business says so, lists the customer who is added, and can edit and delete him', async ({openPhone}) => {
+  const phone = await openPhone();
+  await phone.open('Customers');
+  await expect(phone.text('No customers yet')).toBeVisible();
+  await phone.tap('Add customer');
+  await phone.tap('Save customer');
+  await expect(phone.page.getByText('Fill this in.')).toHaveCount(2);
+  await phone.field('Name').fill('Ravi Menon');
+  await phone.tap('Back');
+
+  await phone.tap('Add customer');
+  await expect(phone.field('Name')).toHaveValue('Ravi Menon');
+  await phone.field('Phone').fill('9000000001');
+  await phone.button('Save customer').dblclick();
+  await expect(phone.button(/^Ravi Menon 9000000001/)).toHaveCount(1);
+  await phone.tap('Add customer');
+  await phone.field('Address').click();
+  await expect(phone.field('Name')).toHaveValue('');
+  await phone.tap('Back');
+
+  await phone.row('Ravi Menon').click();
+  for (const [before, after] of [
+    ['', '4 Temple Road'],
+    ['4 Temple Road', '9 Mill Lane'],
+  ]) {
+    await phone.tap('Edit');
+    await expect(phone.field('Address')).toHaveValue(before);
+    await phone.field('Address').fill(after);
+    await phone.tap('Save customer');
+    await expect(phone.heading('Customer')).toBeVisible();
+    await expect(phone.text(after)).toBeVisible();
+  }
+  await phone.tap('Call');
+  expect(await phone.outputs('call')).toMatchObject([{to: '+919000000001'}]);
+  await phone.tap('Delete customer');
+  await phone.tap('Delete');
+  await expect(phone.text('No customers yet')).toBeVisible();
+});
+
+test('a second customer with the same phone is a duplicate, unless added as family', async ({shop, openPhone}) => {
+  await shop.customer();
+  await shop.write(work => work.put('customer', {name: 'Old Register Name', importBatchId: randomUUID()}));
+  const phone = await openPhone();
+  await phone.open('Customers');
+  await expect(phone.row('Old Register Name')).toContainText('Needs completing');
+  await startCustomer(phone, 'Sita Menon', '90000 00001');
+  await phone.tap('Save customer');
+  await expect(phone.page.getByRole('alert')).toHaveText('This phone number already belongs to Ravi Menon.');
+
+  await phone.tap('Open Ravi Menon');
+  await expect(phone.heading('Ravi Menon')).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap('Add as family member');
+  await phone.tap('Save customer');
+  await expect(phone.row('Sita Menon')).toContainText('90000 00001');
+});
+
+test('odd text and ID photos saved offline reach a second phone, where seeing the ID needs approval', async ({
+  shop,
+  openPhone,
+}) => {
+  const name = `<b>O'Neil</b> "मीना" முருகன் 💍 {{name}}`;
+  const clerk = await shop.hire({permissions: {idPhotos: false}});
+  const phone = await openPhone();
+  await phone.airplaneMode(true);
+  await phone.open('Customers');
+  await startCustomer(phone, name, '9000000002');
+  await phone.field('ID type').selectOption('Passport');
+  await phone.field('ID number').fill('ZX 1234 5678');
+
+  await phone.set({cameraAllowed: false});
+  await phone.tap('ID photos: Camera');
+  await phone.tap('Open settings');
+  expect(await phone.outputs('settings')).toHaveLength(1);
+  await phone.set({cameraAllowed: true});
+  for (const count of [1, 2, 3]) {
+    await phone.tap('ID photos: Camera');
+    await expect(phone.button(/^View photo/)).toHaveCount(count);
+  }
+  await expect(phone.button('ID photos: Camera')).toBeHidden();
+  await phone.tap('Save customer');
+  await expect(phone.row(name)).toBeVisible();
+  await phone.airplaneMode(false);
+
+  const counter = await openPhone({as: clerk, pairedTo: shop.branchId});
+  await counter.find('zx1234', name);
+  await expect(counter.heading(name)).toBeVisible();
+  await expect(counter.text('•••• 5678')).toBeVisible();
+  await expect(counter.button(/^View photo/)).toHaveCount(0);
+  await counter.tap('Show ID');
+  await counter.field('PIN').fill(OWNER.pin);
+  await expect(counter.text('ZX 1234 5678')).toBeVisible();
+  await expect(counter.button(/^View photo/)).toHaveCount(3);
+  await counter.tap(/^View photo/);
+  await expect(counter.page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 1600);
+
+  await expect(async () => {
+    await shop.device.sync();
+    const reveals = (await recordsOfType(shop.db, 'incident')).filter(({fields}) => fields.kind === 'idRevealed');
+    expect(reveals).toMatchObject([{staffId: clerk.staffId, approvedBy: shop.owner.staffId}]);
+  }).toPass();
+});
