@@ -19,6 +19,7 @@ test('a ticket prints on a Bluetooth printer after a retry, and its code opens t
   await phone.tap('More actions');
   await phone.row('Printer and paper').click();
   await phone.page.getByRole('radio', {name: 'Pretend printer'}).click();
+  await expect(phone.page.getByRole('radio', {name: 'Pretend printer'})).toBeChecked();
   await phone.tap('Print a test page');
   expect(scanCode(readPng((await phone.lastFile('thermal')).bytes))).toBe('PLEDGEWELL-TEST');
   await phone.tap('Back');

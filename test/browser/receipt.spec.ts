@@ -58,6 +58,7 @@ test('odd text is unchanged on screen and on paper, and a reprint on any phone s
   await phone.tap('More actions');
   await phone.row('PDF paper size').click();
   await phone.page.getByRole('radio', {name: 'A5'}).click();
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
   await phone.tap('Save as PDF');
   await phone.lastFile();
   await phone.button('Print').dblclick();

@@ -1,0 +1,31 @@
+// `npm run samples -- FOLDER`: every document, in each of its sizes and formats.
+import {dayAt} from '@core/dates';
+import {findRecord} from '@/store';
+import {openPrintShop} from './host/printShop';
+import {counterSamples, noticeSamples} from './samples/counterPaper';
+import type {SampleList} from './samples/sample';
+import {openSampleShop} from './samples/shop';
+import {writeSamples} from './samples/write';
+
+const LISTS: SampleList[] = [counterSamples, noticeSamples];
+
+async function main(folder: string | undefined) {
+  if (!folder) {
+    throw new Error('Name the folder to write to: npm run samples -- FOLDER');
+  }
+  const printShop = openPrintShop();
+  const {owner, close} = await openSampleShop(printShop);
+  const branch = await findRecord(owner.shop.store.db, 'branch', owner.branchId);
+  const today = dayAt(owner.shop.clock.now(), branch?.fields.timeZone ?? 'UTC');
+  let files = 0;
+  for (const list of LISTS) {
+    files += await writeSamples(await list(owner, today), folder, printShop);
+  }
+  await Promise.all([close(), printShop.close()]);
+  console.log(`Wrote ${files} files to ${folder}`);
+}
+
+main(process.argv[2]).catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
