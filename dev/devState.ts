@@ -7,13 +7,6 @@ export interface SentCode {
   code: string;
 }
 
-export interface DemoLogin {
-  name: string;
-  role: string;
-  branch: string;
-  pin: string;
-}
-
 export interface DevState {
   /** Names the backend's data. What a browser kept under another id belongs to data that is gone. */
   dataId: string;
@@ -24,11 +17,14 @@ export interface DevState {
   codes: SentCode[];
 }
 
+export const latestCode = ({codes}: DevState, email: string) => codes.find(sent => sent.email === email)?.code ?? '';
+
 export function devProcessAt(origin: string) {
   const http = axios.create({baseURL: `${origin}/dev`, proxy: false});
   return {
     state: async () => (await http.get<DevState>('/state')).data,
     moveClock: async (milliseconds: number) => (await http.post<DevState>('/clock', {milliseconds})).data,
+    openDemo: () => http.post('/demo', {}),
     printPdf: async (html: string, page: PageSize) =>
       new Uint8Array((await http.post<ArrayBuffer>('/pdf', {html, page}, {responseType: 'arraybuffer'})).data),
   };

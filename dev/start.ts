@@ -3,7 +3,8 @@ import {randomUUID} from 'node:crypto';
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {NO_RATE_LIMITS} from '../server/limits';
-import type {DevState, SentCode} from './devState';
+import {openDemoShop} from './demo';
+import {latestCode, type DevState, type SentCode} from './devState';
 import {movableClock} from './host/clock';
 import {controlRoutes} from './host/controls';
 import {servePages} from './host/pages';
@@ -32,7 +33,13 @@ runUntilStopped(async () => {
   const state = (): DevState => ({dataId, backend, clockLead: clock.lead(), codes});
 
   const printShop = openPrintShop();
-  const controls = controlRoutes({clock, pdf: printShop, state});
+  async function openDemo(): Promise<void> {
+    const server = {url: `${pages.address}api`, codeFor: (email: string) => latestCode(state(), email)};
+    const {device, isNew} = await openDemoShop({server, clock, photograph: printShop.photograph});
+    // Only the device that did the shop's work stays on the owner's list.
+    await (isNew ? device.close() : device.account.signOut());
+  }
+  const controls = controlRoutes({clock, pdf: printShop, state, openDemo});
   await Promise.all([api.ready(), controls.ready()]);
   const pages = await servePages({
     port: portSetting(),

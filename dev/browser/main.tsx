@@ -2,6 +2,7 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
 import {browserDatabases} from './databases';
+import {signInToDemo} from './demoSignIn';
 import {devProcess} from './devProcess';
 import {createHandset} from './handset';
 import {browserServices} from './services';
@@ -36,6 +37,13 @@ async function start() {
   const services = browserServices({name, storage, handset, databases});
   window.handset = handset;
   window.frameElement?.dispatchEvent(new Event('handset'));
+
+  // Only once, so that signing out can be tried too.
+  if (name.startsWith('demo') && !localStorage.getItem(`${storage}.hadDemo`)) {
+    say('Setting up the demo shop…');
+    await signInToDemo(services);
+    localStorage.setItem(`${storage}.hadDemo`, 'yes');
+  }
 
   // A phone has its fonts before the first screen is measured.
   await Promise.all([...document.fonts].map(font => font.load()));

@@ -11,13 +11,22 @@ const pdfRequest = z.object({
   page: z.object({width: z.number().positive(), height: z.number().positive()}),
 });
 
-export function controlRoutes({state, clock, pdf}: {state(): DevState; clock: MovableClock; pdf: Pdf}) {
+interface Controls {
+  state(): DevState;
+  clock: MovableClock;
+  pdf: Pdf;
+  openDemo(): Promise<void>;
+}
+
+export function controlRoutes({state, clock, pdf, openDemo}: Controls) {
   const app = Fastify({bodyLimit: 256 * 1024 * 1024, logger: {level: 'error'}});
   app.get('/state', async () => state());
   app.post('/clock', async request => {
     clock.move(clockRequest.parse(request.body).milliseconds);
     return state();
   });
+  let demo: Promise<void> | undefined;
+  app.post('/demo', () => (demo ??= openDemo()).then(state));
   app.post('/pdf', async (request, reply) => {
     const {html, page} = pdfRequest.parse(request.body);
     return reply.type('application/pdf').send(await pdf.render(html, page));

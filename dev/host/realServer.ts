@@ -4,6 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {buildServer, type ServerOptions} from '../../server/app';
 import {smtpMailer, type Mailer} from '../../server/mail';
+import {DEMO_EMAIL} from '../demo/logins';
 import type {SentCode} from '../devState';
 import {folderBucket} from '../node/folderBucket';
 
@@ -11,12 +12,16 @@ const DEV_MASTER_KEY = Buffer.alloc(32, 'development only');
 
 export const fingerprint = (text: string) => createHash('sha256').update(text).digest('hex').slice(0, 12);
 
-/** Sends by SMTP if SMTP_URL is set, and otherwise shows the code. */
+/** Sends by SMTP if SMTP_URL is set, and otherwise shows the code. The demo shop has no mailbox. */
 export function devMailer(show: (sent: SentCode) => void): Mailer {
   const {SMTP_URL, MAIL_FROM = 'Pledgewell <pledgewell@example.com>'} = process.env;
-  return SMTP_URL
-    ? smtpMailer(SMTP_URL, MAIL_FROM)
-    : {send: async ({to, text}) => show({email: to, code: /\b\d{6}\b/.exec(text)?.[0] ?? text})};
+  const smtp = SMTP_URL ? smtpMailer(SMTP_URL, MAIL_FROM) : null;
+  return {
+    send: async mail =>
+      smtp && mail.to !== DEMO_EMAIL
+        ? smtp.send(mail)
+        : show({email: mail.to, code: /\b\d{6}\b/.exec(mail.text)?.[0] ?? mail.text}),
+  };
 }
 
 export function realServer(options: Omit<ServerOptions, 'masterKeys' | 'bucket'>) {

@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {devProcess} from '../browser/devProcess';
 import {DatePanel} from './DatePanel';
+import {DemoLogins} from './DemoLogins';
 import {Panel, Switch} from './parts';
 import {Phone} from './Phone';
 
@@ -64,7 +65,11 @@ export function DevPage() {
                 </button>
               ))}
             </div>
-            <p>Sign in with any e-mail address. No mail is sent: the code appears below.</p>
+            {shop === 'demo' ? (
+              <DemoLogins />
+            ) : (
+              <p>Sign in with any e-mail address. Unless SMTP_URL is set, the code appears below.</p>
+            )}
             <Switch label="Second device" on={phones === '2'} onChange={on => choosePhones(on ? '2' : '1')} />
           </Panel>
           <Panel title="Latest sign-in code">
