@@ -3,11 +3,12 @@ import {dayAt} from '@core/dates';
 import {findRecord} from '@/store';
 import {openPrintShop} from './host/printShop';
 import {counterSamples, noticeSamples} from './samples/counterPaper';
+import {dayCloseSamples} from './samples/dayClose';
 import type {SampleList} from './samples/sample';
 import {openSampleShop} from './samples/shop';
 import {writeSamples} from './samples/write';
 
-const LISTS: SampleList[] = [counterSamples, noticeSamples];
+const LISTS: SampleList[] = [counterSamples, noticeSamples, dayCloseSamples];
 
 async function main(folder: string | undefined) {
   if (!folder) {

@@ -22,8 +22,10 @@ function Rows({navigation}: Props) {
   // Each place opens straight over Home, so that Back always leads there.
   function open({route}: MenuRow) {
     navigation.closeDrawer();
-    if (navigation.getState().routes[0]?.state?.index) {
-      navigation.dispatch(StackActions.popToTop());
+    const stack = navigation.getState().routes[0]?.state;
+    if (stack?.index) {
+      // An action reaches a navigator inside the drawer only if it names it.
+      navigation.dispatch({...StackActions.popToTop(), target: stack.key});
     }
     navigation.navigate('Pages', {screen: route});
   }

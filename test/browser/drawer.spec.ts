@@ -93,5 +93,7 @@ test('cash sent to another branch is in transit until it is accepted or taken ba
   await sender.tap('Take back ₹5,000.00');
   await sender.tap('Back');
   await expectBalances(sender, '₹1,00,000.00', '₹80,000.00');
+  await expect(sender.row('Taken back from Market Road')).toContainText('+₹5,000.00');
+  await expect(receiver.row('Received from Main branch')).toContainText('+₹20,000.00');
   await expect(receiver.text('In transit')).toBeHidden();
 });

@@ -16,7 +16,10 @@ export function lineWords(t: Translate, line: LedgerLine, branches: ShopRecord<'
     case 'transfer':
       return {title: t('ledger.transferOut', named(record.fields.toBranchId)), about: record.fields.note};
     case 'transferAcceptance':
-      return {title: t('ledger.transferIn', named(record.fields.otherBranchId)), about: ''};
+      return {
+        title: t(line.takenBack ? 'ledger.transferBack' : 'ledger.transferIn', named(record.fields.otherBranchId)),
+        about: '',
+      };
     default: {
       const kind = t(`ledger.kind.${line.kind}`);
       return {title: line.customerName ?? kind, about: `${kind} · ${line.loanNumber}`};

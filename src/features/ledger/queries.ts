@@ -1,7 +1,17 @@
 import {sql} from 'kysely';
 import type {Day} from '@core/dates';
-import type {Method} from '@core/records';
-import {bookedDay, dayBalance, fieldOf, recordsById, storeQuery, toRecord, type Db, type Page} from '@/store';
+import type {Method, ShopRecord} from '@core/records';
+import {
+  bookedDay,
+  dayBalance,
+  fieldOf,
+  findRecords,
+  recordsById,
+  storeQuery,
+  toRecord,
+  type Db,
+  type Page,
+} from '@/store';
 
 /** A day's entries, newest first: every movement in which money changed hands, with the record behind it. */
 export const ledgerLines = storeQuery(
@@ -29,7 +39,15 @@ export const ledgerLines = storeQuery(
       .execute();
     const recordIds = rows.map(row => row.recordId);
     const records = await recordsById(db, recordIds);
-    return rows.flatMap(row => records.filter(({id}) => id === row.recordId).map(record => ({...row, record})));
+    const transferIds = records.flatMap(record => (record.type === 'transferAcceptance' ? record.fields.targetId : []));
+    const ownTransfers = (await findRecords(db, 'transfer', transferIds)).filter(
+      sent => sent.fields.branchId === branchId,
+    );
+    const isTakenBack = (record: ShopRecord) =>
+      record.type === 'transferAcceptance' && ownTransfers.some(({id}) => id === record.fields.targetId);
+    return rows.flatMap(row =>
+      records.filter(({id}) => id === row.recordId).map(record => ({...row, record, takenBack: isTakenBack(record)})),
+    );
   },
 );
 export type LedgerLine = Awaited<ReturnType<typeof ledgerLines>>[number];

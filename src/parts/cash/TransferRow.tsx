@@ -26,9 +26,9 @@ export function TransferRow({transfer, onPress}: {transfer: Transfer; onPress?()
   const {updatedAt, staffId} = taken ?? sent;
   return (
     <Row
-      icon={incoming ? 'bank-transfer-in' : 'bank-transfer-out'}
+      icon={incoming ? 'arrow-bottom-left' : 'arrow-top-right'}
       title={t(incoming ? 'cash.transfer.from' : 'cash.transfer.to', {branch: other})}
-      subtitle={present([note, format.dayAndTime(updatedAt), nameOf(staffId)]).join(' · ')}
+      subtitle={`${format.dayAndTime(updatedAt)}\n${present([nameOf(staffId), note]).join(' · ')}`}
       value={format.money(amount)}
       trailing={<Pill label={t(`cash.transfer.${stage}`)} tone={TONES[stage]} />}
       onPress={onPress}

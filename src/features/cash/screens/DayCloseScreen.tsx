@@ -102,7 +102,7 @@ export function DayCloseScreen({route}: ScreenProps<'DayClose'>) {
   const day = useStoreQuery(ledgerDay, branch.id, route.params.day);
   return (
     <LoadedPage title={t('cash.close.title')} query={day}>
-      {figures => <CountForm figures={figures} />}
+      {figures => <CountForm key={figures.close?.id} figures={figures} />}
     </LoadedPage>
   );
 }

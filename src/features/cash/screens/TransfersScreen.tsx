@@ -19,7 +19,7 @@ export function TransfersScreen({navigation}: ScreenProps<'Transfers'>) {
       action={
         isOn('transfers') && {
           label: t('cash.send.title'),
-          icon: 'bank-transfer-out',
+          icon: 'arrow-top-right',
           onPress: () => navigation.navigate('SendCash'),
         }
       }>
@@ -38,7 +38,11 @@ export function TransfersScreen({navigation}: ScreenProps<'Transfers'>) {
           ) : null
         }
         empty={
-          waiting?.length === 0 && {icon: 'bank-transfer', title: t('cash.transfer.none'), message: t('cash.send.hint')}
+          waiting?.length === 0 && {
+            icon: 'swap-horizontal',
+            title: t('cash.transfer.none'),
+            message: t('cash.send.hint'),
+          }
         }
       />
     </Page>

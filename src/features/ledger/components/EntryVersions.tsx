@@ -13,18 +13,16 @@ export function EntryVersions({versions}: {versions: ShopRecord<'ledgerEntry'>[]
   const format = useFormat();
   const {nameOf} = useCounter();
   const entries = versions.map(({actionId: id, fields, deleted, updatedAt, staffId, approvedBy}, age): TrailEntry => {
-    const made = present([
-      format.dayAndTime(updatedAt),
-      nameOf(staffId),
-      approvedBy && t('ledger.entry.approvedBy', {name: nameOf(approvedBy)}),
-    ]).join(' · ');
+    const who = [nameOf(staffId), approvedBy && t('ledger.entry.approvedBy', {name: nameOf(approvedBy)})];
+    const what = deleted ? [] : [kindOfEntry(t, fields), t(`common.method.${fields.method}`)];
+    const detail = `${present([...what, ...who]).join(' · ')}\n${format.dayAndTime(updatedAt)}`;
     if (deleted) {
-      return {id, title: t('ledger.entry.removed'), detail: made, tone: 'danger'};
+      return {id, title: t('ledger.entry.removed'), detail, tone: 'danger'};
     }
     return {
       id,
       title: fields.reason,
-      detail: `${present([kindOfEntry(t, fields), t(`common.method.${fields.method}`)]).join(' · ')}\n${made}`,
+      detail,
       value: signedMoney(format, signedAmountOf(fields)),
       tone: age === 0 ? 'accent' : 'muted',
       struck: age > 0,

@@ -35,6 +35,7 @@ export function LedgerEntryScreen({route, navigation}: ScreenProps<'LedgerEntry'
           </Page>
         ) : (
           <EntryForm
+            key={entry.actionId}
             entry={entry}
             day={entry.fields.countsOn ?? entry.fields.date}
             menu={[{label: removal, icon: 'trash-can-outline', danger: true, onPress: () => setRemoving(true)}]}>

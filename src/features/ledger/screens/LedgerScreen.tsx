@@ -30,7 +30,7 @@ export function LedgerScreen({route, navigation}: ScreenProps<'Ledger'>) {
         day !== today && {icon: 'calendar-today', label: t('ledger.backToToday'), onPress: () => show(today)},
         hasBranches &&
           isOn('transfers') && {
-            icon: 'bank-transfer',
+            icon: 'swap-horizontal',
             label: t('cash.transfer.title'),
             onPress: () => navigation.navigate('Transfers'),
           },
