@@ -43,6 +43,9 @@ test('an empty business says so, lists the customer who is added, and can edit a
   await phone.tap('Call');
   expect(await phone.outputs('call')).toMatchObject([{to: '+919000000001'}]);
   await phone.tap('Delete customer');
+  await expect(phone.heading('Delete Ravi Menon?')).toBeInViewport();
+  await phone.page.mouse.click(195, 200);
+  await phone.tap('Delete customer');
   await phone.tap('Delete');
   await expect(phone.text('No customers yet')).toBeVisible();
 });

@@ -13,6 +13,7 @@ export interface Figure extends Line {
 
 export function FigureTiles({figures}: {figures: Optional<Figure>[]}) {
   const {fontScale} = useWindowDimensions();
+  const variant = present(figures).some(({value}) => value.length > 10) ? 'large' : 'figure';
   return (
     <Inline wrap gap="md" align="stretch">
       {present(figures).map(({label, value, note, color, onPress}) => (
@@ -24,12 +25,7 @@ export function FigureTiles({figures}: {figures: Optional<Figure>[]}) {
             </Text>
             {onPress && <Icon name="chevron-right" size={16} color="muted" />}
           </Inline>
-          <Text
-            variant={value.length > 10 ? 'large' : 'figure'}
-            weight="bold"
-            color={color}
-            tabular
-            style={styles.value}>
+          <Text variant={variant} weight="bold" color={color} tabular style={styles.value}>
             {value}
           </Text>
           {note ? (
