@@ -1,3 +1,4 @@
+import type {Locator} from '@playwright/test';
 import {expect, test, OWNER, type Phone, type SeededShop} from '../support/browser';
 import {choose, chooseDay, fillItem, line, reachTerms} from '../support/browser/loanForm';
 
@@ -50,11 +51,16 @@ test('a loan made in airplane mode is saved, and reaches a second device', async
 
 test('a pledge takes three taps for a known customer, and four for a new one', async ({shop, openPhone}) => {
   await shop.loan();
-  const phone = await openPhone();
+  // The height that a small phone has left above its keyboard.
+  const phone = await openPhone({viewport: {width: 360, height: 420}});
   async function pledge(description: string) {
     await type(phone, 'Description', `${description}\n`);
     await type(phone, 'Weight', '12.5\n');
     await type(phone, 'Purity', '22K\n');
+    const top = async (part: Locator) => (await part.boundingBox())!.y;
+    await expect
+      .poll(async () => (await top(phone.button('Next'))) - (await top(phone.field('Appraised value'))))
+      .toBeGreaterThan(48);
     await type(phone, 'Appraised value', '80000\n');
     await type(phone, 'Principal', '25000');
     await phone.tap('Lend ₹25,000.00');

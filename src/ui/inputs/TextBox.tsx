@@ -1,10 +1,11 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {useContext, useEffect, useRef, useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme} from '@/theme';
 import {Icon, type IconName} from '../basics/Icon';
 import {IconButton} from '../basics/IconButton';
 import {Text} from '../basics/Text';
+import {TypingIn} from '../layout/PageScroll';
 import {Labelled, useBoxStyles, type LabelProps} from './Labelled';
 
 interface InputProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
@@ -35,8 +36,18 @@ export function BareBox({
   const styles = useBoxStyles();
   const {colors, dark, space} = useTheme();
   const [focused, setFocused] = useState(false);
+  const box = useRef<View>(null);
+  const setTypingIn = useContext(TypingIn);
+  useEffect(() => {
+    if (focused && setTypingIn) {
+      setTypingIn(box.current);
+      return () => setTypingIn(null);
+    }
+  }, [focused, setTypingIn]);
   return (
-    <View style={[styles.box, focused && styles.focused, wrong && styles.wrong, input.readOnly && styles.fixed]}>
+    <View
+      ref={box}
+      style={[styles.box, focused && styles.focused, wrong && styles.wrong, input.readOnly && styles.fixed]}>
       {icon && <Icon name={icon} color="muted" />}
       {prefix ? (
         <Text variant={large ? 'headline' : 'large'} color="muted">

@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space, themedStyles} from '@/theme';
 import {Button, type ButtonProps} from '../basics/Button';
@@ -8,6 +8,7 @@ import {Gradient} from './Gradient';
 import {KeyboardSafe} from './KeyboardSafe';
 import {PageFoot} from './pageFoot';
 import {PageHeader, type PageHeaderProps} from './PageHeader';
+import {PageScroll} from './PageScroll';
 
 export interface PageProps extends PageHeaderProps {
   children?: ReactNode;
@@ -36,14 +37,10 @@ export function Page({children, top, action, secondAction, scroll = true, scroll
         {top ? <View style={[styles.column, styles.top]}>{top}</View> : null}
         <PageFoot.Provider value={foot}>
           {scroll ? (
-            <ScrollView
-              key={scrollKey}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{paddingBottom: foot}}>
+            <PageScroll key={scrollKey} foot={foot}>
               {header.band && <Gradient style={styles.band} />}
               <View style={[styles.column, styles.content]}>{children}</View>
-            </ScrollView>
+            </PageScroll>
           ) : (
             <View style={[styles.column, styles.fill]}>{children}</View>
           )}

@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useInFront} from '@/lib/useInFront';
 import {ToastOutlet} from './ToastOutlet';
+import {TypingIn} from '../layout/PageScroll';
 
 /** True around screens that stay mounted behind the PIN lock, whose sheets must not show above it. */
 export const Covered = createContext(false);
@@ -30,7 +31,7 @@ export function Layer({label, onBack, children}: Props) {
       onRequestClose={onBack}>
       <GestureHandlerRootView style={styles.fill}>
         <SafeAreaProvider>
-          {children}
+          <TypingIn.Provider value={null}>{children}</TypingIn.Provider>
           <ToastOutlet />
         </SafeAreaProvider>
       </GestureHandlerRootView>
