@@ -11,6 +11,8 @@ export const INCIDENTS = [
   'printed',
   'clockWrong',
   'discarded',
+  'pairingCode',
+  'revoked',
 ] as const;
 
 export const incident = recordRule({

@@ -24,6 +24,26 @@ export function headingOf({version: {type, fields, deleted}, before}: Step, t: T
     : firstOf(t, `activity.${type}.${fields.kind}`, `activity.made.${type}`, `sync.record.${type}`);
 }
 
+/** Names the record that a step is about, unless that is only the person who did it. */
+export function aboutOf({version, about}: Step, {t, format}: Reader) {
+  if (!about || about.id === version.staffId || !isRecordType(about.type)) {
+    return '';
+  }
+  const {
+    name,
+    description,
+    reference,
+    loanNo,
+    receiptNo,
+    provisionalNo,
+    amount = about.fields.principal,
+  } = about.fields;
+  const naming = name ?? description ?? reference ?? loanNo ?? receiptNo ?? provisionalNo;
+  return [t(`sync.record.${about.type}`), naming, typeof amount === 'number' && format.money(amount)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 function wordingOf({type, fields}: Change, name: string): Wording<unknown> {
   if (type === 'safeAudit' && name === 'expected') {
     return String;
@@ -80,6 +100,9 @@ export function differencesOf(step: Step, reader: Reader): Difference[] {
       ].filter(line => line.now !== '');
     }
     const [from, to] = was && now && name === 'wording' ? [apartFrom(was, now), apartFrom(now, was)] : [was, now];
+    if (!before && words(to) === '') {
+      return [];
+    }
     return [{label, was: before && (words(from) || t('common.none')), now: words(to) || t('common.none')}];
   });
 }

@@ -36,6 +36,8 @@ export interface Step {
   version: Change;
   before?: Change;
   after?: Change;
+  /** The record that it is about: what a void undoes, whose ID was revealed, which receipt was printed. */
+  about?: Change;
 }
 
 export interface LoggedAction extends Outline {
@@ -110,6 +112,22 @@ async function versionsIn(db: Db, sources: Source[], also?: Condition) {
   return (await sql<VersionRow>`${unionOf(sources, sql`*`, also)}`.execute(db)).rows.map(read);
 }
 
+const pointerOf = ({fields}: Change) =>
+  String(fields.targetId ?? fields.itemId ?? fields.subjectId ?? fields.mergedInto ?? '');
+
+/** A pointer names a record, or the action that a receipt belongs to. */
+async function pointedAt(db: Db, versions: Change[]) {
+  const pointers = anyOf(versions.map(pointerOf));
+  const found = await versionsIn(db, [
+    ['records', sql`id in ${pointers}`],
+    ['records', sql`actionId in ${pointers} and ${fieldOf('provisionalNo')} is not null`],
+  ]);
+  return new Map([
+    ...found.map(record => [record.actionId, record] as const),
+    ...found.map(record => [record.id, record] as const),
+  ]);
+}
+
 async function stepsOf(db: Db, versions: Change[]) {
   const editable = versions.filter(({type}) => isRecordType(type) && ruleOf(type).editable);
   const all = await versionsIn(db, inBoth(sql`id in ${anyOf(editable.map(({id}) => id))}`));
@@ -117,10 +135,11 @@ async function stepsOf(db: Db, versions: Change[]) {
     all.sort((one, other) => (isNewer(one, other) ? 1 : -1)),
     ({id}) => id,
   );
+  const pointed = await pointedAt(db, versions);
   return versions.map((version): Step => {
     const life = lives.get(version.id) ?? [];
     const at = life.findIndex(({actionId}) => actionId === version.actionId);
-    return {version, before: life[at - 1], after: life[at + 1]};
+    return {version, before: life[at - 1], after: life[at + 1], about: pointed.get(pointerOf(version))};
   });
 }
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
 import {useDeviceNames} from '@/parts/useDeviceNames';
 import {useCounter} from '@/session/hooks';
-import {differencesOf} from './describe';
+import {aboutOf, differencesOf} from './describe';
 import type {Step} from './queries';
 
 export function useLogWords() {
@@ -10,10 +10,12 @@ export function useLogWords() {
   const format = useFormat();
   const {branches, nameOf} = useCounter();
   const branchName = (branchId: string) => branches.find(({id}) => id === branchId)?.fields.name ?? '';
+  const reader = {t, format, branchName};
   return {
     nameOf,
     deviceName: useDeviceNames(),
-    differences: (step: Step) => differencesOf(step, {t, format, branchName}),
+    differences: (step: Step) => differencesOf(step, reader),
+    about: (step: Step) => aboutOf(step, reader),
   };
 }
 

@@ -1,4 +1,4 @@
-import {perform, type Shift} from '@/session';
+import {noteIncident, perform, type Shift} from '@/session';
 
 const mustManageDevices = (shift: Shift, actionId: string) =>
   perform(shift, actionId, work => work.require('manageDevices'));
@@ -9,11 +9,14 @@ export async function startPairing(shift: Shift, actionId: string, branchId: str
   // The branch, or the PIN of whoever will use the phone, may have been saved only a moment ago.
   await sync.syncNow();
   const earlierIds = (await server.devices()).map(({id}) => id);
-  return {...(await server.createPairing(branchId)), branchId, earlierIds};
+  const pairing = await server.createPairing(branchId);
+  await noteIncident({...shift, branchId}, {kind: 'pairingCode'});
+  return {...pairing, branchId, earlierIds};
 }
 export type OpenPairing = Awaited<ReturnType<typeof startPairing>>;
 
-export async function revokeDevice(shift: Shift, actionId: string, deviceId: string) {
+export async function revokeDevice(shift: Shift, actionId: string, device: {id: string; name: string}) {
   await mustManageDevices(shift, actionId);
-  await shift.shop.server.revoke(deviceId);
+  await shift.shop.server.revoke(device.id);
+  await noteIncident(shift, {kind: 'revoked', subjectId: device.id, detail: device.name});
 }

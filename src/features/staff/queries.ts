@@ -4,7 +4,7 @@ import {anyOf, fieldOf, storeQuery, toRecord, type Db} from '@/store';
 
 const RECENT_UNLOCKS = 5;
 
-/** What passed through one person's hands on a day. What was voided counts against whoever voided it. */
+/** What passed through one person's hands on a day. What was voided is left out, and counted for whoever voided it. */
 export const staffDay = storeQuery(
   'staffDay',
   ['movements'],
@@ -12,11 +12,11 @@ export const staffDay = storeQuery(
     db
       .selectFrom('movements')
       .select([
-        sql<number>`coalesce(sum(lent) filter (where kind != 'void'), 0)`.as('lent'),
-        sql<number>`count(*) filter (where kind = 'payout')`.as('loans'),
-        sql<number>`coalesce(sum(amount) filter (where kind = 'payment'), 0)`.as('collected'),
-        sql<number>`count(distinct actionId) filter (where kind = 'payment')`.as('payments'),
-        sql<number>`coalesce(sum(waived) filter (where kind != 'void'), 0)`.as('waived'),
+        sql<number>`coalesce(sum(lent) filter (where kind != 'void' and not voided), 0)`.as('lent'),
+        sql<number>`count(*) filter (where kind = 'payout' and not voided)`.as('loans'),
+        sql<number>`coalesce(sum(amount) filter (where kind = 'payment' and not voided), 0)`.as('collected'),
+        sql<number>`count(distinct actionId) filter (where kind = 'payment' and not voided)`.as('payments'),
+        sql<number>`coalesce(sum(waived) filter (where kind != 'void' and not voided), 0)`.as('waived'),
         sql<number>`count(distinct actionId) filter (where kind = 'void')`.as('voids'),
       ])
       .where('branchId', 'in', anyOf(branchIds))

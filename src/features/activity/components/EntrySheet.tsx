@@ -44,6 +44,7 @@ export function EntrySheet({action: {main, steps, name, loan}, words, link, onCl
         <Card key={step.version.id} inset>
           <Stack gap="xs">
             {steps.length > 1 && <Text weight="semibold">{headingOf(step, t)}</Text>}
+            {words.about(step) !== '' && <Text variant="small">{words.about(step)}</Text>}
             {words.differences(step).map((change, index) => (
               <DifferenceLine key={index} {...change} />
             ))}

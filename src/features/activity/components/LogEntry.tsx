@@ -9,6 +9,8 @@ import {DifferenceLine} from './DifferenceLine';
 
 const MOST_LINES = 4;
 
+const joined = (parts: unknown[], by = ' · ') => parts.filter(Boolean).join(by);
+
 function toneOf({version: {type, fields, deleted}, before}: Step): Tone {
   if (deleted || type === 'void' || fields.kind === 'pinLockout') {
     return 'danger';
@@ -37,6 +39,10 @@ export function LogEntry({
   const changes = steps.filter(step => step.before && !step.version.deleted).flatMap(words.differences);
   const otherLoans = new Set(steps.map(step => step.version.fields.loanId).filter(id => id && id !== loan?.id)).size;
   const subject = [name, loan?.number, otherLoans > 0 && t('activity.more', {total: otherLoans})];
+  const summary = joined(
+    [action.type !== 'business' && joined(subject), words.about(main), loan && main.version.fields.reason],
+    '\n',
+  );
   const origin = [
     words.nameOf(staffId),
     approvedBy && t('activity.approvedByName', {name: words.nameOf(approvedBy)}),
@@ -53,9 +59,7 @@ export function LogEntry({
       onPress={onPress}
       extra={
         <>
-          {action.type !== 'business' && subject.some(Boolean) && (
-            <Text variant="small">{subject.filter(Boolean).join(' · ')}</Text>
-          )}
+          {summary !== '' && <Text variant="small">{summary}</Text>}
           {changes.slice(0, MOST_LINES).map((change, index) => (
             <DifferenceLine key={index} brief {...change} />
           ))}
@@ -70,7 +74,7 @@ export function LogEntry({
             </Text>
           )}
           <Text variant="caption" color="muted">
-            {origin.filter(Boolean).join(' · ')}
+            {joined(origin)}
           </Text>
         </>
       }

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/navigation/routes';
 import {useDeviceNames} from '@/parts/useDeviceNames';
 import {useDevices} from '@/parts/useDevices';
-import {useFormat} from '@/lib/useFormat';
 import {useAction} from '@/session/hooks';
 import {Confirmation, Loaded, Notice, Page, RowGroup, Section, Text, toast} from '@/ui';
 import {revokeDevice} from '../actions';
@@ -11,7 +10,6 @@ import {DeviceRow} from '../components/DeviceRow';
 
 export function DevicesScreen({navigation}: ScreenProps<'Devices'>) {
   const {t} = useTranslation();
-  const format = useFormat();
   const list = useDevices();
   const deviceName = useDeviceNames();
   const [askedId, setAskedId] = useState<string | null>(null);
@@ -34,7 +32,7 @@ export function DevicesScreen({navigation}: ScreenProps<'Devices'>) {
             {list.isError && (
               <Notice
                 tone="warning"
-                message={t('devices.asOf', {time: format.dayAndTime(list.dataUpdatedAt)})}
+                message={t('devices.kept')}
                 actions={[{label: t('common.retry'), onPress: () => list.refetch()}]}
               />
             )}
@@ -67,7 +65,7 @@ export function DevicesScreen({navigation}: ScreenProps<'Devices'>) {
           message={t('devices.revokeHint')}
           confirmLabel={t('devices.revoke')}
           busy={revoke.busy}
-          onConfirm={() => revoke.run(askedId)}
+          onConfirm={() => revoke.run({id: askedId, name: deviceName(askedId)})}
           onClose={() => setAskedId(null)}
         />
       )}
