@@ -158,6 +158,12 @@ test('a hold blocks release and forfeit, but not a payment', async () => {
   expect((await state()).principal).toBe(9900_00);
 });
 
+test('a loan that a newer release has added to takes no action', async () => {
+  const {act, add} = await counter();
+  await add('lostTicket', {replacementFee: 50_00});
+  await expect(act(takePayment, {amount: 5_00})).rejects.toMatchObject(refusal('needsUpdate'));
+});
+
 describe('renewing', () => {
   test.each([
     ['pay', {principal: 10000_00, interestDue: 300_00}],

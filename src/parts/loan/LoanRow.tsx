@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {useFormat} from '@/lib/useFormat';
 import type {LoanSummary} from '@/store';
 import {Avatar, Row} from '@/ui';
@@ -13,20 +14,24 @@ interface Props {
   onPress(): unknown;
 }
 
+const ROOM_FOR_AVATAR = 350;
+
 /** Shows the principal still out, or for a closed loan what was lent. */
 export function LoanRow({loan, byItem, actions, onPress}: Props) {
   const {t} = useTranslation();
   const {money} = useFormat();
+  const {width, fontScale} = useWindowDimensions();
+  const cramped = width / fontScale < ROOM_FOR_AVATAR;
   const {firstItem, itemCount, closedOn} = loan;
   const goods = itemCount > 1 ? t('loans.row.moreItems', {item: firstItem, more: itemCount - 1}) : firstItem;
   const when = closedOn ? t('loans.row.closed', {day: closedOn}) : t('loans.row.due', {day: loan.dueDate});
   return (
     <Row
-      leading={byItem ? undefined : <Avatar name={loan.customerName} />}
+      leading={byItem || cramped ? undefined : <Avatar name={loan.customerName} />}
       title={byItem ? goods : loan.customerName}
-      subtitle={`${loan.number}\n${when}`}
+      subtitle={`${loan.number}\n${loan.standing === 'paid' ? t('loans.filter.paid') : when}`}
       value={loan.needsUpdate ? t('loans.row.needsUpdate') : money(closedOn ? loan.lent : loan.principal)}
-      trailing={<StatusPill loan={loan} />}
+      trailing={<StatusPill brief loan={loan} />}
       actions={actions}
       onPress={onPress}
     />

@@ -15,10 +15,10 @@ const TONES = {
 } as const;
 
 /** A loan's status today. It takes a summary or a state. */
-export function StatusPill({loan}: {loan: Pick<LoanState, 'standing' | 'dueDate'>}) {
+export function StatusPill({loan, brief}: {loan: Pick<LoanState, 'standing' | 'dueDate'>; brief?: boolean}) {
   const {t} = useTranslation();
   const {today, settings} = useCounter();
   const status = statusOn(loan, today, settings.graceDays);
   const shown = status === 'active' && today > loan.dueDate ? 'inGrace' : status;
-  return <Pill label={t(`loans.status.${shown}`)} tone={TONES[shown]} />;
+  return <Pill label={t(brief && shown === 'paid' ? 'loans.row.paid' : `loans.status.${shown}`)} tone={TONES[shown]} />;
 }

@@ -25,4 +25,4 @@ export function useLoan(loanId: string) {
   return {data, isError, refetch};
 }
 
-export const loanCaption = ({summary}: LoanView) => `${summary.customerName} · ${summary.number}`;
+export const loanCaption = ({summary}: LoanView) => `${summary.number} · ${summary.customerName}`;

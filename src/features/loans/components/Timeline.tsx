@@ -6,7 +6,7 @@ import {useRoutes} from '@/navigation/routes';
 import type {LoanView} from '@/parts/loan';
 import {useCounter} from '@/session/hooks';
 import type {Tone} from '@/theme';
-import {Card, Pill, present, Trail, type TrailEntry} from '@/ui';
+import {Card, Inline, Pill, present, Trail, type TrailEntry} from '@/ui';
 import {tellStep} from '../eventWords';
 
 const TONES: Partial<Record<EventType, Tone>> = {
@@ -28,7 +28,14 @@ export function Timeline({loan}: {loan: LoanView}) {
   const routes = useRoutes();
   const {file, state, steps} = loan;
 
-  const voidMark = (voided: boolean) => ({struck: voided, extra: voided && <Pill label={t('loans.status.void')} />});
+  const voidMark = (voided: boolean) => ({
+    struck: voided,
+    extra: voided && (
+      <Inline>
+        <Pill label={t('loans.status.void')} />
+      </Inline>
+    ),
+  });
   const openReceipt =
     ({actionId}: Provenance) =>
     () =>
