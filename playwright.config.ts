@@ -12,6 +12,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu']},
   },
 });

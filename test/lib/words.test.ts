@@ -16,6 +16,12 @@ test('Hindi has every English sentence, with the same blanks', () => {
   expect(blanksIn(hi)).toEqual(blanksIn(en));
 });
 
+test('no Hindi sentence is left in English', () => {
+  const isEnglish = (text: string) =>
+    !/[\u0900-\u097f]/.test(text) && /[a-z]{2,} [a-z]{2,}/i.test(text.replace(/{{.*?}}/g, ''));
+  expect(flatten(hi).filter(([, text]) => isEnglish(text))).toEqual([]);
+});
+
 test.each(['<b>Ravi</b> & "Sons"', '{{name}} {{count}}', '$t(common.save) $& $1', 'முருகன் 💍'])(
   '%s stays as typed',
   name => {

@@ -12,7 +12,7 @@ function useOptions(query: Pick<StoreQuery<never, unknown>, 'key' | 'reads'>, ar
     staleTime: Infinity,
     retry: false,
     // A covered screen stops reading, so that it never delays the one in front. It catches up when it is back.
-    subscribed: useInFront(),
+    enabled: useInFront(),
   };
 }
 

@@ -5,6 +5,7 @@ import {useServices} from '@/lib/useServices';
 import type {Topic} from '@/store';
 import {ServerError, type Shop} from '@/sync';
 import {ShopProvider} from '../hooks/contexts';
+import {keepFresh} from './keepFresh';
 import {keepServerAnswers} from './serverAnswers';
 
 declare module '@tanstack/react-query' {
@@ -33,14 +34,7 @@ export function ShopQueries({shop, children}: {shop: Shop; children: ReactNode})
   const client = useMemo(() => createClient(shop), [shop]);
 
   useEffect(() => {
-    const stopRefreshing = shop.store.onChange(changed => {
-      const cache = client.getQueryCache();
-      const outdated = new Set(cache.getAll().filter(query => query.meta?.reads?.some(topic => changed.has(topic))));
-      // A first read that is under way began before this change, and invalidating alone would let it stand.
-      void client
-        .cancelQueries({predicate: query => outdated.has(query)})
-        .then(() => client.invalidateQueries({predicate: query => outdated.has(query)}));
-    });
+    const stopRefreshing = keepFresh(client, shop.store);
     const stopKeeping = keepServerAnswers(services, client, shop.identity.businessId);
     shop.sync.start();
     return () => {

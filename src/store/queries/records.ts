@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {recordRules, type RecordType} from '@core/records';
+import {recordRules, type RecordType, type ShopRecord} from '@core/records';
 import {anyOf} from '../bulk';
 import {storeQuery} from '../query';
 import type {Db} from '../tables';
@@ -41,18 +41,26 @@ export async function storedActions(db: Db, actionIds: string[]) {
   return new Set((await from('records').union(from('history')).execute()).map(row => row.actionId));
 }
 
+const settingsOf = (business?: ShopRecord<'business'>) => business?.fields ?? recordRules.business.schema.parse({});
+
 export const shopSettings = storeQuery('shopSettings', ['business'], async (db: Db) => {
   const [business] = await recordsOfType(db, 'business');
-  return business?.fields ?? recordRules.business.schema.parse({});
+  return settingsOf(business);
 });
 
+const DIRECTORY_TYPES = ['business', 'branch', 'staff'] as const;
 const byName = (a: {fields: {name: string}}, b: {fields: {name: string}}) => a.fields.name.localeCompare(b.fields.name);
 
 /** The settings, and every branch and person that this device knows, by name. */
-export const shopDirectory = storeQuery('shopDirectory', ['business', 'branch', 'staff'], async (db: Db) => ({
-  business: (await recordsOfType(db, 'business')).at(0),
-  settings: await shopSettings(db),
-  branches: (await recordsOfType(db, 'branch')).sort(byName),
-  people: (await recordsOfType(db, 'staff')).sort(byName),
-}));
+export const shopDirectory = storeQuery('shopDirectory', DIRECTORY_TYPES, async (db: Db) => {
+  const rows = await standing(db).where('type', 'in', DIRECTORY_TYPES).execute();
+  const records = rows.map(row => toRecord<(typeof DIRECTORY_TYPES)[number]>(row)).sort(byName);
+  const business = records.find(record => record.type === 'business');
+  return {
+    business,
+    settings: settingsOf(business),
+    branches: records.filter(record => record.type === 'branch'),
+    people: records.filter(record => record.type === 'staff'),
+  };
+});
 export type ShopDirectory = Awaited<ReturnType<typeof shopDirectory>>;

@@ -43,6 +43,7 @@ export function SetUpScreen({onDone}: {onDone(): void}) {
   const guess = countryAt(shop.services.clock.timeZone());
   const form = useForm({
     resolver: zodResolver(inputs),
+    mode: 'onChange',
     defaultValues: {
       shopName: '',
       country: guess,

@@ -1,0 +1,30 @@
+import type {Query, QueryClient} from '@tanstack/react-query';
+import type {Store} from '@/store';
+
+/** Has each query of the store read again after a commit that changed what it reads. */
+export function keepFresh(client: QueryClient, store: Store) {
+  const cache = client.getQueryCache();
+  const waiting = new Set<Query>();
+
+  async function refresh(query: Query) {
+    // A read under way began too early to count. It still finishes, or a stream of changes would starve the screen.
+    if (query.state.fetchStatus === 'fetching') {
+      waiting.add(query);
+      await Promise.allSettled([query.fetch()]);
+      waiting.delete(query);
+    }
+    if (query.getObserversCount() === 0) {
+      // Dropped, so that a screen which opens later never starts from an old balance.
+      cache.remove(query);
+    } else {
+      await client.invalidateQueries({predicate: other => other === query});
+    }
+  }
+
+  return store.onChange(changed =>
+    cache
+      .getAll()
+      .filter(query => !waiting.has(query) && query.meta?.reads?.some(topic => changed.has(topic)))
+      .forEach(refresh),
+  );
+}

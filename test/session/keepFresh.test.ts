@@ -1,0 +1,35 @@
+import {setTimeout as pause} from 'node:timers/promises';
+import {QueryClient, QueryObserver} from '@tanstack/react-query';
+import {keepFresh} from '@/session/providers/keepFresh';
+import {openStore, readFact, writeFact} from '@/store';
+import {nodeServices} from '../../dev/node';
+
+test('a slow read shows its result although changes keep coming, and ends on the last one', async () => {
+  const store = await openStore(await nodeServices().databases.open('shop'));
+  const client = new QueryClient();
+  keepFresh(client, store);
+  let finishRead = () => {};
+  const observer = new QueryObserver(client, {
+    queryKey: ['count'],
+    meta: {reads: ['facts']},
+    staleTime: Infinity,
+    async queryFn() {
+      const count = await readFact(store.db, 'count');
+      await new Promise<void>(finish => (finishRead = finish));
+      return count ?? 0;
+    },
+  });
+  const stop = observer.subscribe(() => {});
+
+  const shown = [];
+  for (const count of [1, 2, null]) {
+    await pause();
+    await store.transact(async tx => count && writeFact(tx, 'count', count));
+    finishRead();
+    await pause();
+    shown.push(observer.getCurrentResult().data);
+  }
+  expect(shown).toEqual([0, 1, 2]);
+  stop();
+  await store.close();
+});
