@@ -118,3 +118,16 @@ test('a refused payment is discarded only with an owner, and leaves a trace; ano
     {approvedBy: owner.staffId, fields: {kind: 'discarded', detail: 'MAIN-00001 ₹50.00'}},
   ]);
 });
+
+test("an owner's act on a counter phone can be cleared only from an owner's phone", async () => {
+  const {owner, counter, loan} = await world.withLoan();
+  world.server.clock.advance(120 * DAY);
+  const asOwner = {staffId: owner.staffId};
+  await counter.act(work => work.put('forfeit', {loanId: loan.id, date: work.today, madeAt: work.now()}), asOwner);
+  await counter.sync();
+  await run(counter, acknowledge, await concernsOn(counter), asOwner);
+  await syncAll(counter, owner);
+  expect(await concernsOn(owner)).toMatchObject([{flags: ['ownerActOnCounter'], about: {type: 'forfeit'}}]);
+  await run(owner, acknowledge, await concernsOn(owner));
+  expect(await concernsOn(owner)).toEqual([]);
+});

@@ -27,6 +27,9 @@ export type Concern = Particulars & {subjectId: string; branchId: string | null;
 
 const READS = ['outbox', 'records'] as const;
 const branchOfRecord = sql`coalesce((select branchId from loans where loans.id = r.loanId), r.fields ->> 'branchId')`;
+const seen = sql`select fields ->> 'subjectId' from records where type = 'acknowledgement'`;
+// Whoever has learnt an owner's PIN must not be able to hide, with that PIN, what they did with it.
+const seenOnOwnerDevice = sql`${seen} and not instr(coalesce(flags, ''), 'ownerActOnCounter')`;
 
 const concerns = ({branchIds, oversees}: AttentionReader) => sql`
   select * from (
@@ -50,14 +53,15 @@ const concerns = ({branchIds, oversees}: AttentionReader) => sql`
   union all
     select 3, 1, actionId, min(r.id), ${branchOfRecord},
       json_object('kind', 'flagged', 'flags', json(json_group_array(distinct flag.value)))
-    from records r indexed by flaggedRecords, json_each(flags) flag where flags is not null group by actionId
+    from records r indexed by flaggedRecords, json_each(flags) flag
+    where flags is not null and r.type not in ('incident', 'acknowledgement') group by actionId
   union all
     select 3, 1, r.id, r.id, ${branchOfRecord}, json_object('kind', 'clockWrong', 'errorMs', 0 + (fields ->> 'detail'))
     from records r indexed by wrongClocks where type = 'incident' and fields ->> 'kind' = 'clockWrong'
   )
   where (branchId is null or branchId in ${anyOf(branchIds)} or (rank = 0 and ${Number(oversees)}))
     and (not forOwner or (${Number(oversees)}
-      and subjectId not in (select fields ->> 'subjectId' from records where type = 'acknowledgement')))`;
+      and iif(instr(particulars, 'ownerActOnCounter'), subjectId not in (${seenOnOwnerDevice}), subjectId not in (${seen}))))`;
 
 export const attentionCount = storeQuery('attentionCount', READS, async (db: Db, reader: AttentionReader) => {
   const {rows} = await sql<{total: number}>`select count(*) as total from (${concerns(reader)})`.execute(db);
@@ -75,7 +79,7 @@ export const needingAttention = storeQuery(
       select records.*, subjectId, branchId, particulars,
         (select changes from outbox where rank = 0 and outbox.actionId = subjectId) as changes
       from (${concerns(reader)}) cross join records on records.id = recordId
-      order by rank, updatedAt desc, recordId, particulars limit ${limit} offset ${offset}`.execute(db);
+      order by rank, updatedAt desc, subjectId, particulars limit ${limit} offset ${offset}`.execute(db);
     const actionOf = (row: ConcernRow): [Change] => (row.changes ? JSON.parse(row.changes) : [toChange(row)]);
     const outline = await outlining(db, rows.flatMap(actionOf));
     return rows.map(row => ({

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Navigation, ScreenProps} from '@/navigation/routes';
 import {useAction, useCounter, usePagedQuery} from '@/session/hooks';
 import {needingAttention, type Concern, type Outline} from '@/store';
-import {Confirmation, Page, PagedList, present, toast, type ButtonProps, type Optional} from '@/ui';
+import {Confirmation, Page, PagedList, present, Text, toast, type ButtonProps, type Optional} from '@/ui';
 import {acknowledge, discardRefused, retryRefused} from '../actions';
 import {ConcernCard} from '../components/ConcernCard';
 import {useOutlineWords} from '../useOutlineWords';
@@ -24,15 +24,18 @@ function opener({navigate}: Pick<Navigation, 'navigate'>, {type, id, loan, date,
 
 export function NeedsAttentionScreen({navigation}: ScreenProps<'NeedsAttention'>) {
   const {t} = useTranslation();
-  const {visibleBranchIds, branch, may} = useCounter();
+  const {visibleBranchIds, branch, may, shift} = useCounter();
   const wordsFor = useOutlineWords();
   const concerns = usePagedQuery(needingAttention, {branchIds: visibleBranchIds, oversees: may('oversee')});
   const [discarding, setDiscarding] = useState<Outline | null>(null);
   const see = useAction(acknowledge);
   const retry = useAction(retryRefused, {onDone: () => toast.info(t('sync.attention.retrying'))});
   const discard = useAction(discardRefused, {onDone: () => setDiscarding(null)});
+  const canClear = (concern: Concern) =>
+    shift.shop.identity.kind === 'owner' || concern.kind !== 'flagged' || !concern.flags.includes('ownerActOnCounter');
   const onlyToSee = (concerns.data?.pages.flat() ?? [])
     .filter(({kind}) => kind === 'flagged' || kind === 'clockWrong')
+    .filter(canClear)
     .slice(0, MOST_SEEN_AT_ONCE);
 
   function remediesFor(concern: Concern): Optional<ButtonProps>[] {
@@ -63,7 +66,7 @@ export function NeedsAttentionScreen({navigation}: ScreenProps<'NeedsAttention'>
       const label = t('sync.refund.action', {amount: concern.anomaly.amount});
       return [open, {label, onPress: () => navigation.navigate('Refund', credit)}];
     }
-    return [open, {label: t('sync.attention.seen'), onPress: () => see.run([concern])}];
+    return [open, canClear(concern) && {label: t('sync.attention.seen'), onPress: () => see.run([concern])}];
   }
 
   return (
@@ -88,13 +91,14 @@ export function NeedsAttentionScreen({navigation}: ScreenProps<'NeedsAttention'>
       {discarding && (
         <Confirmation
           danger
-          title={t('sync.discard.title', {what: wordsFor(discarding).what})}
+          title={t('sync.discard.title')}
           message={t(discarding.movesValue ? 'sync.discard.cash' : 'sync.discard.plain')}
           confirmLabel={t('common.discard')}
           busy={discard.busy}
           onConfirm={() => discard.run(discarding.actionId)}
-          onClose={() => setDiscarding(null)}
-        />
+          onClose={() => setDiscarding(null)}>
+          <Text weight="semibold">{present(Object.values(wordsFor(discarding))).join('\n')}</Text>
+        </Confirmation>
       )}
     </Page>
   );
