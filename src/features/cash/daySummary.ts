@@ -10,7 +10,7 @@ function piecesText({t, format}: Stationery, {pieces, counted}: ShopRecord<'dayC
   const loose = counted - countedIn({pieces});
   return present([
     ...pieces.map(
-      ({value, count}) => `${format.currency}${amountText(value, format.grouping)} × ${format.count(count)}`,
+      ({value, count}) => `${format.currency}${amountText(value, format.grouping)}\u00a0×\u00a0${format.count(count)}`,
     ),
     loose > 0 && `${t('cash.close.loose')} ${format.money(loose)}`,
   ]).join(' · ');
@@ -27,6 +27,12 @@ export function daySummaryDocument(paper: Stationery, figures: LedgerDay): Paper
   const title = t('cash.summary.title');
   const inAndOut = [{title: t('cash.summary.in')}, {title: t('cash.summary.out')}];
   const countedBy = present([staffName(close.staffId), format.dayAndTime(close.updatedAt)]).join(' · ');
+  const changed = expected === closing ? undefined : t('cash.summary.whenCounted', {expected});
+  const side = (heading: string, way: 'cameIn' | 'wentOut', total: number) =>
+    rows(heading, [
+      ...cashFlows.map(flow => flow[way] > 0 && {label: t(`ledger.kind.${flow.kind}`), value: money(flow[way])}),
+      {label: t('common.total'), value: money(total), strong: true},
+    ]);
   return {
     name: `${title} ${day}`,
     style,
@@ -34,7 +40,7 @@ export function daySummaryDocument(paper: Stationery, figures: LedgerDay): Paper
       {
         letterhead,
         title,
-        lines: [format.longDay(day)],
+        lines: [format.longDay(day), `${t('cash.summary.countedBy')} ${countedBy}`],
         blocks: present([
           {
             kind: 'headline',
@@ -42,25 +48,24 @@ export function daySummaryDocument(paper: Stationery, figures: LedgerDay): Paper
             value: money(counted),
             note: differenceOf(t, counted, closing).label,
           },
-          rows(undefined, [
-            {label: t('ledger.opening'), value: money(opening)},
-            {label: t('ledger.cashIn'), value: money(cashIn)},
-            {label: t('ledger.cashOut'), value: money(cashOut)},
-            {label: t('ledger.closing'), value: money(closing), strong: true},
-            expected !== closing && {label: t('cash.summary.whenCounted'), value: money(expected)},
-            {label: t('cash.summary.countedBy'), value: countedBy},
-          ]),
-          reason && {kind: 'text', title: t('common.reason'), text: reason},
-          pieces.length > 0 && {kind: 'text', title: t('cash.close.pieces'), text: piecesText(paper, close.fields)},
-          cashFlows.length > 0 && {
-            kind: 'table',
-            columns: [{title: t('common.method.cash')}, ...inAndOut],
-            rows: cashFlows.map(({kind, count, cameIn, wentOut}) => [
-              `${t(`ledger.kind.${kind}`)} (${format.count(count)})`,
-              money(cameIn),
-              money(wentOut),
-            ]),
+          {
+            kind: 'figures',
+            figures: [
+              {label: t('ledger.opening'), value: money(opening)},
+              {label: t('ledger.cashIn'), value: money(cashIn)},
+              {label: t('ledger.cashOut'), value: money(cashOut)},
+              {label: t('ledger.closing'), value: money(closing), strong: true, note: changed},
+            ],
           },
+          reason && {kind: 'text', small: true, title: t('common.reason'), text: reason},
+          pieces.length > 0 && {
+            kind: 'text',
+            small: true,
+            title: t('cash.close.pieces'),
+            text: piecesText(paper, close.fields),
+          },
+          side(t('ledger.cashIn'), 'cameIn', cashIn),
+          side(t('ledger.cashOut'), 'wentOut', cashOut),
           otherMethods.length > 0 && {
             kind: 'table',
             columns: [{title: t('cash.summary.otherMethods')}, ...inAndOut],

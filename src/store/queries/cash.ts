@@ -86,7 +86,6 @@ export const ledgerDay = storeQuery('ledgerDay', dayBalance.reads, async (db: Db
     .select([
       'kind',
       'method',
-      db.fn.countAll<number>().as('count'),
       sql<Money>`sum(max(amount, 0))`.as('cameIn'),
       sql<Money>`sum(max(-amount, 0))`.as('wentOut'),
     ])
