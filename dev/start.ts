@@ -4,6 +4,7 @@ import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {NO_RATE_LIMITS} from '../server/limits';
 import {openDemoShop} from './demo';
+import {LOGINS} from './demo/logins';
 import {latestCode, type DevState, type SentCode} from './devState';
 import {movableClock} from './host/clock';
 import {controlRoutes} from './host/controls';
@@ -51,6 +52,7 @@ runUntilStopped(async () => {
       ? 'Running on the real server and PostgreSQL.'
       : 'Running on stand-ins for sign-in, sync and photos, which forget everything when stopped. Set DATABASE_URL to run the real server.',
   );
+  console.log(`The demo shop's owner is ${LOGINS.owner.name}, with PIN ${LOGINS.owner.pin}.`);
   console.log(`Pledgewell is at ${pages.address}`);
   return () => Promise.all([pages.close(), printShop.close(), api.close()]);
 });

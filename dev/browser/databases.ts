@@ -1,10 +1,17 @@
-import type {Databases} from '@/services';
+import type {Database, Databases} from '@/services';
 import type {DatabaseReply, DatabaseRequest} from './databaseWorker';
 
-export function browserDatabases(folder: string): Databases & {removeAll(): Promise<void>} {
+export interface BrowserDatabases extends Databases {
+  removeAll(): Promise<void>;
+  /** Reads from the database that the app opened last. */
+  peek(sql: string): ReturnType<Database['execute']>;
+}
+
+export function browserDatabases(folder: string): BrowserDatabases {
   const worker = new Worker(new URL('./databaseWorker.ts', import.meta.url), {type: 'module', name: folder});
   const waiting = new Map<number, (reply: DatabaseReply) => void>();
   let lastId = 0;
+  let lastOpened = '';
 
   worker.onmessage = ({data}: MessageEvent<{id: number; reply: DatabaseReply}>) => {
     waiting.get(data.id)?.(data.reply);
@@ -27,12 +34,14 @@ export function browserDatabases(folder: string): Databases & {removeAll(): Prom
   return {
     async open(name) {
       await tell({job: 'open', name});
+      lastOpened = name;
       return {
         execute: (sql, params) => ask({job: 'execute', name, sql, params}),
         close: () => tell({job: 'close', name}),
       };
     },
     remove: name => tell({job: 'remove', name}),
+    peek: sql => ask({job: 'execute', name: lastOpened, sql, params: []}),
     removeAll: () => tell({job: 'removeAll'}),
   };
 }

@@ -32,6 +32,8 @@ export interface HandsetState extends Kept {
   taps: number;
   /** Set while the app shows the scanner. */
   scan: ((code: string) => void) | null;
+  /** What the QR codes on the shop's newest tickets hold. */
+  ticketCodes: string[];
   /** Newest first. */
   outputs: Output[];
 }
@@ -72,7 +74,7 @@ const linkTo = ({name, mimeType, bytes}: FileContent) => ({
 export function createHandset(storageKey: string, clockLead: number): Handset {
   const listeners = new Set<() => void>();
   const kept: Partial<Kept> = JSON.parse(localStorage.getItem(storageKey) ?? '{}');
-  let state: HandsetState = {...NEW_PHONE, ...kept, clockLead, taps: 0, scan: null, outputs: []};
+  let state: HandsetState = {...NEW_PHONE, ...kept, clockLead, taps: 0, scan: null, ticketCodes: [], outputs: []};
 
   const handset: Handset = {
     state: () => state,

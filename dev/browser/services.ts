@@ -1,8 +1,9 @@
-import type {Databases, Services} from '@/services';
+import type {Services} from '@/services';
 import {version} from '../../package.json';
 import {browserClock} from './clock';
 import {pretendScanner} from './codeScanner';
 import {browserCrypto} from './crypto';
+import type {BrowserDatabases} from './databases';
 import {DayPicker} from './DayPicker';
 import {devProcess} from './devProcess';
 import {browserFiles} from './files';
@@ -19,7 +20,7 @@ interface PretendPhone {
   name: string;
   storage: string;
   handset: Handset;
-  databases: Databases;
+  databases: BrowserDatabases;
 }
 
 export function browserServices({name, storage, handset, databases}: PretendPhone): Services {
@@ -43,6 +44,6 @@ export function browserServices({name, storage, handset, databases}: PretendPhon
     // A browser has nothing to buzz.
     haptics: {success() {}, failure() {}},
     DayPicker,
-    CodeScanner: pretendScanner(handset),
+    CodeScanner: pretendScanner(handset, databases),
   };
 }

@@ -26,9 +26,9 @@ export async function fillDrawer(owner: Shift, day: Day, payout: Money) {
   }
 }
 
-async function countDrawer(clerk: Shift, day: Day, short: Money) {
-  const counted = (await drawer(clerk, day)) - short;
-  await act(clerk, closeDay, {
+async function countDrawer(owner: Shift, day: Day, short: Money) {
+  const counted = (await drawer(owner, day)) - short;
+  await act(owner, closeDay, {
     pieces: [{value: 500_00, count: Math.floor(counted / 500_00)}],
     loose: counted % 500_00,
     reason: short > 0 ? 'Too much change given' : '',
@@ -48,15 +48,16 @@ export function planCash({db, counters}: Business, diary: Diary) {
     });
   }
 
-  for (const {clerk} of [main, market]) {
+  // The owner keeps the books: from staff, entries that reach the server on a later day are flagged.
+  for (const {owner} of [main, market]) {
     for (const {everyDays, ...expense} of EXPENSES) {
       for (let daysAgo = DAYS_OPEN - everyDays; daysAgo >= 0; daysAgo -= everyDays) {
-        diary.on(daysAgo, () => act(clerk, addEntry, {...expense, direction: 'out', entryKind: 'expense'}));
+        diary.on(daysAgo, () => act(owner, addEntry, {...expense, direction: 'out', entryKind: 'expense'}));
       }
     }
     for (let daysAgo = DAYS_COUNTED; daysAgo > 0; daysAgo -= 1) {
-      const short = clerk === main.clerk && daysAgo === 3 ? 50_00 : 0;
-      diary.on(daysAgo, () => countDrawer(clerk, diary.day(daysAgo), short));
+      const short = owner === main.owner && daysAgo === 3 ? 50_00 : 0;
+      diary.on(daysAgo, () => countDrawer(owner, diary.day(daysAgo), short));
     }
   }
 }

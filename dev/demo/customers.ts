@@ -1,7 +1,9 @@
 import type {CustomerInput} from '@/features/customers/actions';
 import {byTurn} from './diary';
 
-const GIVEN_NAMES = 'Anitha Suresh Kavya Imran Deepa Mohan Salma Vikram Geetha Thomas Pooja Harish Nirmala'.split(' ');
+const GIVEN_NAMES = `Anitha Suresh Kavya Imran Deepa Mohan Salma Vikram Geetha Thomas Pooja Harish Nirmala Bhaskar
+  Chitra Dinesh Esther Faisal Jyothi Karthik Latha Naveen Padma Rajesh Revathi Senthil Uma Venkat Yamini Ashok Bindu
+  Ganesh Hema Irfan Kamala Manoj Nisha Prabhu Radha Sunil Tara`.split(/\s+/);
 const FAMILY_NAMES = 'Raman Gowda Shetty Basha Verma Naidu Mathew Yadav Reddy Joshi Nair'.split(' ');
 const FATHERS = ['Gopal', 'Anand', 'Prakash', 'Shankar', 'Babu'];
 const STREETS = ['Weavers Lane', 'Tank Road', 'Old Post Office Street', 'Mill Road', 'School Street', 'Fort Lane'];

@@ -45,7 +45,7 @@ function plans({schemes}: Business, diary: Diary): Plan[] {
     {daysAgo: 149, story: STORIES.forfeited},
     // Its notice has run out, so the owner can forfeit it today.
     {daysAgo: 137, story: STORIES.forfeited},
-    {daysAgo: 87, story: STORIES.late},
+    ...[113, 101, 91, 89, 87].map(daysAgo => ({daysAgo, story: STORIES.late})),
     {daysAgo: 51, story: STORIES.forgiven},
     {daysAgo: 43, story: STORIES.toppedUp},
     {daysAgo: 41, story: STORIES.uncollected},

@@ -7,7 +7,7 @@ const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 const STEPS = {'+5 min': 5 * MINUTE, '+1 day': DAY, '+7 days': 7 * DAY, '+30 days': 30 * DAY};
 
-export function DatePanel({clockLead}: {clockLead: number}) {
+export function DatePanel({clockLead, timeZone}: {clockLead: number; timeZone?: string}) {
   const client = useQueryClient();
   const move = useMutation({
     mutationFn: devProcess.moveClock,
@@ -20,8 +20,8 @@ export function DatePanel({clockLead}: {clockLead: number}) {
   }, []);
 
   return (
-    <Panel title="Date">
-      <time className="figure">{formatInstant(now + clockLead)}</time>
+    <Panel title={timeZone ? `Date in ${timeZone}` : 'Date'}>
+      <time className="figure">{formatInstant(now + clockLead, timeZone)}</time>
       <div className="row">
         {Object.entries(STEPS).map(([label, step]) => (
           <button key={label} onClick={() => move.mutate(step)}>

@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {devProcess} from '../browser/devProcess';
+import {TIME_ZONE} from '../demo/diary';
 import {DatePanel} from './DatePanel';
 import {DemoLogins} from './DemoLogins';
 import {Panel, Switch} from './parts';
@@ -81,7 +82,7 @@ export function DevPage() {
               <p>None has been asked for yet.</p>
             )}
           </Panel>
-          <DatePanel clockLead={state.clockLead} />
+          <DatePanel clockLead={state.clockLead} timeZone={shop === 'demo' ? TIME_ZONE : undefined} />
         </aside>
         <aside className="hardware" aria-label="Phones" ref={setPanels} />
       </div>

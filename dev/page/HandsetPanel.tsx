@@ -27,6 +27,14 @@ export function HandsetPanel({title, handset, children}: {title: string; handset
       {scan && (
         <>
           <h3>Scanner</h3>
+          <div className="row">
+            <select aria-label="Ticket to scan" value="" onChange={event => scan(event.target.value)}>
+              <option value="">Hold up a ticket…</option>
+              {state.ticketCodes.map(code => (
+                <option key={code}>{code}</option>
+              ))}
+            </select>
+          </div>
           <form className="row" action={form => scan(String(form.get('code')))}>
             <input name="code" required aria-label="Code to scan" placeholder="Code on the ticket" />
             <button>Scan</button>

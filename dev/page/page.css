@@ -54,6 +54,7 @@ a {
   color: light-dark(#b91c1c, #f87171);
 }
 button,
+select,
 input {
   color: inherit;
   font: inherit;

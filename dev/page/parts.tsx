@@ -14,5 +14,5 @@ export const Switch = ({label, on, onChange}: {label: string; on: boolean; onCha
   </label>
 );
 
-export const formatInstant = (milliseconds: number) =>
-  new Date(milliseconds).toLocaleString('en-GB', {dateStyle: 'medium', timeStyle: 'short'});
+export const formatInstant = (milliseconds: number, timeZone?: string) =>
+  new Date(milliseconds).toLocaleString('en-GB', {dateStyle: 'medium', timeStyle: 'short', timeZone});

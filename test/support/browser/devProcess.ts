@@ -5,11 +5,11 @@ import {createInterface} from 'node:readline';
 import {devProcessAt} from '../../../dev/devState';
 
 /** `npm run dev` on a free port. It serves the build that `npm test` made, or else the source. */
-export async function startDevProcess(databaseUrl = '') {
+export async function startDevProcess(databaseUrl = '', port = '0') {
   const pages = process.env.PAGES_BUILT ? 'built' : 'fixed';
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/start.ts', `--pages=${pages}`], {
     cwd: join(__dirname, '../../..'),
-    env: {...process.env, PORT: '0', DATABASE_URL: databaseUrl, SMTP_URL: ''},
+    env: {...process.env, PORT: port, DATABASE_URL: databaseUrl, SMTP_URL: ''},
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
