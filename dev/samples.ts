@@ -1,11 +1,11 @@
-// `npm run samples -- FOLDER`: every document, in each of its sizes and formats.
+// `npm run samples -- FOLDER`: every document of the demo shop, in each of its sizes and formats.
 import {dayAt} from '@core/dates';
 import {findRecord} from '@/store';
+import {demoDevice} from './demo/alone';
 import {openPrintShop} from './host/printShop';
 import {counterSamples, noticeSamples} from './samples/counterPaper';
 import {dayCloseSamples} from './samples/dayClose';
 import type {SampleList} from './samples/sample';
-import {openSampleShop} from './samples/shop';
 import {writeSamples} from './samples/write';
 
 const LISTS: SampleList[] = [counterSamples, noticeSamples, dayCloseSamples];
@@ -15,14 +15,16 @@ async function main(folder: string | undefined) {
     throw new Error('Name the folder to write to: npm run samples -- FOLDER');
   }
   const printShop = openPrintShop();
-  const {owner, close} = await openSampleShop(printShop);
+  const device = await demoDevice(printShop.photograph);
+  const {ownerId, branchId} = device.shop.identity;
+  const owner = {shop: device.shop, staffId: ownerId ?? '', branchId};
   const branch = await findRecord(owner.shop.store.db, 'branch', owner.branchId);
   const today = dayAt(owner.shop.clock.now(), branch?.fields.timeZone ?? 'UTC');
   let files = 0;
   for (const list of LISTS) {
     files += await writeSamples(await list(owner, today), folder, printShop);
   }
-  await Promise.all([close(), printShop.close()]);
+  await Promise.all([device.close(), printShop.close()]);
   console.log(`Wrote ${files} files to ${folder}`);
 }
 

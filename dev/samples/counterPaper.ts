@@ -22,7 +22,7 @@ function found<Value>(value: Value | null | undefined) {
 async function receiptSample(owner: Shift, name: string, actionId: string, usDisclosure = false): Promise<Sample> {
   const dealing = found(await dealingOf(owner.shop.store.db, actionId, [owner.branchId]));
   const photoKeys = ticketPhotoKeys(dealing);
-  const order = await sampleOrder(owner, dealing.customer?.fields.language ?? 'en', photoKeys);
+  const order = await sampleOrder(owner, name.endsWith('hindi') ? 'hi' : 'en', photoKeys);
   const settings = usDisclosure
     ? ({...order.settings, usDisclosure, currency: '$', grouping: 'western'} as const)
     : order.settings;

@@ -14,7 +14,7 @@ export interface Paper {
 export const PAPERS: Record<PaperSize, Paper> = {
   a4: {widthMm: 210, heightMm: 297, marginMm: 15, fontPt: 9.5},
   a4Landscape: {widthMm: 297, heightMm: 210, marginMm: 12, fontPt: 8.5},
-  a5: {widthMm: 148, heightMm: 210, marginMm: 9, fontPt: 8},
+  a5: {widthMm: 148, heightMm: 210, marginMm: 9, fontPt: 7.5},
   roll80: {widthMm: 80, heightMm: null, marginMm: 4, fontPt: 8.5},
   roll58: {widthMm: 58, heightMm: null, marginMm: 5, fontPt: 7.5},
   label: {widthMm: 60, heightMm: 40, marginMm: 2.5, fontPt: 7.5},

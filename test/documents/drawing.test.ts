@@ -15,7 +15,7 @@ import {printJob, rasterOf} from '@/documents/escpos';
 import {toHtml} from '@/documents/html';
 import {openPrintShop} from '../../dev/host/printShop';
 import {printSlips} from '../../dev/thermalPaper';
-import {missingFrom, readPdf, scanPdf} from '../support/pdf';
+import {missingFrom, readPdf, scanPdf, unspaced} from '../support/pdf';
 
 const printShop = openPrintShop();
 afterAll(() => printShop.close());
@@ -121,9 +121,9 @@ describe('a PDF', () => {
     const lines = Array.from({length: 150}, (_, at) => [`Line ${at}`, money(100)]);
     const {pages, text} = await drawn(documentOf([tableOf(lines, {totals: ['Sum', money(15000)]})]), 'a4');
     expect(pages.length).toBeGreaterThan(2);
-    pages.forEach(page => expect(page).toContain('Heading 0 Heading 1'));
-    expect(text.match(/Line \d+/g)).toHaveLength(150);
-    expect(text.match(/Sum ₹150\.00/g)).toHaveLength(1);
+    pages.forEach(page => expect(missingFrom(page, ['Heading 0 Heading 1'])).toEqual([]));
+    expect(unspaced(text).match(/Line\d+₹1\.00/g)).toHaveLength(150);
+    expect(unspaced(text).match(/Sum₹150\.00/g)).toHaveLength(1);
   });
 });
 

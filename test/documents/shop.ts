@@ -74,7 +74,7 @@ export async function openPaperShop() {
         const loans = {};
         for (const [type, {loanId, ...details}] of events) {
           loans[loanId] ??= await workOnLoan(work, loanId);
-          await loans[loanId].add(type, details);
+          await loans[loanId].add(type, type === 'payment' ? {method: 'cash', ...details} : details);
         }
       }),
 

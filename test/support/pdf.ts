@@ -20,7 +20,7 @@ export const readPdf = (bytes: Uint8Array) =>
     return {pages, text: pages.join(' '), widthMm, heightMm};
   });
 
-const unspaced = (text: string) => text.replace(/\s/g, '');
+export const unspaced = (text: string) => text.replace(/\s/g, '');
 
 /** The parts that a PDF's text lacks. Spaces don't count: a reader guesses them, and often wrongly in Indic scripts. */
 export const missingFrom = (text: string, parts: string[]) =>

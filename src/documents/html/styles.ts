@@ -41,6 +41,7 @@ th { overflow-wrap: normal; vertical-align: bottom; }
 th.number, td.number { text-align: right; }
 .totals { break-before: avoid; }
 .totals td { font-weight: 700; border-top: 1pt solid ${ink.text}; border-bottom: 0; }
+.signatures { break-before: avoid; }
 .fine { font-size: .88em; color: ${ink.muted}; }
 .signatures span { display: block; margin-top: 2.8em; padding-top: .3em; border-top: .75pt solid ${ink.text};
   color: ${ink.muted}; text-align: center; }
