@@ -1,5 +1,7 @@
 // Pictures drawn in code, for the pretend camera and the demo shop.
 
+export const PICTURE_SIZE = {width: 400, height: 300};
+
 const METALS = {gold: ['#fbe9a0', '#d4a017', '#8a6508'], silver: ['#ffffff', '#c3c9d1', '#767f8b']};
 const metal = 'url(#metal)';
 
@@ -52,7 +54,7 @@ const CLOTHS = ['#5c1224', '#14284b', '#123d32', '#2e1f47'];
 /** An SVG of the subject on the counter's cloth. Each `shot` lies a little differently. */
 export function drawPicture(subject: Subject, shot: number): string {
   const [light, middle, dark] = METALS[SILVER.includes(subject) ? 'silver' : 'gold'];
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="300" viewBox="0 0 400 300">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE_SIZE.width}" height="${PICTURE_SIZE.height}" viewBox="0 0 400 300">
     <linearGradient id="metal" x2="1" y2="1"><stop stop-color="${light}"/><stop offset=".55" stop-color="${middle}"/><stop offset="1" stop-color="${dark}"/></linearGradient>
     <radialGradient id="lamp" r=".75"><stop stop-color="#ffffff30"/><stop offset="1" stop-color="#00000060"/></radialGradient>
     <rect width="400" height="300" fill="${CLOTHS[shot % CLOTHS.length]}"/><rect width="400" height="300" fill="url(#lamp)"/>
