@@ -6,10 +6,11 @@ import type {LoanEvent, ShopRecord} from '../records';
 import {advanceTo} from './account';
 import {flag, openBook, voidBook, type Book} from './book';
 import {applyClose, applyItemRelease, applyRefund, applySale} from './closing';
+import {followDueDate} from './dueSpells';
 import {interestDueOn} from './interest';
 import {applyPayment, applyRenewal, applyTopUp, applyWaiver} from './lending';
 import {inReplayOrder, type Dated} from './order';
-import type {LoanHistory, LoanReplay, LoanStep} from './types';
+import type {DueSpell, LoanHistory, LoanReplay, LoanStep} from './types';
 import {reversal, voidsInForce} from './voids';
 
 function apply(book: Book, event: LoanEvent, day: Day) {
@@ -107,6 +108,8 @@ export function replayLoan(
   let book = openBook(loan);
   const movements = [...book.movements];
   const steps: Steps = new Map();
+  const dueSpells: DueSpell[] = [];
+  followDueDate(dueSpells, book.state, book.state.startDate);
   const timeline = inReplayOrder(events, book.state.startDate).filter(({day}) => upTo === undefined || day <= upTo);
 
   timeline.forEach((dated, position) => {
@@ -119,6 +122,7 @@ export function replayLoan(
       take(book, dated, steps);
       movements.push(...booked.slice(before));
     }
+    followDueDate(dueSpells, book.state, dated.day);
   });
 
   const {state, charges} = book;
@@ -129,5 +133,5 @@ export function replayLoan(
       flag(book, 'overpaid', recordId, amount);
     }
   }
-  return {state, steps: [...steps.values()], movements, charges};
+  return {state, steps: [...steps.values()], movements, charges, dueSpells};
 }

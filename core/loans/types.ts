@@ -111,6 +111,13 @@ export interface LoanStep {
   waived: Money;
 }
 
+/** The days, from `since` to the one before `until`, that a loan ended with something owing under one due date. */
+export interface DueSpell {
+  since: Day;
+  until: Day;
+  dueDate: Day;
+}
+
 export interface LoanReplay {
   state: LoanState;
   /** In replay order. */
@@ -118,4 +125,6 @@ export interface LoanReplay {
   movements: Movement[];
   /** Interest charged up to the last fixing. */
   charges: Charge[];
+  /** As each day knew them: a later void changes none. */
+  dueSpells: DueSpell[];
 }

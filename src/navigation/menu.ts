@@ -23,6 +23,7 @@ const counter: MenuRow[] = [
 const books: MenuRow[] = [
   {route: 'Payments', label: 'navigation.payments', icon: 'receipt-text-outline'},
   {route: 'Ledger', label: 'navigation.ledger', icon: 'book-open-outline'},
+  {route: 'Reports', label: 'navigation.reports', icon: 'chart-box-outline', permission: 'reports'},
   {route: 'Notices', label: 'paper.notices.title', icon: 'email-alert-outline', extra: 'auctions'},
 ];
 

@@ -35,6 +35,7 @@ import {WordingScreen} from '@/features/paper/screens/WordingScreen';
 import {PaymentsScreen} from '@/features/payments/screens/PaymentsScreen';
 import {CalculatorScreen} from '@/features/pledge/screens/CalculatorScreen';
 import {LoanFormScreen} from '@/features/pledge/screens/LoanFormScreen';
+import {ReportsScreen} from '@/features/reports/screens/ReportsScreen';
 import {MetalRatesScreen} from '@/features/schemes/screens/MetalRatesScreen';
 import {SchemeFormScreen} from '@/features/schemes/screens/SchemeFormScreen';
 import {SchemesScreen} from '@/features/schemes/screens/SchemesScreen';
@@ -111,6 +112,8 @@ export const pages = {
   DayClose: DayCloseScreen,
   DaySummary: DaySummaryScreen,
   Transfers: TransfersScreen,
+
+  Reports: ReportsScreen,
 } satisfies Screens;
 
 /** These slide over the page that opened them. */

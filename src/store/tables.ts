@@ -1,6 +1,6 @@
 import type {Generated, Kysely} from 'kysely';
 import type {MOVEMENT_FIGURES, Movement} from '@core/ledger';
-import type {LoanState} from '@core/loans';
+import type {DueSpell, LoanState} from '@core/loans';
 import type {Series} from '@core/numbers';
 import type {RecordType} from '@core/records';
 
@@ -114,6 +114,7 @@ export interface Tables {
   loans: LoanRow;
   movements: MovementRow;
   dayTotals: DayTotalsRow;
+  dueSpells: DueSpell & {loanId: string; branchId: string};
   customers: CustomerRow;
   numbers: NumberRow;
 }

@@ -83,7 +83,7 @@ async function* holdsWhatItMaySee(phone, versions) {
   );
 }
 
-const DERIVED = ['loans', 'movements', 'dayTotals', 'customers', 'numbers'];
+const DERIVED = ['loans', 'movements', 'dayTotals', 'dueSpells', 'customers', 'numbers'];
 
 async function derivedRows(db) {
   const tables = {};

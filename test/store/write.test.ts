@@ -20,7 +20,16 @@ import {testShops} from '../support/shop';
 const openShop = testShops();
 
 async function contents(db: Db) {
-  const tables = ['records', 'history', 'loans', 'movements', 'dayTotals', 'customers', 'numbers'] as const;
+  const tables = [
+    'records',
+    'history',
+    'loans',
+    'movements',
+    'dayTotals',
+    'dueSpells',
+    'customers',
+    'numbers',
+  ] as const;
   const holdsSomething = (row: object) => !('cashIn' in row) || Object.values(row).some(value => Number(value));
   const rows = await Promise.all(tables.map(table => db.selectFrom(table).selectAll().execute()));
   return rows.map(all =>

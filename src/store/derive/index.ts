@@ -29,7 +29,7 @@ const REBUILD_PAGE = 2000;
 
 /** Works every derived row out again from the records. */
 export async function rebuildDerived(tx: Tx) {
-  for (const table of ['loans', 'movements', 'dayTotals', 'customers', 'numbers'] as const) {
+  for (const table of ['loans', 'movements', 'dayTotals', 'dueSpells', 'customers', 'numbers'] as const) {
     await tx.deleteFrom(table).execute();
   }
   const records = tx.selectFrom('records').selectAll().orderBy('id').limit(REBUILD_PAGE);

@@ -7,9 +7,15 @@ import {loanFiles, type LoanFile} from '../queries/loans';
 import type {LoanRow, MovementRow, Tables, Tx} from '../tables';
 import {replaceMovements} from './movements';
 
-function summarise(file: LoanFile, holderId: string): {summary: LoanRow; moved: MovementRow[]} {
+interface Derived {
+  summary: LoanRow;
+  moved: MovementRow[];
+  spells: Tables['dueSpells'][];
+}
+
+function summarise(file: LoanFile, holderId: string): Derived {
   const {loan, items, packet, records} = file;
-  const {state, steps, movements} = replayLoan(file);
+  const {state, steps, movements, dueSpells} = replayLoan(file);
   const {branchId} = loan.fields;
   const byId = new Map(records.map(record => [record.id, record]));
   const undone = new Set(steps.flatMap(step => (step.voidedBy ? [step.event.id] : [])));
@@ -38,6 +44,9 @@ function summarise(file: LoanFile, holderId: string): {summary: LoanRow; moved: 
       place: packet?.fields.place ?? '',
       state: JSON.stringify(state),
     },
+    spells: dueSpells
+      .filter(({since, until, dueDate}) => until > since && until > dueDate)
+      .map(spell => ({...spell, loanId: loan.id, branchId})),
     moved: movements.map(movement => {
       const {actionId, staffId, updatedAt} = byId.get(movement.recordId) ?? loan;
       const voided = isVoided(movement.recordId) ? 1 : 0;
@@ -77,7 +86,10 @@ export async function deriveLoans(tx: Tx, loanIds: string[]) {
   }
   const summaries = results.map(result => result.summary);
   const moved = results.flatMap(result => result.moved);
+  const spells = results.flatMap(result => result.spells);
   await putRows(tx, 'loans', summaries);
+  await tx.deleteFrom('dueSpells').where('loanId', 'in', anyOf(loanIds)).execute();
+  await putRows(tx, 'dueSpells', spells);
   await replaceMovements(tx, loanIds, moved);
   await raiseCounters(tx, files.flatMap(confirmedCounts));
 }

@@ -1,0 +1,73 @@
+// The one table layout that every report and book is written in.
+import {money, present, type Cell, type PaperDocument, type Section, type Stationery, type Table} from '@/documents';
+import type {Translate} from '@/i18n';
+import type words from '@/i18n/en/books.json';
+import type {Optional} from '@/lib/present';
+
+type Heading = keyof typeof words.column;
+
+export interface Column<Row> {
+  heading: Heading;
+  cell(row: Row): Cell;
+  summed?: boolean;
+}
+
+export const column = <Row>(heading: Heading, cell: (row: Row) => Cell): Column<Row> => ({heading, cell});
+/** A column that is added up in the last row. */
+export const summed = <Row>(heading: Heading, cell: (row: Row) => Cell): Column<Row> => ({heading, cell, summed: true});
+export const amount = <Row>(heading: Heading, value: (row: Row) => number | null) =>
+  summed<Row>(heading, row => money(value(row)));
+
+export interface Layout<Row> {
+  title?: string;
+  columns: Optional<Column<Row>>[];
+  empty?: string;
+}
+
+function totalCell(cells: Cell[]): Cell {
+  const figures = cells.flatMap(cell => (cell && typeof cell === 'object' && cell.kind !== 'day' ? [cell] : []));
+  if (!figures[0]) {
+    const counts = cells.filter(cell => typeof cell === 'number');
+    return counts.length > 0 ? counts.reduce((total, count) => total + count) : null;
+  }
+  // Weights are added as whole milligrams, so that no fraction drifts.
+  const scale = figures[0].kind === 'grams' ? 1000 : 1;
+  return {...figures[0], value: figures.reduce((total, {value}) => total + Math.round(value * scale), 0) / scale};
+}
+
+export function cellsOf<Row>(layout: Layout<Row>, rows: readonly Row[]) {
+  const columns = present(layout.columns);
+  return rows.map(row => columns.map(({cell}) => cell(row)));
+}
+
+export function tableOfCells<Row>(t: Translate, layout: Layout<Row>, rows: Cell[][]): Table {
+  const columns = present(layout.columns);
+  const totals = columns.map((one, at) => (one.summed ? totalCell(rows.map(row => row[at] ?? null)) : null));
+  return {
+    kind: 'table',
+    title: layout.title,
+    columns: columns.map(({heading}) => ({title: t(`books.column.${heading}`)})),
+    rows,
+    totals: totals.some(total => total !== null) ? [t('common.total'), ...totals.slice(1)] : undefined,
+    empty: layout.empty ?? t('books.nothing'),
+  };
+}
+
+export const table = <Row>(t: Translate, rows: readonly Row[], layout: Layout<NoInfer<Row>>) =>
+  tableOfCells(t, layout, cellsOf(layout, rows));
+
+export interface Cover {
+  title: string;
+  /** The days and the branches that it speaks of, in words. */
+  when: string;
+  where: string;
+}
+
+export function reportDocument(
+  {style, letterhead}: Stationery,
+  {title, when, where}: Cover,
+  blocks: Section['blocks'],
+): PaperDocument {
+  const name = `${title} ${when.replace(' – ', ' ')} ${where}`;
+  return {name, style, sections: [{letterhead, title, lines: present([when, where]), blocks}]};
+}
