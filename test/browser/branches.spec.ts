@@ -5,6 +5,7 @@ test('the owner opens a branch and switches to it, and its staff see no other', 
   const mainClerk = await shop.hire();
   await shop.loan();
   const phone = await openPhone();
+  await phone.airplaneMode(true);
   await phone.open('Branches');
   await phone.row('Main branch').click();
   await expect(phone.field('Code')).not.toBeEditable();
@@ -23,6 +24,7 @@ test('the owner opens a branch and switches to it, and its staff see no other', 
   await phone.tap('Switch to Market Road');
   await expect(phone.text('₹25,000.00')).toBeVisible();
 
+  await phone.airplaneMode(false);
   const added = async () => (await shopDirectory(shop.db)).branches.find(({fields}) => fields.code === 'MKT');
   await expect.poll(() => shop.device.sync().then(added)).toBeDefined();
   const clerk = await shop.hire({name: 'Meena Shah', branchId: (await added())!.id});

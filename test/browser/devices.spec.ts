@@ -50,6 +50,9 @@ test('a revoked phone locks, and sends its unsent work once it is paired again',
   await owner.row('Devices').click();
   await expect(owner.text(/This list may be out of date/)).toBeVisible();
   await expect(owner.text(/Counter · Main branch/)).toBeVisible();
+  await owner.tap('Back');
+  await owner.row('Activity').click();
+  await expect(owner.row('Phone revoked')).toContainText(/Browser phone.*Lakshmi Rao/);
 });
 
 test('deleting the business erases it from both phones, drafts included', async ({shop, world, openPhone}) => {

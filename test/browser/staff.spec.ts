@@ -54,6 +54,7 @@ test('a new PIN, and then a deactivation, reach the counter phone', async ({shop
   await phone.row(clerk.name).click();
   await expect(phone.text('₹7,500.00')).toBeVisible();
   await expect(phone.text(/^1 Jan 2027, 10:0\d AM$/)).toBeVisible();
+  await phone.airplaneMode(true);
   await phone.tap('Reset PIN');
   await phone.field('New PIN').fill('8642');
   await phone.field('PIN again').fill('8642');
@@ -63,6 +64,8 @@ test('a new PIN, and then a deactivation, reach the counter phone', async ({shop
   await phone.field('Name').fill('Arun K Das');
   await phone.tap('Save');
 
+  await expect(phone.heading('Arun K Das')).toBeVisible();
+  await phone.airplaneMode(false);
   await counter.open('Lock');
   await counter.row('Arun K Das').click();
   await counter.field('PIN').fill(clerk.pin);

@@ -38,7 +38,12 @@ export function LogEntry({
   const {staffId, approvedBy, deviceId, updatedAt} = main.version;
   const changes = steps.filter(step => step.before && !step.version.deleted).flatMap(words.differences);
   const otherLoans = new Set(steps.map(step => step.version.fields.loanId).filter(id => id && id !== loan?.id)).size;
-  const subject = [name, loan?.number, otherLoans > 0 && t('activity.more', {total: otherLoans})];
+  const {kind, detail} = main.version.fields;
+  const subject = [
+    kind === 'revoked' || kind === 'discarded' ? detail : name,
+    loan?.number,
+    otherLoans > 0 && t('activity.more', {total: otherLoans}),
+  ];
   const summary = joined(
     [action.type !== 'business' && joined(subject), words.about(main), loan && main.version.fields.reason],
     '\n',
