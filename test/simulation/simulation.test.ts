@@ -1,4 +1,7 @@
+import {eventRules} from '@core/records';
 import {openSimulation} from './run';
+
+jest.setTimeout(180_000);
 
 let simulation;
 beforeAll(async () => {
@@ -6,10 +9,15 @@ beforeAll(async () => {
 });
 afterAll(() => simulation.close());
 
-test.each([1, 2, 3])('seed %i loses nothing', async seed => {
-  const {breaches, faults} = await simulation.run(seed, 250);
-  expect(breaches).toEqual([]);
-  expect(Object.keys(faults).length).toBeGreaterThan(5);
+test('a few seeds lose nothing, and between them play every kind of event', async () => {
+  let unplayed = Object.keys(eventRules);
+  for (let seed = 1; seed <= 3 || (unplayed.length > 0 && seed <= 8); seed++) {
+    const {breaches, faults, types} = await simulation.run(seed, 250);
+    expect({seed, breaches}).toEqual({seed, breaches: []});
+    expect(Object.keys(faults).length).toBeGreaterThan(5);
+    unplayed = unplayed.filter(type => !types[type]);
+  }
+  expect(unplayed).toEqual([]);
 });
 
 test('a seed repeats its run', async () => {

@@ -24,6 +24,9 @@ export async function anyRecord(turn, type: string, condition = sql`true`) {
   return row && toRecord(row);
 }
 
+export const OWING = "standing = 'open'";
+export const OPEN = 'closedOn is null';
+
 /** A move on one of this branch's loans that meets an SQL condition. */
 export const onLoan = (condition: string, play) => async turn => {
   const row = await anyRow(turn, 'loans', sql`+branchId = ${turn.shift.branchId} and ${sql.raw(condition)}`);

@@ -1,14 +1,11 @@
+import {addDays} from '@core/dates';
 import {billFor, settlementBill} from '@core/loans';
+import {recordReminder} from '@/features/home/actions';
 import {forfeitLoan, releaseLoan, renewLoan, takePayment} from '@/features/loans/actions';
+import {recordNotices} from '@/features/paper/actions';
 import {createLoan} from '@/features/pledge/actions';
 import {refundCredit} from '@/features/sync/actions';
-import {perform, workOnLoan} from '@/session';
-import {loanFile} from '@/store';
-import {act, anyCustomer, anyMethod, inCash, onLoan} from './choose';
-
-const OWING = "standing = 'open'";
-const OPEN = 'closedOn is null';
-const event = (loan, type, details) => async work => (await workOnLoan(work, loan.id)).add(type, details);
+import {act, anyCustomer, anyMethod, inCash, onLoan, OPEN, OWING} from './choose';
 
 export const loanMoves = {
   lend: {
@@ -113,39 +110,14 @@ export const loanMoves = {
       );
     }),
   },
-  sell: {
-    weight: 2,
-    byOwner: true,
-    play: onLoan("standing = 'forfeited'", (turn, loan) => {
-      const amount = turn.dice.between(1000, 2 * loan.lent);
-      return act(turn, perform, event(loan, 'sale', {amount, costs: 500, targetId: loan.state.closing.recordId}), {
-        cash: amount - 500,
-        settles: loan.id,
-      });
-    }),
-  },
-  'void a payment': {
-    weight: 5,
-    byOwner: true,
-    play: onLoan(OPEN, async (turn, loan) => {
-      const {events} = await loanFile(turn.db, loan.id);
-      const target = events.find(
-        one => one.type === 'payment' && events.filter(other => other.actionId === one.actionId).length === 1,
-      );
-      return (
-        target &&
-        act(turn, perform, event(loan, 'void', {targetId: target.id, reason: 'Slip'}), {voids: target.actionId})
-      );
-    }),
-  },
-  'void a loan': {
+  'send a reminder': {
     weight: 1,
-    byOwner: true,
-    play: onLoan(OPEN, (turn, loan) =>
-      act(turn, perform, event(loan, 'void', {targetId: loan.id, reason: 'Slip'}), {
-        voids: loan.actionId,
-        voidsLoan: true,
-      }),
+    play: onLoan(OWING, (turn, {id}) => act(turn, recordReminder, {loanId: id, kind: 'upcoming', channel: 'sms'})),
+  },
+  'send a notice': {
+    weight: 3,
+    play: onLoan(OWING, (turn, {id, day}) =>
+      act(turn, recordNotices, {loanIds: [id], kind: 'overdue', lastDay: addDays(day, 14)}),
     ),
   },
 };
