@@ -13,13 +13,13 @@ import {PaymentRow} from '../components/PaymentRow';
 import {PaymentTotals} from '../components/PaymentTotals';
 import {paymentsPage} from '../queries';
 
-const PERIODS = ['week', 'today', 'month', 'dates', 'all'] as const;
+const PERIODS = ['all', 'today', 'week', 'month', 'dates'] as const;
 
 export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const {branch, branches, today, nameOf} = useCounter();
-  const [period, setPeriod] = useRemembered('paymentPeriod', PERIODS);
+  const [period, setPeriod] = useRemembered('paymentPeriod', ['week', ...PERIODS]);
   const [dates, setDates] = useState({from: today, to: today});
   const [narrowing, narrow] = useState<Narrowing>({});
   const [choosing, setChoosing] = useState(false);
