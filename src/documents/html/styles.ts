@@ -21,7 +21,7 @@ header p, footer, .empty { color: ${ink.muted}; }
 .serial { display: block; font-size: 1.45em; font-weight: 700; line-height: 1.3; }
 .stamp { margin-top: .9em; padding: .15em; border: .14em solid; border-radius: .3em; color: ${ink.stamp};
   font-size: 1.3em; font-weight: 700; text-align: center; }
-section { margin-top: 1.1em; }
+section { margin-top: .9em; }
 .row, .entry, .card, .headline, .figures, .signatures, tr { break-inside: avoid; }
 .row { display: flex; justify-content: space-between; padding: .2em 0; }
 .row span { color: ${ink.muted}; margin-right: 1em; overflow-wrap: break-word; max-width: 65%; flex-shrink: 0; }
@@ -45,7 +45,7 @@ th.number, td.number { text-align: right; }
 .fine { font-size: .88em; color: ${ink.muted}; }
 .signatures span { display: block; margin-top: 2.8em; padding-top: .3em; border-top: .75pt solid ${ink.text};
   color: ${ink.muted}; text-align: center; }
-footer { margin-top: 1.1em; font-size: .9em; text-align: center; break-before: avoid; }`;
+footer { margin-top: .7em; font-size: .9em; text-align: center; break-before: avoid; }`;
 
 const sheet = (ink: Ink) => `
 header { display: flex; align-items: center; padding-bottom: .8em; border-bottom: 1.5pt solid ${ink.accent}; }
@@ -57,7 +57,7 @@ h3 { border-bottom: .5pt solid ${ink.rule}; margin-bottom: .25em; }
 .table h3, .figures h3 { border: 0; }
 .pair { display: flex; justify-content: space-between; }
 .pair section { width: 48%; }
-.headline { padding: .8em 1.2em; border-radius: .8em; background: ${ink.tint}; }
+.headline { padding: .65em 1.2em; border-radius: .8em; background: ${ink.tint}; }
 .headline span { color: ${ink.accent}; font-weight: 600; }
 .headline small { font-size: 1em; }
 .boxes { display: flex; flex-wrap: wrap; margin: -.25em; }
@@ -67,7 +67,7 @@ h3 { border-bottom: .5pt solid ${ink.rule}; margin-bottom: .25em; }
 .boxes b { overflow-wrap: normal; }
 .entry { align-items: center; border-bottom: .5pt solid ${ink.rule}; }
 .entry div { margin-right: 1em; }
-.entry img { width: 3.6em; height: 3.6em; margin-right: .8em; border-radius: .5em; object-fit: cover; }
+.entry img { width: 3.1em; height: 3.1em; margin-right: .8em; border-radius: .5em; object-fit: cover; }
 .goods .row { padding-top: .4em; break-before: avoid; }
 th, td { padding: .38em .55em; }
 th { background: ${ink.tint}; font-size: .92em; }
