@@ -4,6 +4,10 @@ import type {Fields} from '../records';
 import {statusOn} from './figures';
 import type {LoanState} from './types';
 
+/** Pledged, awaiting collection, or forfeited and not yet sold. */
+export const goodsAreInShop = ({standing}: Pick<LoanState, 'standing'>) =>
+  standing === 'open' || standing === 'paid' || standing === 'forfeited';
+
 export type ForfeitBar =
   {reason: 'loanClosed' | 'onHold' | 'notOverdue' | 'noticeNeeded'} | {reason: 'noticeRunning'; allowedFrom: Day};
 

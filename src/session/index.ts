@@ -1,7 +1,7 @@
 // The part of the session that runs in Node too. Screens use `@/session/hooks`.
 export {noteIncident} from './incidents';
 export {ledgerDayFor} from './ledgerDay';
-export {LoanWork, mustBeWithinRateCap, workOnLoan, type Tender} from './loanWork';
+export {LoanWork, mustBeSoundTender, mustBeWithinRateCap, workOnLoan, type Tender} from './loanWork';
 export {perform, performAll, type Job} from './perform';
 export {checkPin, hashPin, lockoutLeft, PIN_LENGTHS, pinText, type PinOutcome} from './pin';
 export {NeedsApproval, Refusal} from './refusal';

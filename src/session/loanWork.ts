@@ -14,6 +14,15 @@ export interface Tender {
   note?: string;
 }
 
+export function mustBeSoundTender(amount: Money, {method, second}: Tender) {
+  if (second?.method === method) {
+    throw new Refusal('loans.refusal.sameMethod', {field: 'secondMethod'});
+  }
+  if (second && !(second.amount > 0 && second.amount < amount)) {
+    throw new Refusal('loans.refusal.secondPart', {field: 'secondAmount', values: {amount}});
+  }
+}
+
 type Details<Type extends EventType> = Omit<
   FieldsInput<Type>,
   'loanId' | 'date' | 'madeAt' | 'paidAt' | 'provisionalNo'
@@ -94,12 +103,7 @@ export class LoanWork {
 
   /** Takes an amount, as one payment for each method. */
   async take(amount: Money, {method, second, note}: Tender) {
-    if (second?.method === method) {
-      throw new Refusal('loans.refusal.sameMethod', {field: 'secondMethod'});
-    }
-    if (second && !(second.amount > 0 && second.amount < amount)) {
-      throw new Refusal('loans.refusal.secondPart', {field: 'secondAmount', values: {amount}});
-    }
+    mustBeSoundTender(amount, {method, second});
     await this.add('payment', {amount: amount - (second?.amount ?? 0), method, note});
     if (second) {
       await this.add('payment', {amount: second.amount, method: second.method});

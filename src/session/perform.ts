@@ -34,6 +34,7 @@ function checkRights(shift: Shift, work: Work, stored: Map<string, ShopRecord>) 
   }
   const demand = demandOf(work.changes, {today: work.today, settings: work.settings, stored: id => stored.get(id)});
   demand.permissions = [...new Set([...demand.permissions, ...work.required])];
+  demand.lends = Math.max(demand.lends, work.requiredLending);
   const approvers = work.directory.people.filter(
     ({id, fields}) => id === shift.approvedBy && worksIn(fields, work.branch.id),
   );

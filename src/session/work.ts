@@ -1,4 +1,5 @@
 import {dayAt, type Day} from '@core/dates';
+import type {Money} from '@core/money';
 import {provisionalNumber, type Series} from '@core/numbers';
 import {worksIn} from '@core/permissions';
 import {ruleOf, type Fields, type FieldsInput, type Permission, type RecordType, type ShopRecord} from '@core/records';
@@ -33,6 +34,7 @@ function validated(type: RecordType, fields: object) {
 export class Work {
   readonly changes: ShopRecord[] = [];
   readonly required: Permission[] = [];
+  requiredLending: Money = 0;
   readonly actionId: string;
   readonly db: Db;
   readonly settings: Fields<'business'>;
@@ -75,6 +77,11 @@ export class Work {
   /** Asks for a right beyond those that the records themselves need. */
   require(permission: Permission) {
     this.required.push(permission);
+  }
+
+  /** Holds the person's lending limit against more than the records themselves lend. */
+  requireLending(amount: Money) {
+    this.requiredLending = Math.max(this.requiredLending, amount);
   }
 
   /** The next provisional number in this branch. */
