@@ -12,7 +12,7 @@ export const pinText = z.string().regex(/^\d{4,6}$/, 'badPin');
 const MOST_TRIES = 5;
 const LOCKOUT_MS = 5 * 60_000;
 // As slow as a cheap phone can bear with a customer waiting. Each hash names its own count, so this can rise.
-const ROUNDS = 120_000;
+export const PIN_ROUNDS = 120_000;
 
 /** The staff fields that hold a PIN. */
 export async function hashPin(crypto: Cryptography, pin: string) {
@@ -20,7 +20,7 @@ export async function hashPin(crypto: Cryptography, pin: string) {
     throw new Refusal('problems.badPin', {field: 'pin'});
   }
   const pinSalt = crypto.randomHex(16);
-  return {pinSalt, pinHash: `${ROUNDS}:${await crypto.stretch(pin, pinSalt, ROUNDS)}`, pinLength: pin.length};
+  return {pinSalt, pinHash: `${PIN_ROUNDS}:${await crypto.stretch(pin, pinSalt, PIN_ROUNDS)}`, pinLength: pin.length};
 }
 
 interface WrongTries {
