@@ -64,14 +64,14 @@ describe('taking a payment', () => {
 
   test('refuses an impossible one at its field, and writes nothing', async () => {
     const {act, events} = await counter();
-    const refused = input => expect(act(takePayment, {amount: 500_00, ...input})).rejects;
-    await refused({amount: 10200_01}).toMatchObject(refusal('overSettlement', {field: 'amount'}));
+    const refused = (input, why) => expect(act(takePayment, {amount: 500_00, ...input})).rejects.toMatchObject(why);
+    await refused({amount: 10200_01}, refusal('overSettlement', {field: 'amount'}));
     for (const amount of [0, -5, 1.5, NaN]) {
-      await refused({amount}).toMatchObject({field: 'amount'});
+      await refused({amount}, {field: 'amount'});
     }
-    await refused({second: {method: 'card', amount: 500_00}}).toMatchObject({field: 'secondAmount'});
-    await refused({second: {method: 'cash', amount: 1_00}}).toMatchObject({field: 'secondMethod'});
-    await refused({loanId: newId()}).toMatchObject(refusal('notFound'));
+    await refused({second: {method: 'card', amount: 500_00}}, {field: 'secondAmount'});
+    await refused({second: {method: 'cash', amount: 1_00}}, {field: 'secondMethod'});
+    await refused({loanId: newId()}, refusal('notFound'));
     expect(await events()).toEqual([]);
   });
 
@@ -136,7 +136,7 @@ describe('releasing', () => {
   });
 
   test('on two offline phones keeps both payments, and owes one back', async () => {
-    const {act, device, addDevice, shiftOn, state, server} = await counter();
+    const {act, device, addDevice, shiftOn, state} = await counter();
     await device.sync();
     const other = await addDevice();
     await act(releaseLoan);

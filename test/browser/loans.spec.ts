@@ -124,7 +124,7 @@ test('interest, a renewal and a release each take four taps from Home', async ({
     await phone.tap(action);
     await phone.tap(confirm);
     await expect(phone.text(receipt)).toBeVisible();
-    for (const _ of ['receipt', 'loan', 'search']) {
+    for (let screensOverHome = 3; screensOverHome > 0; screensOverHome -= 1) {
       await phone.tap('Back');
     }
   }
