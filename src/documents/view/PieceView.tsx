@@ -66,8 +66,11 @@ function CardView({cells, columns, role}: Of<'card'>) {
   );
 }
 
+/** A longer figure is set smaller, or it would break in two on a narrow phone. */
+const LONGEST_LARGE_FIGURE = 12;
+
 export const PieceView = memo(function AnyPiece({piece, onLogoDrawn}: {piece: Piece; onLogoDrawn?(): void}) {
-  const {styles, thermal} = usePen();
+  const {styles, thermal, text} = usePen();
   const aligned = thermal && styles.centred;
   switch (piece.kind) {
     case 'head':
@@ -83,7 +86,10 @@ export const PieceView = memo(function AnyPiece({piece, onLogoDrawn}: {piece: Pi
       return (
         <View style={styles.headline}>
           <Words cell={piece.label} style={[styles.label, aligned]} />
-          <Words cell={piece.value} style={[styles.large, aligned]} />
+          <Words
+            cell={piece.value}
+            style={[text(piece.value).length > LONGEST_LARGE_FIGURE ? styles.serial : styles.large, aligned]}
+          />
           <Words cell={piece.note} style={[styles.small, aligned]} />
         </View>
       );
