@@ -8,6 +8,7 @@ export * from './queries/alerts';
 export * from './queries/attention';
 export * from './queries/cash';
 export * from './queries/customers';
+export * from './queries/ledgerLines';
 export * from './queries/loanDetail';
 export * from './queries/loans';
 export * from './queries/rates';

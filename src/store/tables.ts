@@ -80,6 +80,7 @@ export interface CustomerRow {
   phoneKey: string;
   searchText: string;
   createdIn: string | null;
+  /** Empty for an imported customer, who was never new to the shop. */
   createdOn: string;
 }
 

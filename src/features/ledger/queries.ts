@@ -1,12 +1,11 @@
 import {sql} from 'kysely';
 import type {Day} from '@core/dates';
-import type {Method, ShopRecord} from '@core/records';
 import {
   bookedDay,
   dayBalance,
   fieldOf,
-  findRecords,
-  recordsById,
+  readLedgerLines,
+  selectLedgerLines,
   storeQuery,
   toRecord,
   type Db,
@@ -19,38 +18,12 @@ export const ledgerLines = storeQuery(
   ['movements', 'customers', 'branch'],
   async (db: Db, branchId: string, day: Day, {limit, offset}: Page) => {
     const {entriesFrom} = await dayBalance(db, branchId, day);
-    const rows = await db
-      .selectFrom('movements as m')
-      .leftJoin('loans', 'loans.id', 'm.loanId')
-      .leftJoin('customers', 'customers.id', 'loans.customerId')
-      .select(['m.recordId', 'm.loanId', 'm.date', 'm.kind', 'm.method', 'm.amount', 'm.voided'])
-      .select(['loans.number as loanNumber', 'customers.name as customerName'])
-      .select(sql<number>`m.rowid`.as('key'))
-      .select(sql<0 | 1>`exists (select 1 from history where history.id = m.recordId)`.as('corrected'))
-      .where('m.branchId', '=', branchId)
-      .where('m.date', '>=', entriesFrom)
-      .where('m.date', '<=', day)
-      .where('m.method', 'is not', null)
+    const newestFirst = selectLedgerLines(db, branchId, entriesFrom, day)
       .orderBy('m.madeAt', 'desc')
-      .orderBy('key', 'desc')
-      .limit(limit)
-      .offset(offset)
-      .$narrowType<{method: Method}>()
-      .execute();
-    const recordIds = rows.map(row => row.recordId);
-    const records = await recordsById(db, recordIds);
-    const transferIds = records.flatMap(record => (record.type === 'transferAcceptance' ? record.fields.targetId : []));
-    const ownTransfers = (await findRecords(db, 'transfer', transferIds)).filter(
-      sent => sent.fields.branchId === branchId,
-    );
-    const isTakenBack = (record: ShopRecord) =>
-      record.type === 'transferAcceptance' && ownTransfers.some(({id}) => id === record.fields.targetId);
-    return rows.flatMap(row =>
-      records.filter(({id}) => id === row.recordId).map(record => ({...row, record, takenBack: isTakenBack(record)})),
-    );
+      .orderBy('key', 'desc');
+    return readLedgerLines(db, newestFirst.limit(limit).offset(offset));
   },
 );
-export type LedgerLine = Awaited<ReturnType<typeof ledgerLines>>[number];
 
 export const removedEntries = storeQuery(
   'removedEntries',

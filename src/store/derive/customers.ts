@@ -21,7 +21,7 @@ function toCustomerRow({id, fields, updatedAt}: ShopRecord<'customer'>, country:
     phoneKey: ownKey,
     searchText: [...new Set([...words.map(fold), ...numbers.map(compact)])].join(' '),
     createdIn: fields.createdIn,
-    createdOn: fields.createdOn ?? (fields.createdAt ?? updatedAt).slice(0, 10),
+    createdOn: fields.importBatchId ? '' : (fields.createdOn ?? (fields.createdAt ?? updatedAt).slice(0, 10)),
   };
 }
 

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {signedAmountOf} from '@core/cash';
 import type {ShopRecord} from '@core/records';
+import {kindOfEntry} from '@/documents/ledgerWords';
 import {signedMoney} from '@/lib/cashWords';
 import {useFormat} from '@/lib/useFormat';
 import {useCounter} from '@/session/hooks';
 import {Card, present, Section, Trail, type TrailEntry} from '@/ui';
-import {kindOfEntry} from '../lineWords';
 
 /** Every value that an entry has had, newest first. */
 export function EntryVersions({versions}: {versions: ShopRecord<'ledgerEntry'>[]}) {

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {dayAt} from '@core/dates';
+import {lineWords} from '@/documents/ledgerWords';
 import {signedMoney} from '@/lib/cashWords';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
 import {useCounter} from '@/session/hooks';
+import type {LedgerLine} from '@/store';
 import {Pill, present, Row} from '@/ui';
-import {lineWords} from '../lineWords';
-import type {LedgerLine} from '../queries';
 
 export function LineRow({line, closedAt}: {line: LedgerLine; closedAt?: string}) {
   const {t} = useTranslation();

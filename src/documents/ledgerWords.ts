@@ -1,6 +1,6 @@
 import type {Fields, ShopRecord} from '@core/records';
 import type {Translate} from '@/i18n';
-import type {LedgerLine} from './queries';
+import type {LedgerLine} from '@/store';
 
 /** An entry's expense head or its kind; nothing for a plain one. */
 export const kindOfEntry = (t: Translate, {entryKind, expenseHead}: Fields<'ledgerEntry'>) =>
