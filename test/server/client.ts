@@ -3,7 +3,7 @@ import {randomInt, randomUUID} from 'node:crypto';
 
 export interface Address {
   url: string;
-  codeFor(email: string): string;
+  codeFor(email: string): string | Promise<string>;
   clock?: {now(): number};
 }
 
