@@ -25,6 +25,8 @@ const books: MenuRow[] = [
   {route: 'Ledger', label: 'navigation.ledger', icon: 'book-open-outline'},
   {route: 'Reports', label: 'navigation.reports', icon: 'chart-box-outline', permission: 'reports'},
   {route: 'Notices', label: 'paper.notices.title', icon: 'email-alert-outline', extra: 'auctions'},
+  {route: 'Forfeits', label: 'auctions.forfeit.title', icon: 'gavel', permission: 'forfeit', extra: 'auctions'},
+  {route: 'Stock', label: 'auctions.stock.title', icon: 'package-variant-closed', extra: 'auctions'},
 ];
 
 const shop: MenuRow[] = [

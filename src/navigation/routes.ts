@@ -35,6 +35,22 @@ export type Routes = {
   Release: OfLoan & {method?: Method};
   Renew: OfLoan;
 
+  TopUp: OfLoan;
+  Waiver: OfLoan;
+  ReleaseItem: OfLoan;
+  PaySeveral: OfCustomer;
+  VoidEntry: OfLoan & {eventId: string};
+  VoidLoan: OfLoan;
+  CorrectItem: OfLoan & {itemId: string};
+  Packet: OfLoan;
+  LostTicket: OfLoan;
+  Hold: OfLoan;
+  LiftHold: OfLoan & {holdId: string};
+  RecordNotice: OfLoan;
+  Forfeits: undefined;
+  Stock: undefined;
+  Sale: OfLoan;
+
   NewLoan: ({customerId?: string; copyOfLoanId?: string} & Quotation) | undefined;
   OldLoan: {customerId?: string} | undefined;
   Calculator: undefined;

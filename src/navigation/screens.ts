@@ -1,6 +1,10 @@
 import type {ComponentType} from 'react';
 import {ActivityScreen} from '@/features/activity/screens/ActivityScreen';
 import {AlertsScreen} from '@/features/alerts/screens/AlertsScreen';
+import {ForfeitsScreen} from '@/features/auctions/screens/ForfeitsScreen';
+import {RecordNoticeSheet} from '@/features/auctions/screens/RecordNoticeSheet';
+import {SaleScreen} from '@/features/auctions/screens/SaleScreen';
+import {StockScreen} from '@/features/auctions/screens/StockScreen';
 import {BranchFormScreen} from '@/features/branches/screens/BranchFormScreen';
 import {BranchesScreen} from '@/features/branches/screens/BranchesScreen';
 import {DayCloseScreen} from '@/features/cash/screens/DayCloseScreen';
@@ -12,6 +16,17 @@ import {CustomerScreen} from '@/features/customers/screens/CustomerScreen';
 import {CustomersScreen} from '@/features/customers/screens/CustomersScreen';
 import {DevicesScreen} from '@/features/devices/screens/DevicesScreen';
 import {PairDeviceScreen} from '@/features/devices/screens/PairDeviceScreen';
+import {CorrectItemSheet} from '@/features/events/screens/CorrectItemSheet';
+import {HoldSheet} from '@/features/events/screens/HoldSheet';
+import {LiftHoldSheet} from '@/features/events/screens/LiftHoldSheet';
+import {LostTicketSheet} from '@/features/events/screens/LostTicketSheet';
+import {PacketSheet} from '@/features/events/screens/PacketSheet';
+import {PaySeveralScreen} from '@/features/events/screens/PaySeveralScreen';
+import {ReleaseItemScreen} from '@/features/events/screens/ReleaseItemScreen';
+import {TopUpSheet} from '@/features/events/screens/TopUpSheet';
+import {VoidEntrySheet} from '@/features/events/screens/VoidEntrySheet';
+import {VoidLoanSheet} from '@/features/events/screens/VoidLoanSheet';
+import {WaiverSheet} from '@/features/events/screens/WaiverSheet';
 import {DueScreen} from '@/features/home/screens/DueScreen';
 import {HomeScreen} from '@/features/home/screens/HomeScreen';
 import {RemindSheet} from '@/features/home/screens/RemindSheet';
@@ -76,6 +91,11 @@ export const pages = {
   Loan: LoanScreen,
   Release: ReleaseScreen,
   Renew: RenewScreen,
+  PaySeveral: PaySeveralScreen,
+  ReleaseItem: ReleaseItemScreen,
+  Forfeits: ForfeitsScreen,
+  Sale: SaleScreen,
+  Stock: StockScreen,
 
   PacketLabel: PacketLabelScreen,
   Printer: PrinterScreen,
@@ -120,6 +140,16 @@ export const pages = {
 export const sheets = {
   Remind: RemindSheet,
   TakePayment: TakePaymentSheet,
+  CorrectItem: CorrectItemSheet,
+  Hold: HoldSheet,
+  LiftHold: LiftHoldSheet,
+  LostTicket: LostTicketSheet,
+  Packet: PacketSheet,
+  TopUp: TopUpSheet,
+  VoidEntry: VoidEntrySheet,
+  VoidLoan: VoidLoanSheet,
+  Waiver: WaiverSheet,
+  RecordNotice: RecordNoticeSheet,
   SendCash: SendCashSheet,
   Refund: RefundSheet,
 } satisfies Screens;

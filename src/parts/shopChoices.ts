@@ -1,12 +1,15 @@
-// The choices that first-run set-up and Settings both offer.
+// The choices that several forms offer.
 import {COUNTRY_CODES} from '@core/countries';
 import {dayFrom} from '@core/dates';
 import {groupDigits} from '@core/money';
+import {METHODS} from '@core/records';
 import type {Translate} from '@/i18n';
 import type {Format} from '@/lib/format';
 
 export const countryOptions = (t: Translate) =>
   COUNTRY_CODES.map(value => ({value, label: t(`auth.country.${value}`)}));
+
+export const methodOptions = (t: Translate) => METHODS.map(value => ({value, label: t(`common.method.${value}`)}));
 
 export const groupingOptions = (['indian', 'western'] as const).map(value => ({
   value,

@@ -6,10 +6,10 @@ import {dayBalance} from '@/store';
 import {Notice} from '@/ui';
 
 /** Warns and never refuses: the drawer may hold cash that another phone has not sent word of yet. */
-export function DrawerWarning({day, leaving}: {day: Day; leaving: Money}) {
+export function DrawerWarning({branchId, day, leaving}: {branchId?: string; day: Day; leaving: Money}) {
   const {t} = useTranslation();
   const {branch} = useCounter();
-  const balance = useStoreQuery(dayBalance, branch.id, day).data;
+  const balance = useStoreQuery(dayBalance, branchId ?? branch.id, day).data;
   return balance && leaving > 0 && leaving > balance.closing ? (
     <Notice tone="warning" message={t('ledger.belowZero', {amount: leaving - balance.closing})} />
   ) : null;

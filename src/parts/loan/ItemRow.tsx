@@ -1,12 +1,11 @@
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ShopRecord} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
-import {Row} from '@/ui';
+import {Row, type RowProps} from '@/ui';
 import {Photo} from '../photos';
 
 /** A pledged item, with all that tells it from another. */
-export function ItemRow({item: {fields}, trailing}: {item: ShopRecord<'item'>; trailing?: ReactNode}) {
+export function ItemRow({item: {fields}, ...row}: {item: ShopRecord<'item'>} & Pick<RowProps, 'trailing' | 'actions'>) {
   const {t} = useTranslation();
   const {weight} = useFormat();
   const marks = [
@@ -24,7 +23,7 @@ export function ItemRow({item: {fields}, trailing}: {item: ShopRecord<'item'>; t
       leading={fields.photoKey && <Photo photoKey={fields.photoKey} label={fields.description} size={64} />}
       title={fields.description}
       subtitle={lines.join('\n').trim()}
-      trailing={trailing}
+      {...row}
     />
   );
 }

@@ -7,6 +7,7 @@ import {field, METHODS} from '@core/records';
 import {amountInput, orBlank} from '@/lib/inputs';
 import type {Tender} from '@/session';
 import {Button, FormAmount, FormPicker, Inline, Pair, Stack} from '@/ui';
+import {methodOptions} from '../shopChoices';
 
 const tender = z.object({
   method: field.method,
@@ -28,7 +29,7 @@ function Fields({total}: {total: Money}) {
   const {t} = useTranslation();
   const {control, setValue} = useFormContext<Typed>();
   const [method, secondMethod, secondAmount] = useWatch({control, name: ['method', 'secondMethod', 'secondAmount']});
-  const options = METHODS.map(value => ({value, label: t(`common.method.${value}`)}));
+  const options = methodOptions(t);
   const rest = total - (parseAmount(secondAmount).value ?? 0);
 
   function toggleSecond() {

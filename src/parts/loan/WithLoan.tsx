@@ -1,12 +1,13 @@
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {LoanState} from '@core/loans';
+import {goodsAreInShop, type LoanState} from '@core/loans';
 import {Loaded, Notice} from '@/ui';
 import {loanCaption, useLoan, type LoanView} from './useLoan';
 
 const CONDITIONS = {
   open: (state: LoanState) => state.closedOn !== null && ('loanClosed' as const),
   owing: (state: LoanState) => state.standing === 'paid' && ('nothingOwed' as const),
+  inShop: (state: LoanState) => !goodsAreInShop(state) && ('goodsGone' as const),
   notHeld: (state: LoanState) => state.onHold && ('onHold' as const),
 };
 

@@ -1,7 +1,9 @@
 export {BillBreakdown} from './BillBreakdown';
+export {tellStep} from './eventWords';
 export {ItemRow} from './ItemRow';
 export {LoanRow} from './LoanRow';
 export {LoanWarnings} from './LoanWarnings';
+export {PacketTiles} from './PacketTiles';
 export {StatusPill} from './StatusPill';
 export {CASH_TENDER, TenderFields, tenderInputs, tenderOf} from './TenderFields';
 export {loanCaption, useLoan, type LoanView} from './useLoan';

@@ -14,6 +14,8 @@ export interface TrailEntry {
   /** For an entry that was undone. */
   struck?: boolean;
   extra?: ReactNode;
+  /** A button of its own, beside the part that can be tapped. */
+  action?: ReactNode;
   onPress?(): unknown;
 }
 
@@ -24,6 +26,7 @@ export function TrailStop({
   tone = 'accent',
   struck,
   extra,
+  action,
   onPress,
   last,
 }: Omit<TrailEntry, 'id'> & {last?: boolean}) {
@@ -52,15 +55,20 @@ export function TrailStop({
           {value}
         </Text>
       ) : null}
-      {onPress && <Icon name="chevron-right" color="muted" />}
+      {onPress && !action && <Icon name="chevron-right" color="muted" />}
     </>
   );
-  return onPress ? (
-    <Tap onPress={onPress} style={styles.stop}>
-      {content}
-    </Tap>
-  ) : (
-    <View style={styles.stop}>{content}</View>
+  return (
+    <View style={styles.line}>
+      {onPress ? (
+        <Tap onPress={onPress} style={styles.stop}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.stop}>{content}</View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
   );
 }
 
@@ -75,7 +83,9 @@ export function Trail({entries}: {entries: TrailEntry[]}) {
 }
 
 const useStyles = themedStyles(({colors, space, size, radius}) => ({
-  stop: {minHeight: size.target, flexDirection: 'row', alignItems: 'flex-start', gap: space.sm},
+  line: {flexDirection: 'row', alignItems: 'flex-start'},
+  action: {marginTop: -space.md, marginRight: -space.md},
+  stop: {flex: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'flex-start', gap: space.sm},
   track: {alignSelf: 'stretch', alignItems: 'center', gap: space.xs, paddingTop: 6, paddingRight: space.xs},
   dot: {width: 10, height: 10, borderRadius: radius.pill},
   thread: {flex: 1, width: 2, backgroundColor: colors.border},

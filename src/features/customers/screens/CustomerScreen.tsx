@@ -75,7 +75,9 @@ function Profile({profile, onEdit, onDelete}: {profile: CustomerProfile; onEdit(
 
 export function CustomerScreen({route, navigation}: ScreenProps<'Customer'>) {
   const {t} = useTranslation();
-  const profile = useStoreQuery(customerProfile, route.params.customerId, useCounter().visibleBranchIds);
+  const {branch, visibleBranchIds} = useCounter();
+  const profile = useStoreQuery(customerProfile, route.params.customerId, visibleBranchIds);
+  const owingHere = profile.data?.loans.filter(loan => loan.standing === 'open' && loan.branchId === branch.id) ?? [];
   const customer = profile.data?.customer;
   const customerId = customer?.id ?? route.params.customerId;
   const [asking, setAsking] = useState(false);
@@ -92,6 +94,11 @@ export function CustomerScreen({route, navigation}: ScreenProps<'Customer'>) {
       title={t('customers.one')}
       buttons={[customer && {icon: 'pencil-outline', label: t('common.edit'), onPress: edit}]}
       menu={[
+        owingHere.length > 1 && {
+          icon: 'cash-multiple',
+          label: t('events.spread.title'),
+          onPress: () => navigation.navigate('PaySeveral', {customerId}),
+        },
         Boolean(profile.data?.loans.length) && {
           icon: 'file-document-outline',
           label: t('customers.statement'),

@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {itemShares} from '@core/loans';
+import {goodsAreInShop, itemShares} from '@core/loans';
 import {useFormat} from '@/lib/useFormat';
-import {ItemRow, type LoanView} from '@/parts/loan';
+import {useRoutes} from '@/navigation/routes';
+import {ItemRow, PacketTiles, type LoanView} from '@/parts/loan';
 import {space} from '@/theme';
-import {Breakdown, Pill, RowGroup, Section} from '@/ui';
-import {PacketTiles} from './PacketTiles';
+import {Breakdown, IconButton, Pill, RowGroup, Section} from '@/ui';
 
 export function PledgedItems({loan: {file, state, day, summary}}: {loan: LoanView}) {
   const {t} = useTranslation();
   const {money} = useFormat();
+  const routes = useRoutes();
   const shares = state.standing === 'open' ? itemShares(file, state, day) : [];
-  const inTheShop = state.closedOn === null || state.standing === 'forfeited';
+  const inTheShop = goodsAreInShop(state);
   return (
     <Section title={t('loans.items.title')}>
       <RowGroup>
@@ -20,7 +21,22 @@ export function PledgedItems({loan: {file, state, day, summary}}: {loan: LoanVie
           const released = state.releasedItemIds.includes(item.id);
           return (
             <View key={item.id} role="group" aria-label={item.fields.description}>
-              <ItemRow item={item} trailing={released && <Pill label={t('loans.status.released')} />} />
+              <ItemRow
+                item={item}
+                trailing={released && <Pill label={t('loans.status.released')} />}
+                actions={
+                  inTheShop &&
+                  !released && (
+                    <IconButton
+                      icon="pencil-outline"
+                      variant="plain"
+                      color="muted"
+                      label={t('events.item.correctNamed', {name: item.fields.description})}
+                      onPress={() => routes.navigate('CorrectItem', {loanId: summary.id, itemId: item.id})}
+                    />
+                  )
+                }
+              />
               {share && (
                 <View style={styles.shares}>
                   <Breakdown

@@ -1,13 +1,14 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LoanStep} from '@core/loans';
 import type {EventType, Provenance} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
-import type {LoanView} from '@/parts/loan';
+import {tellStep, type LoanView} from '@/parts/loan';
 import {useCounter} from '@/session/hooks';
 import type {Tone} from '@/theme';
-import {Card, Inline, Pill, present, Trail, type TrailEntry} from '@/ui';
-import {tellStep} from '../eventWords';
+import {ActionMenu, Card, IconButton, Inline, Pill, present, Trail, type TrailEntry} from '@/ui';
+import {canBeVoided} from '../canBeVoided';
 
 const TONES: Partial<Record<EventType, Tone>> = {
   payment: 'success',
@@ -27,6 +28,7 @@ export function Timeline({loan}: {loan: LoanView}) {
   const {nameOf} = useCounter();
   const routes = useRoutes();
   const {file, state, steps} = loan;
+  const [chosen, setChosen] = useState<LoanStep | null>(null);
 
   const voidMark = (voided: boolean) => ({
     struck: voided,
@@ -64,6 +66,15 @@ export function Timeline({loan}: {loan: LoanView}) {
       detail: present(lines).join('\n'),
       tone: TONES[event.type] ?? 'info',
       onPress: receiptNo ? openReceipt(event) : undefined,
+      action: canBeVoided(step) && (
+        <IconButton
+          icon="dots-horizontal"
+          variant="plain"
+          color="muted"
+          label={t('events.actionsFor', {entry: title})}
+          onPress={() => setChosen(step)}
+        />
+      ),
       ...voidMark(step.voidedBy !== null),
     };
   }
@@ -79,6 +90,26 @@ export function Timeline({loan}: {loan: LoanView}) {
   return (
     <Card>
       <Trail entries={[made, ...steps.map(entryOf)].reverse()} />
+      {chosen && (
+        <ActionMenu
+          title={tellStep(t, chosen, loan).title}
+          subtitle={whenAndWho(chosen.day, chosen.event)}
+          items={[
+            'receiptNo' in chosen.event.fields && {
+              label: t('loans.action.receipt'),
+              icon: 'receipt-text-outline',
+              onPress: openReceipt(chosen.event),
+            },
+            {
+              label: t('events.void.entry'),
+              icon: 'undo-variant',
+              danger: true,
+              onPress: () => routes.navigate('VoidEntry', {loanId: file.loan.id, eventId: chosen.event.id}),
+            },
+          ]}
+          onClose={() => setChosen(null)}
+        />
+      )}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {LoanWarnings, WithLoan, type LoanView} from '@/parts/loan';
+import {useCounter} from '@/session/hooks';
 import {Page, Tabs} from '@/ui';
 import {BalanceCard} from '../components/BalanceCard';
 import {InterestWorking} from '../components/InterestWorking';
@@ -13,8 +14,10 @@ import {Timeline} from '../components/Timeline';
 import {useLoanMenu} from '../components/useLoanMenu';
 import {latestReceipt} from '../latestReceipt';
 
+const Warnings = ({loan}: {loan: LoanView}) => <LoanWarnings remedies loan={loan} />;
+
 const TABS = {
-  overview: [LoanWarnings, BalanceCard, LoanShortcuts, PledgedItems, LoanTerms],
+  overview: [Warnings, BalanceCard, LoanShortcuts, PledgedItems, LoanTerms],
   interest: [InterestWorking, RedeemLater],
   history: [Timeline],
 };
@@ -23,20 +26,23 @@ type Tab = keyof typeof TABS;
 function LoanPage({loan}: {loan: LoanView}) {
   const {t} = useTranslation();
   const routes = useRoutes();
+  const {isOn} = useCounter();
   const [tab, setTab] = useState<Tab>('overview');
   const {id: loanId, number, standing} = loan.summary;
   const tabs = (Object.keys(TABS) as Tab[]).map(value => ({value, label: t(`loans.tab.${value}`)}));
   const takePayment = {label: t('loans.action.takePayment'), onPress: () => routes.navigate('TakePayment', {loanId})};
   const release = {label: t('loans.action.release'), onPress: () => routes.navigate('Release', {loanId})};
   const receipt = {label: t('loans.action.receipt'), onPress: () => routes.navigate('Receipt', latestReceipt(loan))};
+  const sell = {label: t('auctions.sale.title'), onPress: () => routes.navigate('Sale', {loanId})};
+  const handOver = standing === 'paid' ? release : standing === 'forfeited' && isOn('auctions') && sell;
   return (
     <Page
       title={number}
       menu={useLoanMenu(loan)}
       top={<Tabs label={t('loans.loan')} options={tabs} value={tab} onChange={setTab} />}
       scrollKey={tab}
-      secondAction={standing === 'paid' && receipt}
-      action={standing === 'open' ? takePayment : standing === 'paid' ? release : receipt}>
+      secondAction={handOver && receipt}
+      action={standing === 'open' ? takePayment : handOver || receipt}>
       {TABS[tab].map((Part, index) => (
         <Part key={index} loan={loan} />
       ))}

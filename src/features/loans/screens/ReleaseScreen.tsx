@@ -14,6 +14,7 @@ import {
   ItemRow,
   loanCaption,
   LoanWarnings,
+  PacketTiles,
   TenderFields,
   tenderInputs,
   tenderOf,
@@ -23,7 +24,6 @@ import {
 import {useAction, useCounter} from '@/session/hooks';
 import {Card, FormAmount, FormText, Page, RowGroup, Section} from '@/ui';
 import {releaseLoan} from '../actions';
-import {PacketTiles} from '../components/PacketTiles';
 
 const releaseForm = z.object({
   ...tenderInputs,

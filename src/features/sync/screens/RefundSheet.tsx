@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {METHODS, type Method} from '@core/records';
+import type {Method} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
 import type {ScreenProps} from '@/navigation/routes';
 import {loanCaption, WithLoan} from '@/parts/loan';
+import {methodOptions} from '@/parts/shopChoices';
 import {useAction} from '@/session/hooks';
 import {Card, ChoiceBox, Notice, SheetPage, Text, toast} from '@/ui';
 import {refundCredit} from '../actions';
@@ -41,7 +42,7 @@ export function RefundSheet({route, navigation}: ScreenProps<'Refund'>) {
                 </Card>
                 <ChoiceBox
                   label={t('sync.refund.method')}
-                  options={METHODS.map(value => ({value, label: t(`common.method.${value}`)}))}
+                  options={methodOptions(t)}
                   value={method}
                   onChange={setMethod}
                 />
