@@ -3,12 +3,13 @@ import {dayAt} from '@core/dates';
 import {findRecord} from '@/store';
 import {demoDevice} from './demo/alone';
 import {openPrintShop} from './host/printShop';
+import {bookSamples} from './samples/books';
 import {counterSamples, noticeSamples} from './samples/counterPaper';
 import {dayCloseSamples} from './samples/dayClose';
 import type {SampleList} from './samples/sample';
 import {writeSamples} from './samples/write';
 
-const LISTS: SampleList[] = [counterSamples, noticeSamples, dayCloseSamples];
+const LISTS: SampleList[] = [counterSamples, noticeSamples, dayCloseSamples, bookSamples];
 
 async function main(folder: string | undefined) {
   if (!folder) {

@@ -79,6 +79,9 @@ export type Routes = {
   SendCash: undefined;
 
   Reports: undefined;
+  Book: {name: string};
+  SafeAudit: undefined;
+  SafeAuditReport: {auditId: string};
 
   Staff: undefined;
   StaffMember: {staffId: string};

@@ -50,7 +50,10 @@ import {WordingScreen} from '@/features/paper/screens/WordingScreen';
 import {PaymentsScreen} from '@/features/payments/screens/PaymentsScreen';
 import {CalculatorScreen} from '@/features/pledge/screens/CalculatorScreen';
 import {LoanFormScreen} from '@/features/pledge/screens/LoanFormScreen';
+import {BookScreen} from '@/features/reports/screens/BookScreen';
 import {ReportsScreen} from '@/features/reports/screens/ReportsScreen';
+import {SafeAuditReportScreen} from '@/features/reports/screens/SafeAuditReportScreen';
+import {SafeAuditScreen} from '@/features/reports/screens/SafeAuditScreen';
 import {MetalRatesScreen} from '@/features/schemes/screens/MetalRatesScreen';
 import {SchemeFormScreen} from '@/features/schemes/screens/SchemeFormScreen';
 import {SchemesScreen} from '@/features/schemes/screens/SchemesScreen';
@@ -134,6 +137,9 @@ export const pages = {
   Transfers: TransfersScreen,
 
   Reports: ReportsScreen,
+  Book: BookScreen,
+  SafeAudit: SafeAuditScreen,
+  SafeAuditReport: SafeAuditReportScreen,
 } satisfies Screens;
 
 /** These slide over the page that opened them. */

@@ -2,6 +2,7 @@
 import {sql} from 'kysely';
 import {addDays, type Day} from '@core/dates';
 import {principalChange, totalOf} from '@core/ledger';
+import type {Standing} from '@core/loans';
 import type {Money} from '@core/money';
 import {
   anyOf,
@@ -50,6 +51,12 @@ export const loansStartedIn = (db: Db, {branchIds, from, to}: Scope) =>
 /** The same, without those that had been voided by the last day. */
 export const loansMadeIn = (db: Db, scope: Scope) =>
   loansStartedIn(db, scope).where(({eb}) => eb('standing', '!=', 'void').or('closedOn', '>', scope.to));
+
+/** Goods stay in the shop until they are released or sold. */
+export const IN_SAFE: Standing[] = ['open', 'paid', 'forfeited'];
+
+export const loansInSafe = (db: Db, branchIds: string[]) =>
+  db.selectFrom('loans').where('branchId', 'in', anyOf(branchIds)).where('standing', 'in', IN_SAFE);
 
 function topCustomers(db: Db, scope: Scope) {
   const busiest = loansMadeIn(db, scope)

@@ -6,11 +6,11 @@ import {presetPeriod, type Period, type Preset, type Scope} from './periods';
 export const ALL_BRANCHES = 'all';
 
 /** The days and the branches that a report is asked for. A preset follows the day as it turns. */
-export function useScope(initial: Preset) {
+export function useScope(initial: Preset, everyBranch = false) {
   const {t} = useTranslation();
   const {today, settings, branch, branches, visibleBranchIds} = useCounter();
   const [when, setWhen] = useState<Preset | Period>(initial);
-  const [place, setPlace] = useState(branch.id);
+  const [place, setPlace] = useState(everyBranch && visibleBranchIds.length > 1 ? ALL_BRANCHES : branch.id);
   const {from, to} = typeof when === 'string' ? presetPeriod(when, today, settings.financialYearStartMonth) : when;
   const scope = useMemo(
     (): Scope => ({from, to, branchIds: visibleBranchIds.filter(id => place === ALL_BRANCHES || id === place)}),

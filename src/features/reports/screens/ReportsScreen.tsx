@@ -1,16 +1,19 @@
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDocumentOutput, useStationery, type Outlet} from '@/parts/paper';
-import {useStoreQuery} from '@/session/hooks';
-import {Loaded, Page} from '@/ui';
+import {useCounter, useStoreQuery} from '@/session/hooks';
+import {Empty, Loaded, Page, Segments} from '@/ui';
+import {BookList} from '../components/BookList';
 import {BranchChips, RangeFields} from '../components/ScopeFields';
 import {SummaryView} from '../components/SummaryView';
 import {summaryReport} from '../queries';
 import {summaryDocument} from '../summary';
-import {useScope} from '../useScope';
+import {useScope, type ScopeChoice} from '../useScope';
 
-export function ReportsScreen() {
+const VIEWS = ['summary', 'books'] as const;
+
+function SummaryPage({top, choice}: {top: ReactNode; choice: ScopeChoice}) {
   const {t} = useTranslation();
-  const choice = useScope('thisMonth');
   const report = useStoreQuery(summaryReport, choice.scope);
   const paper = useStationery({branchId: choice.branchId});
   const {send, busy, overlay} = useDocumentOutput({size: 'a4'});
@@ -24,6 +27,7 @@ export function ReportsScreen() {
     <Page
       root
       title={t('navigation.reports')}
+      top={top}
       menu={[
         {label: t('paper.output.share'), icon: 'share-variant-outline', ...outlet('share')},
         {label: t('paper.output.print'), icon: 'printer-outline', ...outlet('print')},
@@ -34,6 +38,23 @@ export function ReportsScreen() {
       <RangeFields {...choice} />
       <Loaded query={report}>{summary => <SummaryView summary={summary} />}</Loaded>
       {overlay}
+    </Page>
+  );
+}
+
+export function ReportsScreen() {
+  const {t} = useTranslation();
+  const allowed = useCounter().may('reports');
+  const choice = useScope('thisMonth');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('summary');
+  const options = VIEWS.map(value => ({value, label: t(`reports.${value}`)}));
+  const top = allowed && <Segments label={t('navigation.reports')} options={options} value={view} onChange={setView} />;
+
+  return allowed && view === 'summary' ? (
+    <SummaryPage top={top} choice={choice} />
+  ) : (
+    <Page root title={t('navigation.reports')} top={top}>
+      {allowed ? <BookList /> : <Empty icon="lock-outline" title={t('reports.notAllowed')} />}
     </Page>
   );
 }

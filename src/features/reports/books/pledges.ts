@@ -1,0 +1,134 @@
+// The two books that name each pledge and the person who brought it.
+import {totalOf} from '@core/ledger';
+import {replayLoan, statusOn} from '@core/loans';
+import {sum} from '@core/money';
+import type {ShopRecord} from '@core/records';
+import {day, grams, percent, present} from '@/documents';
+import {maskId} from '@/lib/maskId';
+import {findRecords, loanFiles} from '@/store';
+import {loansMadeIn, loansStartedIn} from '../queries';
+import {amount, column, summed} from '../table';
+import {idsByStart, summariesOf} from './loansAsOn';
+import {footnote, longTable, type Book, type Reading} from './reading';
+
+function article({t, format}: Reading, {fields}: ShopRecord<'item'>) {
+  const {description, purity, weightG, brand, model, serial} = fields;
+  const marks = present([
+    purity,
+    weightG !== null && format.weight(weightG),
+    `${brand} ${model}`.trim(),
+    serial && t('paper.serial', {serial}),
+  ]);
+  return marks.length > 0 ? `${description} (${marks.join(', ')})` : description;
+}
+
+async function pledges(reading: Reading, ids: string[]) {
+  const {db, to, idsShown} = reading;
+  const summaries = await summariesOf(db, ids);
+  const files = new Map((await loanFiles(db, ids)).map(file => [file.loan.id, file]));
+  const customerIds = summaries.map(loan => loan.customerId);
+  const customers = new Map((await findRecords(db, 'customer', customerIds)).map(({id, fields}) => [id, fields]));
+  return summaries.flatMap(summary => {
+    const [file, customer] = [files.get(summary.id), customers.get(summary.customerId)];
+    if (!file) {
+      return [];
+    }
+    const idNumber = customer?.idNumber ?? '';
+    const milligrams = sum(file.items.map(({fields}) => Math.round((fields.weightG ?? 0) * 1000)));
+    return {
+      ...summary,
+      ...replayLoan(file, to),
+      terms: file.loan.fields,
+      pawner: present([summary.customerName, customer?.relativeName && `(${customer.relativeName})`]).join(' '),
+      address: present([customer?.address.trim(), customer?.place]).join(', '),
+      identity: present([customer?.idType, idsShown ? idNumber : maskId(idNumber)]).join(' '),
+      articles: file.items.map(item => article(reading, item)).join('; '),
+      weightG: milligrams > 0 ? milligrams / 1000 : null,
+      value: sum(file.items.map(({fields}) => fields.appraisedValue)),
+    };
+  });
+}
+type Pledge = Awaited<ReturnType<typeof pledges>>[number];
+
+/** A void loan keeps its number and its line, and counts for nothing. */
+const unlessVoid = (figure: (pledge: Pledge) => number | null) => (pledge: Pledge) =>
+  pledge.state.standing === 'void' ? null : figure(pledge);
+
+function outcome({t, to, settings}: Reading, {state, steps}: Pledge) {
+  const last = steps.find(({event}) => event.id === (state.sale ?? state.closing)?.recordId)?.event;
+  const taker = last?.type === 'sale' ? last.fields.buyer : last?.type === 'release' && last.fields.collectedBy;
+  const status = state.sale
+    ? t('books.soldFor', {amount: state.sale.amount, day: state.sale.on})
+    : t(`loans.status.${statusOn(state, to, settings.graceDays)}`);
+  return present([status, taker]).join(' · ');
+}
+
+export const pledgeRegister: Book = {
+  asks: 'range',
+  opensOn: 'thisMonth',
+  size: 'a4Landscape',
+  hasIdNumbers: true,
+  read: async reading => [
+    await longTable(reading, await idsByStart(loansStartedIn(reading.db, reading)), pledges, {
+      columns: [
+        column('loanNo', one => (one.oldNo ? `${one.number} (${one.oldNo})` : one.number)),
+        column('date', one => day(one.startDate)),
+        column('nameAndAddress', one => present([one.pawner, one.address]).join(', ')),
+        column('identity', one => one.identity),
+        column('articles', one => one.articles),
+        summed('grossWeight', one => grams(unlessVoid(({weightG}) => weightG)(one))),
+        amount(
+          'value',
+          unlessVoid(one => one.value),
+        ),
+        amount(
+          'principal',
+          unlessVoid(one => one.lent),
+        ),
+        column('rate', one => percent(one.terms.ratePct)),
+        column('dueDate', one => day(one.state.dueDate)),
+        amount(
+          'interestCollected',
+          unlessVoid(one => totalOf(one.movements).interest),
+        ),
+        amount(
+          'recovered',
+          unlessVoid(one => totalOf(one.movements).recovered),
+        ),
+        column('status', one => outcome(reading, one)),
+        column('closedOn', one => day(one.state.closedOn)),
+      ],
+    }),
+    footnote(reading.t('books.pledgeRegister.note', {day: reading.to})),
+  ],
+};
+
+/** An old or imported loan was not made at the time when it was typed in. */
+function timeOfPledge({format, branches}: Reading, {terms, madeAt}: Pledge) {
+  const timeZone = branches.find(({id}) => id === terms.branchId)?.fields.timeZone;
+  return terms.isOldEntry || terms.importBatchId ? null : format.time(madeAt, timeZone);
+}
+
+export const policeList: Book = {
+  asks: 'range',
+  opensOn: 'today',
+  size: 'a4Landscape',
+  hasIdNumbers: true,
+  read: async reading => [
+    await longTable(reading, await idsByStart(loansMadeIn(reading.db, reading)), pledges, {
+      empty: reading.t('books.policeList.none'),
+      columns: [
+        column('loanNo', one => one.number),
+        column('date', one => day(one.startDate)),
+        column('time', one => timeOfPledge(reading, one)),
+        column('customer', one => one.pawner),
+        column('address', one => one.address),
+        column('phone', one => one.customerPhone),
+        column('identity', one => one.identity),
+        column('articles', one => one.articles),
+        amount('principal', one => one.lent),
+      ],
+    }),
+    {kind: 'signatures', labels: [reading.t('books.forTheShop'), reading.t('books.receivedBy')]},
+  ],
+};

@@ -1,0 +1,42 @@
+import type {ShopRecord} from '@core/records';
+import {day, type Block} from '@/documents';
+import type {LoanSummary} from '@/store';
+import {summariesOf} from '../books/loansAsOn';
+import {footnote, longTable, personName, type Reading} from '../books/reading';
+import {amount, column} from '../table';
+
+export async function auditReport(
+  reading: Reading,
+  {fields, staffId, updatedAt}: ShopRecord<'safeAudit'>,
+): Promise<Block[]> {
+  const {t, format} = reading;
+  const {expected, missing, unexpected} = fields;
+  const list = (name: 'missing' | 'unexpected') =>
+    longTable<LoanSummary>(reading, fields[name], ({db}, ids) => summariesOf(db, ids), {
+      title: t(`books.safe.${name}`),
+      empty: t('common.none'),
+      columns: [
+        column('loanNo', loan => loan.number),
+        column('packet', loan => loan.packetNo),
+        name === 'missing' ? column('place', loan => loan.place) : column('closedOn', loan => day(loan.closedOn)),
+        column('customer', loan => loan.customerName),
+        column('articles', loan => (loan.itemCount > 1 ? `${loan.firstItem} +${loan.itemCount - 1}` : loan.firstItem)),
+        amount('lent', loan => loan.lent),
+      ],
+    });
+  return [
+    {
+      kind: 'figures',
+      figures: [
+        {label: t('books.safe.expected'), value: expected},
+        {label: t('books.safe.found'), value: expected - missing.length},
+        {label: t('books.safe.missing'), value: missing.length, strong: missing.length > 0},
+        {label: t('books.safe.unexpected'), value: unexpected.length, strong: unexpected.length > 0},
+      ],
+    },
+    await list('missing'),
+    await list('unexpected'),
+    footnote(t('books.safe.finishedBy', {name: personName(reading, staffId), time: format.dayAndTime(updatedAt)})),
+    {kind: 'signatures', labels: [t('books.safe.checkedBy'), t('books.safe.witness')]},
+  ];
+}
