@@ -7,6 +7,11 @@ import {hasNumbered} from './numbering';
 import {refuseUnless} from './refusal';
 import {lookups} from './shelf';
 
+function isMergedInto(context: PushContext, id: string | null, keptId: string): boolean {
+  const next = context.shelf.get('customer', id)?.fields.mergedInto ?? null;
+  return next !== null && (next === keptId || isMergedInto(context, next, keptId));
+}
+
 /** Holds a change against the stored record with its id, and returns it with the fields that it will carry. */
 export function checkAgainstStored(context: PushContext, change: KnownChange): KnownChange {
   const {editable = [], deletable} = ruleOf(change.type);
@@ -20,6 +25,10 @@ export function checkAgainstStored(context: PushContext, change: KnownChange): K
   refuseUnless(deviceHolds(context, version.branches) && stored.type === change.type, 'idTaken');
   if (change.deleted) {
     return {...change, fields: stored.fields};
+  }
+  // Two phones merged one pair in opposite directions. They are one customer already, so the first merge stands.
+  if (isMergedInto(context, textOf(change, 'mergedInto'), change.id)) {
+    return {...change, fields: {...change.fields, mergedInto: null}};
   }
   if (editable !== 'all') {
     const altered = Object.keys({...stored.fields, ...change.fields}).find(

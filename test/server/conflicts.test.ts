@@ -117,10 +117,12 @@ describe('one phone number registered twice', () => {
     expect((await owner.stored(second)).fields).toMatchObject({name, mergedInto: first.id, duplicateOf: null});
   });
 
-  test('refuses merges that go round in a circle', async () => {
+  test('keeps the edit but not the merge that would close a circle', async () => {
     await owner.add(edited(third, {mergedInto: second.id}));
     await owner.add(edited(second, {mergedInto: first.id}));
-    expect((await owner.save(edited(first, {mergedInto: third.id}))).outcome).toBe('wrongTarget');
+    await owner.add(edited(first, {mergedInto: third.id, name: 'Edited'}));
+    expect((await owner.stored(first)).fields).toMatchObject({mergedInto: null, name: 'Edited'});
+    expect((await owner.save(edited(first, {mergedInto: first.id}))).outcome).toBe('wrongTarget');
   });
 
   test('does not delete the customer into whom a borrower was merged', async () => {

@@ -75,8 +75,9 @@ async function step(world) {
     world.countFault(name);
     await mishaps[name].befall(world, dice.pick(world.phones));
   }
-  if (dice.chance(0.6)) {
-    phone.beginSync();
+  // Phones sync in bursts, so that their requests cross.
+  if (dice.chance(0.2)) {
+    world.phones.filter(() => dice.chance(0.7)).forEach(one => one.beginSync());
   }
   await phonesAtRest();
   for (let left = dice.between(0, 12); left > 0; left--) {
@@ -119,11 +120,8 @@ async function quieten(world) {
   await reinstateStaff(world);
   for (const phone of phones) {
     await phone.device.sync();
-    for (const {actionId, refusalCode} of await phone.db.selectFrom('outbox').selectAll().execute()) {
-      // Two phones merged one pair in opposite directions. The first merge stands, and the second is withdrawn.
-      const needless = refusalCode === 'wrongTarget' && world.saved.find(deed => deed.actionId === actionId).merges;
-      await phone.shop.sync[needless ? 'discard' : 'retry'](actionId);
-      world.saved = world.saved.filter(deed => !needless || deed.actionId !== actionId);
+    for (const {actionId} of await phone.db.selectFrom('outbox').select('actionId').orderBy('position').execute()) {
+      await phone.shop.sync.retry(actionId);
     }
   }
   await syncAll(phones);

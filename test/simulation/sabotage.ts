@@ -5,10 +5,9 @@ export const sabotages = {
   /** The cursor is the time of day, so whatever commits while a reply is on its way falls behind it. */
   cursor: () => ({
     reply(reply, world) {
-      const since = `"since":"${new Date(world.time).toISOString()}"`;
-      return isPull(reply.config)
-        ? {...reply, data: reply.data.replace(/"since":"[^"]+"(?=,"more":false)/, since)}
-        : reply;
+      const page = isPull(reply.config) && reply.status === 200 && JSON.parse(reply.data);
+      const since = new Date(world.time).toISOString();
+      return page && !page.more ? {...reply, data: JSON.stringify({...page, since})} : reply;
     },
   }),
 

@@ -31,7 +31,7 @@ test.each([
   ['outbox', /which the server does not give it/],
 ])('with its %s broken, sync is caught', async (broken, symptom) => {
   let breaches = [];
-  for (let seed = 1; seed <= 10 && breaches.length === 0; seed++) {
+  for (let seed = 1; seed <= 20 && !breaches.some(breach => symptom.test(breach)); seed++) {
     ({breaches} = await simulation.run(seed, 120, broken));
   }
   expect(breaches).toContainEqual(expect.stringMatching(symptom));

@@ -84,6 +84,21 @@ test('one phone number registered on two phones keeps both customers and marks t
   expect((await counter.all('loan')).map(loan => loan.fields.customerId).sort()).toEqual([first.id, second.id].sort());
 });
 
+test('two phones that merge a pair in opposite directions end with one customer, and nothing refused', async () => {
+  const {owner, counter, customer: first} = await world.withLoan();
+  const second = await owner.register('R Menon', '9000000002');
+  await syncAll(owner, counter);
+  await owner.edit(second, {mergedInto: first.id});
+  await counter.act(work => work.edit(first, {mergedInto: second.id}), {staffId: owner.staffId});
+  await counter.edit(first, {address: 'Fort Road'});
+  await syncAll(owner, counter);
+  expect(counter.status().refused).toBe(0);
+  for (const phone of [owner, counter]) {
+    expect((await phone.rows('customers')).map(row => row.holderId)).toEqual([first.id, first.id]);
+    expect((await phone.find(first)).fields.address).toBe('Fort Road');
+  }
+});
+
 test.each(['deletion', 'loan'])('a deleted customer with a loan comes back when the %s arrives first', async first => {
   const owner = await world.owner();
   const key = await owner.shop.photos.add(jpeg(), 'image/jpeg');

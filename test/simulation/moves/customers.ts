@@ -36,7 +36,7 @@ export const customerMoves = {
     byOwner: true,
     play: onCustomer('duplicateOf is not null', (turn, {id, duplicateOf}) => {
       const [keptId, mergedId] = turn.dice.chance(0.7) ? [duplicateOf, id] : [id, duplicateOf];
-      return act(turn, mergeCustomers, {keptId, mergedId}, {merges: true});
+      return act(turn, mergeCustomers, {keptId, mergedId});
     }),
   },
 };
