@@ -1,9 +1,10 @@
 // A loan's account together with what it has put in the shop's books.
-import {earlierOf, type Day} from '../dates';
+import {earlierOf, laterOf, type Day} from '../dates';
 import type {Movement, MovementKind} from '../ledger';
 import type {Money} from '../money';
 import type {SchemeTerms, ShopRecord} from '../records';
-import {openAccount, type Account} from './account';
+import {fix, openAccount, type Account} from './account';
+import {interestDueOn} from './interest';
 import {DEFAULT_SCHEME, payoutOf} from './terms';
 import type {AnomalyKind} from './types';
 
@@ -48,6 +49,22 @@ function blankBook({fields}: ShopRecord<'loan'>): Book {
   return {state, charges, scheme: fields.scheme ?? DEFAULT_SCHEME, movements: [], refunded: new Set()};
 }
 
+/** An imported loan that had already ended. A released one was paid in full, in the books that it came from. */
+function closeAsBrought(book: Book, loanId: string, standing: 'released' | 'forfeited' | 'sold', date: Day) {
+  const {state} = book;
+  const {principal} = state;
+  if (standing === 'released') {
+    state.closing = {recordId: loanId, principal: 0, interest: 0};
+    state.interestPaidUntil = laterOf(state.interestPaidUntil, date);
+    post(book, loanId, 'release', {date, recovered: principal, opened: -1});
+  } else {
+    state.closing = {recordId: loanId, principal, interest: interestDueOn(state, date)};
+    fix(book, date);
+    post(book, loanId, 'forfeit', {date, forfeited: principal, opened: -1});
+  }
+  Object.assign(state, nothingOwed(), {standing, closedOn: date, lastEventOn: date});
+}
+
 export function openBook(loan: ShopRecord<'loan'>): Book {
   const {id, fields} = loan;
   const book = blankBook(loan);
@@ -55,6 +72,10 @@ export function openBook(loan: ShopRecord<'loan'>): Book {
   const isNew = !fields.isOldEntry && fields.importBatchId === null && fields.broughtForward === null;
   if (!isNew) {
     post(book, id, 'broughtIn', {broughtIn: state.principal, opened: 1});
+  }
+  const closed = fields.broughtForward?.closed;
+  if (closed) {
+    closeAsBrought(book, id, closed.as, laterOf(closed.on, state.startDate));
   }
 
   const paidOutOn = isNew ? state.startDate : fields.payoutDate;

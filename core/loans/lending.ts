@@ -69,6 +69,7 @@ export function applyRenewal(book: Book, {fields}: ShopRecord<'renewal'>, day: D
   }
   // A phone that had missed two renewals must not take the second one back.
   state.dueDate = laterOf(state.dueDate, fields.dueDate);
+  state.renewedOn = day;
   state.comingSteps = stepsOfTerm(book.scheme, day, state.dueDate);
   state.lastNoticeOn = null;
   state.noticeLastDay = null;

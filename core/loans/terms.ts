@@ -46,6 +46,7 @@ export function stateAtStart(terms: LoanTerms): LoanState {
   const dueDate = brought?.dueDate ?? addMonths(startDate, terms.termMonths);
   const principal = brought?.principal ?? terms.principal;
   const carried = brought?.carried ?? 0;
+  const renewedOn = brought?.renewedOn ?? null;
   const counting = {
     startDate,
     counting: scheme.counting,
@@ -65,7 +66,8 @@ export function stateAtStart(terms: LoanTerms): LoanState {
     interestPaidUntil: paidUntil && carried === 0 ? endOfChargedPeriod(counting, paidUntil) : (paidUntil ?? startDate),
     ratePct: terms.ratePct,
     agreedRatePct: terms.ratePct,
-    comingSteps: stepsOfTerm(scheme, startDate, dueDate),
+    renewedOn,
+    comingSteps: stepsOfTerm(scheme, renewedOn ?? startDate, dueDate),
     fixedOn: fixedOn && laterOf(fixedOn, startDate),
     carried,
     closedOn: null,

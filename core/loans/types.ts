@@ -56,6 +56,8 @@ export interface LoanState extends Pick<SchemeTerms, 'counting' | 'blockDays' | 
   ratePct: number;
   /** The rate before any step, to which a renewal returns. */
   agreedRatePct: number;
+  /** The last renewal, from which rate steps are counted. */
+  renewedOn: Day | null;
   /** Earliest first. */
   comingSteps: {on: Day; ratePct: number}[];
   /** Null until the first fixing. */

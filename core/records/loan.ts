@@ -56,6 +56,10 @@ const broughtForward = z.object({
   /** The last fixing, and the interest that was left owing at it. */
   fixedOn: field.optional(field.day),
   carried: z.int().default(0),
+  /** The last renewal, from which rate steps are counted. */
+  renewedOn: field.optional(field.day),
+  /** It had already ended there, so no event and no cash stands for that here. */
+  closed: field.optional(z.object({as: z.enum(['released', 'forfeited', 'sold']), on: field.day})),
 });
 
 export const loan = recordRule({

@@ -48,6 +48,7 @@ export const safeAudit = recordRule({
   heldBy: itsBranch,
 });
 
+/** Once any version says `undone`, the batch's loans count for nothing, apart from those that have an event. */
 export const importBatch = recordRule({
   schema: z.object({
     branchId: field.id,
@@ -58,7 +59,8 @@ export const importBatch = recordRule({
     customers: field.wholeNumber(0, 1_000_000),
     state: z.enum(['running', 'finished', 'undone']),
   }),
-  heldBy: itsBranch,
+  heldBy: 'business',
   editable: ['state'],
+  ownerDevice: true,
   needs: () => ['moveData'],
 });

@@ -5,6 +5,7 @@ import {fold, vocabulary, type Cell} from './sheet';
 const HEADINGS = {
   oldNo:
     'loan no|pledge no|ticket no|pawn ticket no|pawn no|girvi no|gl no|loan id|pledge id|old no|old ticket no|ticket|pawn ticket|bill no|account no|ac no|loan ac no|receipt no|ref no|ref|लोन no|ऋण no|गिरवी no|टिकट no|पर्ची no|पुराना no|रसीद no|खाता no|बिल no',
+  branch: 'branch|branch name|branch code|शाखा|शाखा नाम',
   startDate:
     'start date|loan date|pledge date|pawn date|girvi date|date of loan|date of pledge|issue date|ticket date|bill date|pledged on|date|लोन date|ऋण date|गिरवी date|शुरू date',
   name: 'customer name|party name|borrower name|pledger name|pawner name|client name|name of customer|name of party|name of pawner|name of borrower|customer|party|borrower|pledger|pledgor|pawner|client|full name|name|name address|name and address|ग्राहक नाम|पार्टी नाम|ग्राहक|पार्टी|नाम',
@@ -52,6 +53,7 @@ const HEADINGS = {
   firstMonthInAdvance: 'first month in advance|पहला महीना अग्रिम',
   rateSteps: 'rate steps|दर चरण',
   roundDownTo: 'round down to|राउंड डाउन',
+  renewedOn: 'last renewal|last renewed on|पिछला नवीनीकरण',
   fixedOn: 'last fixing|interest fixed on|पिछले हिसाब date',
   carried: 'carried interest|interest carried|पिछला बाकी ब्याज',
 };

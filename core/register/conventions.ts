@@ -19,7 +19,7 @@ export interface Conventions {
   rateScale: 'percent' | 'fraction';
 }
 
-export const DATE_COLUMNS: Column[] = ['startDate', 'dueDate', 'paidUntil', 'closedOn', 'fixedOn'];
+export const DATE_COLUMNS: Column[] = ['startDate', 'dueDate', 'paidUntil', 'closedOn', 'renewedOn', 'fixedOn'];
 const AMOUNTS: Column[] = ['principal', 'principalOwed', 'value', 'carried'];
 const WEIGHTS: Column[] = ['weight', 'netWeight', 'stoneWeight'];
 const NUMBERS: Column[] = [...AMOUNTS, ...WEIGHTS, 'rate'];

@@ -67,7 +67,7 @@ function checkRows(entries: LoanEntries, {startDate, status}: Terms) {
     first.report('tooManyItems', 'oldNo');
   }
   for (const {reader, terms} of entries) {
-    for (const column of ['dueDate', 'paidUntil', 'closedOn', 'released', 'fixedOn'] as const) {
+    for (const column of ['dueDate', 'paidUntil', 'closedOn', 'released', 'renewedOn', 'fixedOn'] as const) {
       const day = terms[column];
       if (day && startDate && day < startDate) {
         reader.report('beforeStart', column);
@@ -87,7 +87,7 @@ function checkRows(entries: LoanEntries, {startDate, status}: Terms) {
 
 function closingOf({status, closedOn, released}: Terms, owed: Money | null): RegisterLoan['closed'] {
   const on = closedOn ?? (released === 'yes' || released === 'no' ? null : released);
-  if (status === 'forfeited' || status === 'released') {
+  if (status === 'forfeited' || status === 'sold' || status === 'released') {
     return {as: status, on};
   }
   const saidOpen = status === 'open' || released === 'no';
@@ -143,6 +143,7 @@ export function draftLoan(
   return {
     rows: entries.map(({reader}) => reader.row.number),
     oldNo: entries[0].oldNo,
+    branch: entries[0].branch,
     startDate,
     principal,
     ratePct: terms.rate ?? shop.ratePct,
@@ -150,7 +151,7 @@ export function draftLoan(
     splitMode: terms.splitMode ?? 'value',
     interestPaidUntil: terms.paidUntil,
     scheme: schemeOf(terms),
-    broughtForward: {principal: owed, dueDate, fixedOn, carried: terms.carried ?? 0},
+    broughtForward: {principal: owed, dueDate, fixedOn, carried: terms.carried ?? 0, renewedOn: terms.renewedOn},
     closed: closingOf(terms, owed),
     packetNo: entries.find(entry => entry.packetNo)?.packetNo ?? '',
     keptAt: entries.find(entry => entry.keptAt)?.keptAt ?? '',

@@ -12,8 +12,9 @@ function readTerms(reader: RowReader) {
     startDate: reader.day('startDate'),
     rate: reader.monthlyRate(),
     termMonths: reader.measure('termMonths', MONTHS, field.termMonths),
-    dueDate: reader.day('dueDate'),
-    paidUntil: reader.day('paidUntil'),
+    dueDate: reader.day('dueDate', true),
+    // A fixing can charge a whole month ahead, which paying it then covers.
+    paidUntil: reader.day('paidUntil', reader.cell('fixedOn') !== ''),
     status: reader.word('status', statusNamed, 'unknownStatus'),
     closedOn: reader.day('closedOn'),
     // Under "Released", some shops write yes or no and others the date.
@@ -25,6 +26,7 @@ function readTerms(reader: RowReader) {
     firstMonthInAdvance: reader.word('firstMonthInAdvance', yesOrNo),
     rateSteps: reader.read('rateSteps', cell => within(rateSteps, {value: readRateSteps(cell)})),
     roundDownTo: reader.count('roundDownTo', roundDownTo),
+    renewedOn: reader.day('renewedOn'),
     fixedOn: reader.day('fixedOn'),
     carried: reader.signedAmount('carried'),
   };
@@ -55,6 +57,7 @@ function readItem(reader: RowReader) {
 export const readEntry = (reader: RowReader) => ({
   reader,
   oldNo: reader.reference('oldNo'),
+  branch: reader.text('branch'),
   person: readPerson(reader),
   principal: reader.amount('principal', field.positiveMoney),
   principalOwed: reader.amount('principalOwed'),

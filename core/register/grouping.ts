@@ -15,10 +15,14 @@ export function ticketBook() {
   const tickets: LoanEntries[] = [];
   const numbered = new Map<string, LoanEntries>();
   let latest: LoanEntries | undefined;
+  let branch = '';
   return {
     tickets,
     add(entry: Entry) {
-      const number = ticketKey(entry.oldNo);
+      // Each branch has ticket books of its own.
+      branch = entry.branch ? fold(entry.branch) : branch;
+      const ticket = ticketKey(entry.oldNo);
+      const number = ticket && `${branch}|${ticket}`;
       latest = continuesLoan(entry) ? latest : numbered.get(number);
       if (latest) {
         latest.push(entry);

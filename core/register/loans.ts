@@ -67,7 +67,7 @@ export async function readLoans(readers: RowReader[], {shop, ask, inSlices, addC
     }
     for (const {entries, loan} of drafts) {
       if (loan) {
-        const identity = identityOf(loan, entries[0]);
+        const identity = identityOf(loan, entries[0]) + (loan.branch && `|${fold(loan.branch)}`);
         const count = (timesSeen.get(identity) ?? 0) + 1;
         timesSeen.set(identity, count);
         loans.push({...loan, key: `${identity}|${count}`, customerKey: addCustomer(entries[0].person)});

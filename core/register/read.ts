@@ -4,7 +4,7 @@ import type {Layout} from './layout';
 import {readLoans} from './loans';
 import {questioner} from './questions';
 import {RowReader} from './rowReader';
-import {FILE_LIMITS, type Refusal, type Sheet} from './sheet';
+import {FILE_LIMITS, fold, type Refusal, type Sheet} from './sheet';
 import {slicer} from './slices';
 import {readTable} from './table';
 import type {Answers, Person, Reading, Register, ShopDefaults} from './types';
@@ -102,6 +102,9 @@ export async function readRegister(
   }
 
   const {loans, voided} = found;
+  if (new Set([...new Set(loans.map(loan => loan.branch))].map(fold)).size > FILE_LIMITS.branches) {
+    return {refusal: {code: 'tooManyBranches', limit: FILE_LIMITS.branches}};
+  }
   const held = readers.filter(reader => reader.problems.length > 0 && !voided.has(reader));
   const problemRows: Register['problemRows'] = [];
   await inSlices(held, reader => problemRows.push(problemRow(reader, layout)));

@@ -152,13 +152,13 @@ export class RowReader {
     return readDay(meant, conventions.dateOrder[column], shop.today);
   }
 
-  day(column: Column) {
+  day(column: Column, mayBeAhead = false) {
     return this.read<Day>(column, () => {
       const value = this.peekDay(column);
       if (!value) {
         return {problem: 'badDate'};
       }
-      return value > this.source.shop.today && column !== 'dueDate' ? {problem: 'futureDate'} : {value};
+      return value > this.source.shop.today && !mayBeAhead ? {problem: 'futureDate'} : {value};
     });
   }
 

@@ -1,6 +1,13 @@
 // A register as a grid of cells, whatever kind of file it came from.
 
-export const FILE_LIMITS = {rows: 50_000, columns: 200, megabytes: 20, unpackedMegabytes: 100, titleRows: 50} as const;
+export const FILE_LIMITS = {
+  rows: 50_000,
+  columns: 200,
+  megabytes: 20,
+  unpackedMegabytes: 100,
+  titleRows: 50,
+  branches: 50,
+} as const;
 export const MEGABYTE = 1024 * 1024;
 /** Readers stop here, which is enough to tell that a sheet is over the limit. */
 export const ROWS_TO_LOAD = FILE_LIMITS.rows + FILE_LIMITS.titleRows + 3;
@@ -22,7 +29,7 @@ export type FileKind =
 /** Why nothing can be read. Worded under `moving.refusals`. */
 export type Refusal =
   | {code: 'empty' | 'notUtf8' | 'damaged' | 'noHeadings' | 'noRows'}
-  | {code: 'tooBig' | 'unpacksTooBig' | 'tooManyRows' | 'tooManyColumns'; limit: number}
+  | {code: 'tooBig' | 'unpacksTooBig' | 'tooManyRows' | 'tooManyColumns' | 'tooManyBranches'; limit: number}
   | {code: 'wrongKind'; kind: FileKind}
   | {code: 'brokenQuotes'; row: number}
   | {code: 'missingColumn'; column: 'name' | 'principal' | 'startDate'};

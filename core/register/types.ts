@@ -121,6 +121,8 @@ export interface RegisterLoan {
   customerKey: string;
   rows: number[];
   oldNo: string;
+  /** As the file names it; empty where it names none. */
+  branch: string;
   startDate: Day;
   principal: Money;
   /** Monthly. */
@@ -129,8 +131,14 @@ export interface RegisterLoan {
   splitMode: 'value' | 'equal';
   interestPaidUntil: Day | null;
   scheme: SchemeTerms | null;
-  broughtForward: {principal: Money | null; dueDate: Day | null; fixedOn: Day | null; carried: Money};
-  closed: {as: 'released' | 'forfeited'; on: Day | null} | null;
+  broughtForward: {
+    principal: Money | null;
+    dueDate: Day | null;
+    fixedOn: Day | null;
+    carried: Money;
+    renewedOn: Day | null;
+  };
+  closed: {as: 'released' | 'forfeited' | 'sold'; on: Day | null} | null;
   packetNo: string;
   keptAt: string;
   items: RegisterItem[];

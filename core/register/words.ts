@@ -3,9 +3,10 @@ import type {SchemeTerms} from '../records';
 import {vocabulary, type Cell} from './sheet';
 
 export const statusNamed = vocabulary({
-  open: 'open|active|live|running|pending|pledged|overdue|due|in grace|renewed|outstanding|unpaid|unredeemed|not released|paid, awaiting collection|चालू|खुला|सक्रिय|बाकी|बकाया',
+  open: 'open|active|live|running|pending|pledged|overdue|due|in grace|renewed|outstanding|unpaid|unredeemed|not released|paid, awaiting collection|चालू|खुला|सक्रिय|बाकी|बकाया|मियाद पार|चुकता, सामान लेना बाकी',
   released: 'released|release|closed|close|redeemed|settled|paid|repaid|returned|cleared|बंद|छुड़ाया|छुड़ाया गया|चुकता|वापस',
-  forfeited: 'forfeited|forfeit|auctioned|sold|ज़ब्त|नीलाम',
+  forfeited: 'forfeited|forfeit|ज़ब्त',
+  sold: 'sold|auctioned|नीलाम|बिक गया',
   void: 'void|voided|cancelled|canceled|रद्द',
 });
 

@@ -5,6 +5,7 @@ import {textOf, type KnownChange} from './actions';
 import {reviveCustomer, writeCustomer} from './customers';
 import {circumstancesOf} from './flags';
 import {branchDay, holdersOf, type Hearing} from './hearing';
+import {importedBorrower} from './imports';
 import {numberer} from './numbering';
 import {isFromTheFuture, timeOf, wins} from './time';
 import type {Writer} from './writer';
@@ -64,9 +65,7 @@ export function accept(hearing: Hearing, rightsFlags: Flag[], writer: Writer): b
       deviceId: (sentBack && sent.deviceId) || device.id,
       flags: flags.length > 0 ? flags : undefined,
     };
-    if (change.type === 'loan') {
-      reviveCustomer(writer, textOf(change, 'customerId'));
-    }
+    reviveCustomer(writer, change.type === 'loan' ? textOf(change, 'customerId') : importedBorrower(shelf, change));
     const stored =
       change.type === 'customer'
         ? writeCustomer(writer, change as ShopRecord<'customer'>, isWinner)

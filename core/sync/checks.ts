@@ -3,6 +3,7 @@ import equal from 'fast-deep-equal';
 import {isEventType, LIMITS, ruleOf, SERVER_FIELDS, type ShopRecord} from '../records';
 import {textOf, type KnownChange} from './actions';
 import {deviceHolds, holdersOf, named, recordNamed, type Hearing, type PushContext} from './hearing';
+import {isImportedAgain} from './imports';
 import {hasNumbered} from './numbering';
 import {refuseUnless} from './refusal';
 import {lookups} from './shelf';
@@ -23,7 +24,7 @@ export function checkAgainstStored(context: PushContext, change: KnownChange): K
   }
   const stored = version.change;
   refuseUnless(deviceHolds(context, version.branches) && stored.type === change.type, 'idTaken');
-  if (change.deleted) {
+  if (change.deleted || isImportedAgain(context.shelf, change)) {
     return {...change, fields: stored.fields};
   }
   // Two phones merged one pair in opposite directions. They are one customer already, so the first merge stands.

@@ -1,5 +1,6 @@
 // Customers belong to the whole business, so offline phones can register one twice, or delete one who has a loan.
 import type {Fields, ShopRecord} from '../records';
+import {isWithdrawn} from './imports';
 import {lookups, type Shelf} from './shelf';
 import type {Writer} from './writer';
 
@@ -19,7 +20,9 @@ function amended(customer: Customer, fields: Partial<Fields<'customer'>>): Custo
 }
 
 function hasLoans(shelf: Shelf, id: string): boolean {
-  return shelf.find(lookups.dependants(id)).some(one => one.type === 'loan' || hasLoans(shelf, one.id));
+  return shelf
+    .find(lookups.dependants(id))
+    .some(one => (one.type === 'loan' ? !isWithdrawn(shelf, one) : hasLoans(shelf, one.id)));
 }
 
 /** The other customers who have this one's phone number. */

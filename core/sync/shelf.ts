@@ -1,5 +1,5 @@
 import {phoneKey} from '../phone';
-import {branchesOf, type RecordType, type ShopRecord} from '../records';
+import {branchesOf, isEventType, type RecordType, type ShopRecord} from '../records';
 import {textOf, type KnownChange} from './actions';
 
 /** One version of a record as the server keeps it. */
@@ -27,6 +27,8 @@ export const lookups = {
   dependants: (customerId: string) => `customer:${customerId}`,
   /** A loan's holds, and what may have ended one. */
   holds: (loanId: string) => `holds:${loanId}`,
+  /** A loan's other events. */
+  events: (loanId: string) => `events:${loanId}`,
   closes: (day: string) => `closes:${day}`,
 };
 
@@ -110,7 +112,7 @@ export class Shelf {
       case 'dayClose':
         return under(lookups.closes, textOf(change, 'countsOn') ?? textOf(change, 'date'));
       default:
-        return null;
+        return isEventType(change.type) ? under(lookups.events, textOf(change, 'loanId')) : null;
     }
   }
 

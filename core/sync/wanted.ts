@@ -1,6 +1,7 @@
-import {ruleOf} from '../records';
+import {ruleOf, type ShopRecord} from '../records';
 import {textOf, type Action, type KnownChange} from './actions';
 import {BLOCKED_BY_HOLD, ledgerDayOf} from './flags';
+import {importedBorrower} from './imports';
 import {lookups, type Shelf} from './shelf';
 
 export interface Wanted {
@@ -20,11 +21,18 @@ export function wantedBy(actions: readonly Action[], businessId: string, shelf: 
   const ids = new Set<string | null | undefined>();
   const found = new Set<string | null | undefined>([lookups.settings, lookups.branches]);
 
+  function wantImportOf(loan: ShopRecord<'loan'>) {
+    if (loan.fields.importBatchId) {
+      ids.add(loan.fields.importBatchId);
+      found.add(lookups.holds(loan.id)).add(lookups.events(loan.id));
+    }
+  }
+
   function wantDependants(customerId: string) {
     const lookup = lookups.dependants(customerId);
     if (!found.has(lookup)) {
       found.add(lookup);
-      shelf.find(lookup).forEach(({type, id}) => type === 'customer' && wantDependants(id));
+      shelf.find(lookup).forEach(one => (one.type === 'loan' ? wantImportOf(one) : wantDependants(one.id)));
     }
   }
 
@@ -36,6 +44,7 @@ export function wantedBy(actions: readonly Action[], businessId: string, shelf: 
   for (const change of actions.flatMap(action => (action.refusal ? [] : action.changes))) {
     ids.add(change.id).add(change.staffId).add(change.approvedBy);
     POINTERS.forEach(name => ids.add(textOf(change, name)));
+    ids.add(importedBorrower(shelf, change));
     wantCloses(change);
     wantCloses(shelf.current(change.id)?.change);
     if (change.type === 'loan') {

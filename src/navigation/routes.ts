@@ -91,6 +91,8 @@ export type Routes = {
   Settings: undefined;
   Extras: undefined;
   SettingList: {name: 'categories' | 'expenseHeads' | 'denominations'};
+  Import: undefined;
+  Export: undefined;
   DeleteBusiness: undefined;
   Devices: undefined;
   PairDevice: undefined;

@@ -37,6 +37,8 @@ import {LoansScreen} from '@/features/loans/screens/LoansScreen';
 import {ReleaseScreen} from '@/features/loans/screens/ReleaseScreen';
 import {RenewScreen} from '@/features/loans/screens/RenewScreen';
 import {TakePaymentSheet} from '@/features/loans/screens/TakePaymentSheet';
+import {ExportScreen} from '@/features/moving/screens/ExportScreen';
+import {ImportScreen} from '@/features/moving/screens/ImportScreen';
 import {NoticeLettersScreen} from '@/features/paper/screens/NoticeLettersScreen';
 import {NoticesScreen} from '@/features/paper/screens/NoticesScreen';
 import {PacketLabelScreen} from '@/features/paper/screens/PacketLabelScreen';
@@ -123,6 +125,8 @@ export const pages = {
   Settings: SettingsScreen,
   Extras: ExtrasScreen,
   SettingList: SettingListScreen,
+  Import: ImportScreen,
+  Export: ExportScreen,
   DeleteBusiness: DeleteBusinessScreen,
   Devices: DevicesScreen,
   PairDevice: PairDeviceScreen,

@@ -9,6 +9,7 @@ export * from './queries/attention';
 export * from './queries/cash';
 export * from './queries/customers';
 export * from './queries/ledgerLines';
+export * from './queries/imports';
 export * from './queries/loanDetail';
 export * from './queries/loans';
 export * from './queries/rates';

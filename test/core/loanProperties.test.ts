@@ -101,10 +101,9 @@ test('the working of the interest agrees with what was collected', () => {
 
 test('a loan brought forward from its state runs on as the original does', () => {
   holds(runningHistory, made => {
-    fc.pre(!made.loan.fields.scheme?.rateSteps.length);
     const {state} = replayLoan(made);
     fc.pre(state.principal <= LIMITS.amount);
-    const {ratePct, interestPaidUntil} = state;
+    const {agreedRatePct: ratePct, interestPaidUntil} = state;
     const copy = replayLoan(history({...made.loan.fields, ratePct, interestPaidUntil, broughtForward: state}));
     expect(figuresOn(copy.state, day(500))).toEqual(figuresOn(state, day(500)));
   });

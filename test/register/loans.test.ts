@@ -69,7 +69,7 @@ test('open, closed and void loans', async () => {
     {closed: null, interestPaidUntil: '2026-06-25', broughtForward: {principal: 400000}},
     {closed: {as: 'released', on: null}},
     {closed: {as: 'released', on: '2026-03-20'}},
-    {closed: {as: 'forfeited', on: '2026-09-20'}},
+    {closed: {as: 'sold', on: '2026-09-20'}},
     {closed: {as: 'released', on: null}},
   ]);
   expect(register.rowCounts).toMatchObject({read: 5, void: 1, problem: 1});

@@ -83,7 +83,7 @@ test('another business reads and changes no record, even with the real ids', asy
   // In its own owner's name, a record that names nothing else is simply its own.
   await stranger.push(actions.flatMap(action => stranger.action(action)));
   const own = (await stranger.pull()).changes.slice(3);
-  expect(own.map(({type}) => type)).toEqual(['branch', 'scheme', 'metalRate', 'customer']);
+  expect(own.map(({type}) => type)).toEqual(['branch', 'scheme', 'metalRate', 'customer', 'importBatch']);
   expect(own.at(-1)).toMatchObject({deviceId: stranger.session.deviceId, fields: {duplicateOf: null}});
 });
 

@@ -24,12 +24,13 @@ export function LoanRow({loan, byItem, actions, onPress}: Props) {
   const cramped = width / fontScale < ROOM_FOR_AVATAR;
   const {firstItem, itemCount, closedOn} = loan;
   const goods = itemCount > 1 ? t('loans.row.moreItems', {item: firstItem, more: itemCount - 1}) : firstItem;
+  const number = loan.oldNo ? `${loan.number} (${loan.oldNo})` : loan.number;
   const when = closedOn ? t('loans.row.closed', {day: closedOn}) : t('loans.row.due', {day: loan.dueDate});
   return (
     <Row
       leading={byItem || cramped ? undefined : <Avatar name={loan.customerName} />}
       title={byItem ? goods : loan.customerName}
-      subtitle={`${loan.number}\n${loan.standing === 'paid' ? t('loans.filter.paid') : when}`}
+      subtitle={`${number}\n${loan.standing === 'paid' ? t('loans.filter.paid') : when}`}
       value={loan.needsUpdate ? t('loans.row.needsUpdate') : money(closedOn ? loan.lent : loan.principal)}
       trailing={<StatusPill brief loan={loan} />}
       actions={actions}

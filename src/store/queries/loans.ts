@@ -6,6 +6,7 @@ import {storeQuery} from '../query';
 import {compact, numberKey} from '../searchKeys';
 import type {Db, LoanRow} from '../tables';
 import {toRecord} from '../versions';
+import {undoneImports} from './imports';
 
 /** Everything on record about one loan. It can be handed to `replayLoan` as it is. */
 export interface LoanFile {
@@ -26,9 +27,16 @@ function toFile(records: ShopRecord[]): LoanFile[] {
   return loan ? [{loan, items, events, packet, records}] : [];
 }
 
+/** A loan of an import that was undone has no file, and so no derived rows. */
 export async function loanFiles(db: Db, loanIds: Iterable<string>) {
   const rows = await db.selectFrom('records').selectAll().where('loanId', 'in', anyOf(loanIds)).execute();
-  return [...groupBy(rows, row => row.loanId ?? '').values()].flatMap(own => toFile(own.map(row => toRecord(row))));
+  const files = [...groupBy(rows, row => row.loanId ?? '').values()].flatMap(own =>
+    toFile(own.map(row => toRecord(row))),
+  );
+  // What another phone did to a loan before it heard of the undo is real, so a loan with an event stays.
+  const batchOf = ({loan, events}: LoanFile) => (events.length === 0 ? loan.fields.importBatchId : null);
+  const undone = await undoneImports(db, new Set(files.flatMap(file => batchOf(file) ?? [])));
+  return files.filter(file => !undone.has(batchOf(file) ?? ''));
 }
 
 export const loanFile = storeQuery(

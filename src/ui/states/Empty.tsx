@@ -13,9 +13,11 @@ export interface EmptyProps {
   message?: string;
   /** The one next step. */
   action?: Optional<ButtonProps>;
+  /** A quieter way to the same end. */
+  secondAction?: Optional<ButtonProps>;
 }
 
-export function Empty({icon, title, message, action}: EmptyProps) {
+export function Empty({icon, title, message, action, secondAction}: EmptyProps) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -33,6 +35,7 @@ export function Empty({icon, title, message, action}: EmptyProps) {
         ) : null}
       </View>
       {action ? <Button variant="tonal" {...action} /> : null}
+      {secondAction ? <Button variant="plain" {...secondAction} /> : null}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/navigation/routes';
 import {customerCards, CustomerRow} from '@/parts/customer';
+import {useMayManage} from '@/parts/ownerDevice';
 import {useCounter, usePagedQuery} from '@/session/hooks';
 import {Page, PagedList, SearchBox, type ButtonProps} from '@/ui';
 
@@ -16,6 +17,10 @@ export function CustomersScreen({navigation}: ScreenProps<'Customers'>) {
     label: t('customers.add'),
     icon: 'account-plus-outline',
     onPress: () => navigation.navigate('CustomerForm', isEmpty ? {typed} : undefined),
+  };
+  const importing = useMayManage('moveData') && {
+    label: t('moving.import.title'),
+    onPress: () => navigation.navigate('Import'),
   };
   return (
     <Page
@@ -44,6 +49,7 @@ export function CustomersScreen({navigation}: ScreenProps<'Customers'>) {
                 title: t('customers.none'),
                 message: t('customers.noneHint'),
                 action: add,
+                secondAction: importing,
               }
         }
       />

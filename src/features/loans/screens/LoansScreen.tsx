@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useRemembered} from '@/lib/useRemembered';
 import type {LoanFilter, ScreenProps} from '@/navigation/routes';
 import {LoanRow} from '@/parts/loan';
+import {useMayManage} from '@/parts/ownerDevice';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
 import {CheckRow, FilterChips, Page, PagedList, RowGroup, Sheet} from '@/ui';
 import {LOAN_FILTERS, LOAN_ORDERS, loanCounts, loansPage} from '../queries';
@@ -31,6 +32,10 @@ export function LoansScreen({route, navigation}: ScreenProps<'Loans'>) {
   );
   const newLoan = {label: t('loans.newLoan'), icon: 'plus', onPress: () => navigation.navigate('NewLoan')} as const;
   const showAll = {label: t('loans.list.showAll'), onPress: () => choose('all')};
+  const importing = useMayManage('moveData') && {
+    label: t('moving.import.title'),
+    onPress: () => navigation.navigate('Import'),
+  };
   const noneYet = counts?.get('all') === 0;
   return (
     <Page
@@ -50,7 +55,13 @@ export function LoansScreen({route, navigation}: ScreenProps<'Loans'>) {
         renderRow={loan => <LoanRow loan={loan} onPress={() => navigation.navigate('Loan', {loanId: loan.id})} />}
         empty={
           noneYet
-            ? {icon: 'ring', title: t('loans.list.none'), message: t('loans.list.noneHint'), action: newLoan}
+            ? {
+                icon: 'ring',
+                title: t('loans.list.none'),
+                message: t('loans.list.noneHint'),
+                action: newLoan,
+                secondAction: importing,
+              }
             : {
                 icon: 'filter-outline',
                 title: t('loans.list.noMatch'),

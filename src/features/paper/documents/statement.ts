@@ -47,13 +47,14 @@ function accountOfLoan(paper: Stationery, file: LoanFile, today: Day) {
   const {state, steps} = replayLoan(file);
   const terms = file.loan.fields;
   const start = quote(terms);
+  const owed = terms.broughtForward?.closed?.as === 'released' ? 0 : start.state.principal;
   const opening: Line = {
     entry: t(terms.broughtForward ? 'paper.entry.broughtForward' : 'paper.entry.pledge'),
     date: terms.startDate,
     lent: terms.principal,
     interestPaid: start.payout.advance,
-    principalPaid: terms.principal - start.state.principal,
-    principal: start.state.principal,
+    principalPaid: terms.principal - owed,
+    principal: owed,
   };
   const lines = [opening, ...present(steps.filter(step => !step.voidedBy).map(step => lineOf(paper, step)))];
   return {file, lines, state, figures: figuresOn(state, today, settings.graceDays)};

@@ -6,14 +6,29 @@ import {z} from 'zod';
 import {latinDigits} from '@core/money';
 import {field} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
+import type {ScreenProps} from '@/navigation/routes';
 import {useAccount, useAction, useAttempt, useCounter, useStoreQuery} from '@/session/hooks';
-import {Breakdown, Button, Card, FormText, Loaded, Notice, Page, Section, Sheet, Text, toast} from '@/ui';
+import {
+  Breakdown,
+  Button,
+  Card,
+  FormText,
+  Loaded,
+  Notice,
+  Page,
+  Row,
+  RowGroup,
+  Section,
+  Sheet,
+  Text,
+  toast,
+} from '@/ui';
 import {deleteBusiness} from '../actions';
 import {businessSize} from '../queries';
 
 const inputs = z.object({code: field.requiredText(20).transform(text => latinDigits(text).replace(/[\s-]/g, ''))});
 
-export function DeleteBusinessScreen() {
+export function DeleteBusinessScreen({navigation}: ScreenProps<'DeleteBusiness'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const account = useAccount();
@@ -39,6 +54,14 @@ export function DeleteBusinessScreen() {
       title={t('settings.delete.title')}
       action={{label: t('auth.code.send'), variant: 'danger', busy: send.busy, onPress: () => send.run()}}>
       <Notice tone="danger" title={t('settings.delete.final')} message={t('settings.delete.everywhere', {name})} />
+      <RowGroup>
+        <Row
+          icon="tray-arrow-up"
+          title={t('moving.export.first')}
+          subtitle={t('moving.export.hint')}
+          onPress={() => navigation.navigate('Export')}
+        />
+      </RowGroup>
       <Section title={t('settings.delete.whatGoes')}>
         <Loaded query={useStoreQuery(businessSize)}>
           {({customers, loans, open}) => (

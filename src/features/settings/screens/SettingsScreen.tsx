@@ -13,6 +13,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();
   const {may, isOn} = useCounter();
   const mayManage = useMayManage('manageSettings');
+  const mayMove = useMayManage('moveData');
   const mayPair = useMayManage('manageDevices');
 
   return (
@@ -70,6 +71,24 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
       {isOn('auctions') && (
         <Section title={t('settings.extra.auctions')}>
           <SettingRows names={['noticeDays', 'surplusTo']} />
+        </Section>
+      )}
+      {mayMove && (
+        <Section title={t('moving.group')}>
+          <RowGroup>
+            <Row
+              icon="tray-arrow-down"
+              title={t('moving.import.title')}
+              subtitle={t('moving.import.hint')}
+              onPress={() => navigation.navigate('Import')}
+            />
+            <Row
+              icon="tray-arrow-up"
+              title={t('moving.export.title')}
+              subtitle={t('moving.export.hint')}
+              onPress={() => navigation.navigate('Export')}
+            />
+          </RowGroup>
         </Section>
       )}
       <ThisPhone />

@@ -1,0 +1,2 @@
+export const inGroupsOf = <Item>(size: number, items: readonly Item[]) =>
+  Array.from({length: Math.ceil(items.length / size)}, (_, group) => items.slice(group * size, (group + 1) * size));
