@@ -1,5 +1,5 @@
 // The one place where a loan's balance, dates and standing are worked out.
-import type {Day} from '../dates';
+import {laterOf, type Day} from '../dates';
 import {NO_FIGURES} from '../ledger';
 import {sum} from '../money/exact';
 import type {LoanEvent, ShopRecord} from '../records';
@@ -41,7 +41,8 @@ function apply(book: Book, event: LoanEvent, day: Day) {
       break;
     case 'notice':
       state.lastNoticeOn = day;
-      state.noticeLastDay = event.fields.lastDay;
+      // A later notice never takes back time that an earlier one gave.
+      state.noticeLastDay = laterOf(state.noticeLastDay ?? '', event.fields.lastDay ?? '') || null;
       break;
     case 'reminder':
       state.lastReminderOn = day;

@@ -3,10 +3,12 @@ import {addDays, type Day} from '@core/dates';
 import {figuresOn, replayLoan} from '@core/loans';
 import type {Money} from '@core/money';
 import type {Method} from '@core/records';
+import {sellGoods} from '@/features/auctions/actions';
+import {placeHold, reportLostTicket, topUpLoan, voidLoan} from '@/features/events/actions';
 import {recordReminder} from '@/features/home/actions';
 import {forfeitLoan, releaseLoan, renewLoan, takePayment} from '@/features/loans/actions';
 import {recordNotices} from '@/features/paper/actions';
-import {perform, workOnLoan, type LoanWork, type Shift} from '@/session';
+import type {Shift} from '@/session';
 import type {LoanFile} from '@/store';
 import {act} from './opening';
 
@@ -37,12 +39,6 @@ const notice =
   ({owner, loanId, today}) =>
     act(owner, recordNotices, {kind, lastDay: addDays(today, 14), loanIds: [loanId]});
 const forfeit: Step = ({owner, loanId}) => act(owner, forfeitLoan, {loanId, note: 'No answer to two notices.'});
-const record =
-  (write: (loan: LoanWork, lastEventId: string) => Promise<unknown>): Step =>
-  ({owner, loanId, file}) =>
-    act(owner, perform, async work => {
-      await write(await workOnLoan(work, loanId), replayLoan(file).steps.at(-1)?.event.id ?? loanId);
-    });
 
 const forfeited = {97: remind, 104: notice('overdue'), 120: notice('auction'), 140: forfeit};
 
@@ -55,14 +51,14 @@ export const STORIES = {
   forfeited,
   sold: {
     ...forfeited,
-    158: record((loan, targetId) =>
-      loan.add('sale', {
-        targetId,
-        amount: roundSum(loan.history.loan.fields.principal * 1.35),
+    158: ({owner, loanId, file}) =>
+      act(owner, sellGoods, {
+        loanId,
+        method: 'cash',
+        amount: roundSum(file.loan.fields.principal * 1.35),
         costs: 300_00,
         buyer: 'Town auction',
       }),
-    ),
   },
   uncollected: {40: pay(owed => owed.settlement)},
   forgiven: {
@@ -71,9 +67,12 @@ export const STORIES = {
   },
   toppedUp: {
     30: payInterest,
-    34: record(loan => loan.add('topUp', {amount: roundSum(loan.state.principal / 10)})),
+    34: ({owner, loanId, file}) =>
+      act(owner, topUpLoan, {loanId, method: 'cash', amount: roundSum(file.loan.fields.principal / 10)}),
   },
-  held: {12: record(loan => loan.add('hold', {authority: 'police', reference: 'Enquiry 114'}))},
-  lostTicket: {20: record(loan => loan.add('lostTicket', {note: 'Declaration signed, and ID checked.'}))},
-  voided: {0: record((loan, targetId) => loan.add('void', {targetId, reason: 'Entered for the wrong customer'}))},
+  held: {12: ({clerk, loanId}) => act(clerk, placeHold, {loanId, authority: 'police', reference: 'Enquiry 114'})},
+  lostTicket: {
+    20: ({clerk, loanId}) => act(clerk, reportLostTicket, {loanId, note: 'Declaration signed, and ID checked.'}),
+  },
+  voided: {0: ({owner, loanId}) => act(owner, voidLoan, {loanId, reason: 'Entered for the wrong customer'})},
 } satisfies Record<string, Story>;
