@@ -12,7 +12,7 @@ import {
 } from '@/features/events/actions';
 import {spreadOver} from '@/features/events/spread';
 import {forfeitLoan, releaseLoan, takePayment} from '@/features/loans/actions';
-import {loanFile, loansByNumber, recordsOfAction} from '@/store';
+import {loanFile, loansByNumber, outlining, recordsOfAction} from '@/store';
 import {testCounters} from '../support/counter';
 
 const openCounter = testCounters();
@@ -107,7 +107,9 @@ describe('one payment over several loans', () => {
     onDay(30);
     const actionId = await act(paySeveralLoans, {customerId, parts, second: {method: 'card', amount: byCard}});
     await device.sync();
-    const numbers = (await recordsOfAction(db, actionId)).map(({fields}) => fields.receiptNo);
+    const records = await recordsOfAction(db, actionId);
+    expect((await outlining(db, records))(records).amount).toBe(900_00);
+    const numbers = records.map(({fields}) => fields.receiptNo);
     expect(new Set(numbers)).toEqual(new Set(['MAIN-R00001']));
     expect(await totals()).toMatchObject({interest: 600_00, recovered: 300_00, cashIn: 900_00 - byCard});
   });

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {releaseLoan} from '@/features/loans/actions';
 import {recordsOfType} from '@/store';
 import {expect, OWNER, test, type Phone} from '../support/browser';
 
@@ -112,4 +113,31 @@ test('odd text and ID photos saved offline reach a second phone, where seeing th
     const reveals = (await recordsOfType(shop.db, 'incident')).filter(({fields}) => fields.kind === 'idRevealed');
     expect(reveals).toMatchObject([{staffId: clerk.staffId, approvedBy: shop.owner.staffId}]);
   }).toPass();
+});
+
+test('namesakes are told apart, a note warns staff, and redeeming is on record', async ({shop, openPhone}) => {
+  await shop.settings({extras: ['customerDetails']});
+  await shop.act(releaseLoan, {loanId: await shop.loan(), method: 'cash'});
+  await shop.customer({phone: '9000000002', relativeName: 'Gopal', place: 'Hosur'});
+  const phone = await openPhone();
+  await phone.open('Customers');
+  await expect(phone.row('Hosur')).toContainText('Gopal');
+  await phone.row('9000000001').click();
+  await expect(phone.text('Redeemed 1 of 1')).toBeVisible();
+
+  await phone.tap('Edit');
+  await phone.field('Parent or spouse').fill('Krishnan');
+  await phone.field('Village or area').fill('Salem');
+  await phone.field('Warning for staff').fill('Ask for ID');
+  const choosing = phone.page.waitForEvent('filechooser');
+  await phone.tap(/Gallery/);
+  await (await choosing).setFiles({name: 'face.png', mimeType: 'image/png', buffer: await phone.page.screenshot()});
+  await expect(phone.button(/^Remove/)).toBeVisible();
+  await phone.tap('Save customer');
+  await phone.row('MAIN-00001').click();
+  await expect(phone.text('Note about this customer').locator('..')).toContainText('Ask for ID');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await expect(phone.row('Salem')).toContainText('Krishnan');
+  await expect(phone.row('Salem').locator('img')).toBeAttached();
 });

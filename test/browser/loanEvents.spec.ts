@@ -94,6 +94,8 @@ test('offline: one item goes home, a top-up is made and voided, interest is waiv
   await other.restart();
   await other.open('Ledger');
   await expectBalances(other, '₹51,800.00', '₹51,800.00');
+  await other.open('Reports');
+  await expectLine(other, 'Interest waived', '₹50.00');
   await shop.device.sync();
   expect((await loanFile(shop.db, loanId))!.items[2].fields.photoKey).not.toBeNull();
 });
@@ -130,6 +132,8 @@ test('one payment over three loans has one receipt, and is voided as one, with a
   await phone.tap('Actions for: Payment of ₹1,100.00');
   await phone.tap('Void this entry');
   await expectLine(phone, 'Cash out', '−₹11,700.00');
+  await phone.tap('Void the entry');
+  await expect(phone.field('Reason')).toBeInViewport();
   await giveReason(phone, 'Notes were fake', 'Void the entry');
   await phone.page.getByRole('dialog', {name: 'Approval needed'}).getByLabel('PIN', {exact: true}).fill(OWNER.pin);
   await expectTexts(phone, 'Voided: Payment of ₹1,100.00', /approved by Lakshmi Rao/);
@@ -164,6 +168,7 @@ test('a wrong loan is voided and entered again, and a wrong release is undone', 
   await expectReceipt(phone, /Anklet/, '₹3,000.00', /MAIN-00003/);
 
   await phone.restart();
+  await phone.airplaneMode(true);
   await phone.find('MAIN-00001');
   await fromMenu(phone, 'Void the last entry');
   await expectLine(phone, 'Status', 'Active');
@@ -177,4 +182,6 @@ test('a wrong loan is voided and entered again, and a wrong release is undone', 
   await other.open('Home');
   await other.find('MAIN-00002');
   await expectTexts(other, 'VOID', 'Entered by mistake, voided on 31 Jan 2027');
+  await fromMenu(other, 'Enter it again');
+  await expect(other.field('Description')).toHaveValue('Anklet');
 });

@@ -24,9 +24,9 @@ export function headingOf({version: {type, fields, deleted}, before}: Step, t: T
     : firstOf(t, `activity.${type}.${fields.kind}`, `activity.made.${type}`, `sync.record.${type}`);
 }
 
-/** Names the record that a step is about, unless that is only the person who did it. */
+/** Names the record that a step is about, unless that is only the person who did it, or a sale's own forfeit. */
 export function aboutOf({version, about}: Step, {t, format}: Reader) {
-  if (!about || about.id === version.staffId || !isRecordType(about.type)) {
+  if (!about || about.id === version.staffId || version.type === 'sale' || !isRecordType(about.type)) {
     return '';
   }
   const {

@@ -9,7 +9,8 @@ export const entryOf = storeQuery('entryOf', ['loans'], async (db: Db, loanId: s
   }
   const together = 'receiptNo' in event.fields ? await recordsOfAction(db, event.actionId) : [];
   const loanIds = together.flatMap(({fields}) => ('receiptNo' in fields ? [fields.loanId] : []));
-  return {event, files: await loanFiles(db, [loanId, ...loanIds])};
+  const files = await loanFiles(db, [loanId, ...loanIds]);
+  return {event, files: files.sort((a, b) => (a.loan.updatedAt < b.loan.updatedAt ? -1 : 1))};
 });
 
 /** A customer's loans that still owe in one branch, earliest due first. */

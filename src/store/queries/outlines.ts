@@ -1,3 +1,4 @@
+import {sum} from '@core/money';
 import {isRecordType, ruleOf, type Change} from '@core/records';
 import {anyOf} from '../bulk';
 import type {Db} from '../tables';
@@ -21,6 +22,12 @@ const textIn = (value: unknown) => (typeof value === 'string' ? value : null);
 const amountIn = ({fields}: Change) => [fields.amount, fields.principal].find(value => typeof value === 'number');
 const loanIdIn = (change: Change) => loanIdOf(change) ?? '';
 
+/** Of the first kind of record that has one. A payment by two methods, or over several loans, is added up. */
+function amountOf(changes: Change[]) {
+  const told = changes.find(change => amountIn(change) !== undefined);
+  return told ? sum(changes.map(change => (change.type === told.type && amountIn(change)) || 0)) : null;
+}
+
 /** Reads the loans that these changes name, and gives a function that outlines any one action among them. */
 export async function outlining(db: Db, changes: Change[]) {
   const rows = await db
@@ -36,7 +43,7 @@ export async function outlining(db: Db, changes: Change[]) {
     const {type, id, actionId, staffId, updatedAt, deleted, fields} = main;
     const loan = loans.get(loanIdIn(main)) ?? null;
     const name = loan?.name ?? textIn(fields.name ?? fields.reason) ?? '';
-    const amount = [main, ...rest].map(amountIn).find(found => found !== undefined) ?? null;
+    const amount = amountOf([main, ...rest]);
     const movesValue = action.some(change => isRecordType(change.type) && ruleOf(change.type).movesValue);
     return {
       type,

@@ -1,5 +1,6 @@
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {field} from '@core/records';
 import {Text} from '../basics/Text';
 import {TextBox} from '../inputs/TextBox';
@@ -24,7 +25,13 @@ function Question({title, message, children, confirmLabel, danger, askReason, bu
   const [reason, setReason] = useState('');
   const [tried, setTried] = useState(false);
   const problem = askReason ? field.requiredText().safeParse(reason).error?.issues[0]?.message : undefined;
-  const confirm = () => (problem ? setTried(true) : onConfirm(reason.trim()));
+  const reasonBox = useRef<TextInput>(null);
+  function askAgain() {
+    setTried(true);
+    // On a long sheet, this also brings the field and its error into sight.
+    reasonBox.current?.focus();
+  }
+  const confirm = () => (problem ? askAgain() : onConfirm(reason.trim()));
   return (
     <Sheet
       title={title}
@@ -36,6 +43,7 @@ function Question({title, message, children, confirmLabel, danger, askReason, bu
       {children}
       {askReason && (
         <TextBox
+          ref={reasonBox}
           label={t('common.reason')}
           value={reason}
           onChangeText={setReason}

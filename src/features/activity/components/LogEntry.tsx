@@ -12,7 +12,7 @@ const MOST_LINES = 4;
 const joined = (parts: unknown[], by = ' · ') => parts.filter(Boolean).join(by);
 
 function toneOf({version: {type, fields, deleted}, before}: Step): Tone {
-  if (deleted || type === 'void' || fields.kind === 'pinLockout') {
+  if (deleted || type === 'void' || type === 'hold' || fields.kind === 'pinLockout') {
     return 'danger';
   }
   if (type === 'incident') {
@@ -38,14 +38,18 @@ export function LogEntry({
   const {staffId, approvedBy, deviceId, updatedAt} = main.version;
   const changes = steps.filter(step => step.before && !step.version.deleted).flatMap(words.differences);
   const otherLoans = new Set(steps.map(step => step.version.fields.loanId).filter(id => id && id !== loan?.id)).size;
-  const {kind, detail} = main.version.fields;
+  const {kind, detail, reference, buyer, reason, note} = main.version.fields;
   const subject = [
     kind === 'revoked' || kind === 'discarded' ? detail : name,
     loan?.number,
     otherLoans > 0 && t('activity.more', {total: otherLoans}),
   ];
   const summary = joined(
-    [action.type !== 'business' && joined(subject), words.about(main), loan && main.version.fields.reason],
+    [
+      action.type !== 'business' && joined(subject),
+      words.about(main),
+      loan && joined([reference, buyer, reason, note]),
+    ],
     '\n',
   );
   const origin = [

@@ -55,6 +55,26 @@ function Running({loan: {figures, movements}}: {loan: LoanView}) {
   );
 }
 
+function Sold({on, amount, surplus}: NonNullable<LoanView['state']['sale']>) {
+  const {t} = useTranslation();
+  const {money} = useFormat();
+  return (
+    <>
+      <Rule />
+      <Breakdown
+        lines={[
+          {label: t('auctions.stock.soldOn', {day: on}), value: money(amount)},
+          {
+            label: t(surplus < 0 ? 'paper.shortfall' : 'paper.surplus'),
+            value: money(Math.abs(surplus)),
+            color: surplus < 0 ? 'danger' : 'text',
+          },
+        ]}
+      />
+    </>
+  );
+}
+
 const LONGEST_LARGE_FIGURE = 15;
 
 export function BalanceCard({loan}: {loan: LoanView}) {
@@ -93,6 +113,7 @@ export function BalanceCard({loan}: {loan: LoanView}) {
         </Inline>
       </Stack>
       {closedOn === null && <Running loan={loan} />}
+      {loan.state.sale && <Sold {...loan.state.sale} />}
     </Card>
   );
 }

@@ -17,6 +17,12 @@ export function useLoanMenu(loan: LoanView): Optional<MenuItem>[] {
   const owing = state.standing === 'open';
   const last = steps.filter(canBeVoided).at(-1);
   return [
+    state.standing === 'void' && {
+      label: t('events.void.enterAgain'),
+      hint: t('events.void.enterAgainHint'),
+      icon: 'file-replace-outline',
+      onPress: () => routes.navigate('NewLoan', {copyOfLoanId: loanId}),
+    },
     owing && {label: t('events.topUp.title'), icon: 'cash-plus', onPress: () => routes.navigate('TopUp', {loanId})},
     owing &&
       figures.interestDue > 0 && {
