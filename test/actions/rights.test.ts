@@ -6,6 +6,8 @@ import {GRANTABLE} from '@core/records';
 import {loanFile} from '@/store';
 import {contentsOf, testCounters} from '../support/counter';
 import {day} from '../support/histories';
+import {importFile} from '../support/importing';
+import {csv} from '../support/registers';
 
 const files = readdirSync('src/features', {recursive: true})
   .filter(file => /\bactions\b.*\.ts$/.test(file))
@@ -40,8 +42,11 @@ async function furnish({act, lend, onDay, entryOf, stateOf, owner, customerId, d
   const sent = await act(actions.sendCash, {toBranchId: owner.branchId, amount: 100}, {...owner, branchId: toBranchId});
   const refusedId = await act(actions.takePayment, {...loans.open, amount: 100});
   await db.updateTable('outbox').set({refusalCode: 'notAllowed'}).where('actionId', '=', refusedId).execute();
+  const {plan, batchId} = await importFile(owner, csv('Name,Phone', 'Tara,9000000004'), day(TODAY));
   return {
     ...loans,
+    plan,
+    batchId,
     customerId,
     cashIn,
     entry,
@@ -103,6 +108,8 @@ const tableFor = shop => [
   ['setMetalRates', 'manageSettings', {gold: 7_000_00, silver: 90_00, loanToValuePct: 80}],
   ['saveTicketSettings', 'manageSettings', {licenceNo: 'L-1'}],
   ['saveWording', 'manageSettings', {kind: 'overdue', language: 'en', text: 'Please come in.'}],
+  ['importRegister', 'moveData', {plan: shop.plan, file: {name: 'list.csv', digest: 'ab'}}],
+  ['undoImport', 'moveData', {batchId: shop.batchId}],
   ['startPairing', 'manageDevices', shop.toBranchId],
   ['revokeDevice', 'manageDevices', {id: newId(), name: 'Counter'}],
   ['signOut', 'manageDevices', null],

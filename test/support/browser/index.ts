@@ -1,8 +1,7 @@
 import {test as base, expect, type BrowserContextOptions} from '@playwright/test';
-import {storageName} from '../../../dev/browser/storage';
-import {openDevice, servicesFor, signIn} from '../../../dev/node';
 import {scratchDatabase} from '../postgres';
 import {startDevProcess, type DevProcess} from './devProcess';
+import {keychainOf} from './keychain';
 import {phoneOn, type Login, type Phone} from './phone';
 import {foundShop, OWNER, startWorld, TIME_ZONE, type SeededShop, type World} from './world';
 
@@ -66,16 +65,7 @@ export const test = base.extend<Fixtures, {dev: DevProcess}>({
 
   openPhone: async ({dev, world, shop, newPhone}, provide) =>
     provide(async ({as = OWNER, pairedTo, locked, ...options} = {}) => {
-      // Signs in from Node, and hands the page that keychain.
-      const twin = await openDevice(servicesFor(world));
-      if (pairedTo) {
-        await twin.account.pair((await shop.device.shop.server.createPairing(pairedTo)).qrText);
-      } else {
-        await signIn(twin, world, shop.email);
-      }
-      const name = `${storageName((await dev.state()).dataId, 'test')}.secrets.session`;
-      const localStorage = [{name, value: (await twin.services.secrets.getItem('session'))!}];
-      await twin.close();
+      const localStorage = [await keychainOf(dev, world, shop, pairedTo)];
       const phone = await newPhone({
         ...options,
         storageState: {cookies: [], origins: [{origin: dev.origin, localStorage}]},

@@ -10,7 +10,7 @@ import {RunStep} from '../components/RunStep';
 import {Working} from '../components/Working';
 import {useImport} from '../importing/useImport';
 
-const STEPS = ['file', 'columns', 'preview', 'import'] as const;
+const STEPS = ['file', 'columns', 'preview'] as const;
 const STEP_AT = {file: 0, columns: 1, questions: 2, preview: 2, running: 3, stopped: 3, finished: 3};
 
 export function ImportScreen({navigation}: ScreenProps<'Import'>) {
@@ -18,7 +18,7 @@ export function ImportScreen({navigation}: ScreenProps<'Import'>) {
   const flow = useImport();
   const {stage} = flow;
   const step = STEP_AT[stage.at];
-  const canStepBack = step > 0 && STEPS[step] !== 'import' && !flow.read.busy;
+  const canStepBack = step > 0 && step < STEPS.length && !flow.read.busy;
 
   function backTo(earlier: number) {
     if (stage.at !== 'file') {
@@ -37,7 +37,7 @@ export function ImportScreen({navigation}: ScreenProps<'Import'>) {
   const frame: PageProps = {
     title: t('moving.import.title'),
     subtitle: stage.file?.name,
-    top: (
+    top: step < STEPS.length && (
       <StepBar
         steps={STEPS.map(name => t(`moving.step.${name}`))}
         current={step}
