@@ -65,7 +65,7 @@ function closeAsBrought(book: Book, loanId: string, standing: 'released' | 'forf
   Object.assign(state, nothingOwed(), {standing, closedOn: date, lastEventOn: date});
 }
 
-export function openBook(loan: ShopRecord<'loan'>): Book {
+export function openBook(loan: ShopRecord<'loan'>, upTo?: Day): Book {
   const {id, fields} = loan;
   const book = blankBook(loan);
   const {state} = book;
@@ -74,7 +74,7 @@ export function openBook(loan: ShopRecord<'loan'>): Book {
     post(book, id, 'broughtIn', {broughtIn: state.principal, opened: 1});
   }
   const closed = fields.broughtForward?.closed;
-  if (closed) {
+  if (closed && closed.on <= (upTo ?? closed.on)) {
     closeAsBrought(book, id, closed.as, laterOf(closed.on, state.startDate));
   }
 

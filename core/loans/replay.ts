@@ -10,6 +10,7 @@ import {followDueDate} from './dueSpells';
 import {interestDueOn} from './interest';
 import {applyPayment, applyRenewal, applyTopUp, applyWaiver} from './lending';
 import {inReplayOrder, type Dated} from './order';
+import {stateAtStart} from './terms';
 import type {DueSpell, LoanHistory, LoanReplay, LoanStep} from './types';
 import {reversal, voidsInForce} from './voids';
 
@@ -106,12 +107,17 @@ export function replayLoan(
   {loan, events}: Pick<LoanHistory, 'loan' | 'events'> & Partial<LoanHistory>,
   upTo?: Day,
 ): LoanReplay {
-  let book = openBook(loan);
+  let book = openBook(loan, upTo);
   const movements = [...book.movements];
   const steps: Steps = new Map();
   const dueSpells: DueSpell[] = [];
-  followDueDate(dueSpells, book.state, book.state.startDate);
-  const timeline = inReplayOrder(events, book.state.startDate).filter(({day}) => upTo === undefined || day <= upTo);
+  const {startDate, closedOn} = book.state;
+  if (closedOn !== null) {
+    // It was imported after it had ended, and was open until then.
+    followDueDate(dueSpells, stateAtStart(loan.fields), startDate);
+  }
+  followDueDate(dueSpells, book.state, closedOn ?? startDate);
+  const timeline = inReplayOrder(events, startDate).filter(({day}) => upTo === undefined || day <= upTo);
 
   timeline.forEach((dated, position) => {
     const booked = book.movements;

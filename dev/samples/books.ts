@@ -9,7 +9,8 @@ import {savedAudit} from '@/features/reports/safe/queries';
 import {auditReport} from '@/features/reports/safe/report';
 import {summaryDocument} from '@/features/reports/summary';
 import {reportDocument} from '@/features/reports/table';
-import type {Shift} from '@/session';
+import {perform, type Shift} from '@/session';
+import {latestMetalRates} from '@/store';
 import {sampleOrder, type Sample, type SampleList} from './sample';
 
 const dashed = (name: string) => name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
@@ -29,9 +30,19 @@ async function auditSafe(owner: Shift) {
   return savedAudit(db, await finishAudit(owner, owner.shop.services.crypto.uuid()));
 }
 
+/** Brings some debts near the value of their goods. */
+async function letGoldFall(owner: Shift) {
+  await perform(owner, owner.shop.services.crypto.uuid(), async work => {
+    for (const {fields} of await latestMetalRates(work.db, 1)) {
+      work.put('metalRate', {...fields, date: work.today, gold: Math.round(fields.gold * 0.75)});
+    }
+  });
+}
+
 export const bookSamples: SampleList = async (owner, today) => {
   const {db} = owner.shop.store;
   const audit = await auditSafe(owner);
+  await letGoldFall(owner);
   const samples: Sample[] = [];
   for (const language of LANGUAGES) {
     const order = await sampleOrder(owner, language);

@@ -1,5 +1,5 @@
 // The one table layout that every report and book is written in.
-import {money, present, type Cell, type PaperDocument, type Section, type Stationery, type Table} from '@/documents';
+import {money, present, type Block, type Cell, type PaperDocument, type Stationery, type Table} from '@/documents';
 import type {Translate} from '@/i18n';
 import type words from '@/i18n/en/books.json';
 import type {Optional} from '@/lib/present';
@@ -56,6 +56,14 @@ export function tableOfCells<Row>(t: Translate, layout: Layout<Row>, rows: Cell[
 export const table = <Row>(t: Translate, rows: readonly Row[], layout: Layout<NoInfer<Row>>) =>
   tableOfCells(t, layout, cellsOf(layout, rows));
 
+/** On a phone, the last row of a long table is far away. */
+export function withTotalsAbove(long: Table): Block[] {
+  const figures = long.columns.map(({title}, at) => ({label: title, value: long.totals?.[at] ?? null}));
+  return long.totals
+    ? [{kind: 'figures', figures: figures.slice(1).filter(({value}) => value !== null)}, long]
+    : [long];
+}
+
 export interface Cover {
   title: string;
   /** The days and the branches that it speaks of, in words. */
@@ -66,7 +74,7 @@ export interface Cover {
 export function reportDocument(
   {style, letterhead}: Stationery,
   {title, when, where}: Cover,
-  blocks: Section['blocks'],
+  blocks: Block[],
 ): PaperDocument {
   const name = `${title} ${when.replace(' – ', ' ')} ${where}`;
   return {name, style, sections: [{letterhead, title, lines: present([when, where]), blocks}]};

@@ -32,16 +32,15 @@ export const incomeAndExpenses: Book = {
   async read(reading) {
     const {db, t, format} = reading;
     const entries = await manualEntries(reading);
-    const counts = await countDifferences(reading);
+    const differences = (await countDifferences(reading)).map(count => count.difference);
     const ofKind = (kind: EntryKind) => entries.filter(entry => entry.entryKind === kind);
 
     async function account({from, to}: Period) {
       const within = ({day}: {day: string}) => day >= from && day <= to;
       const moved = await totalsBetween(db, reading.branchIds, from, to);
-      const short = 0 - sum(counts.filter(within).map(count => count.difference));
       const income = moved.interest + moved.fees + moved.saleInterest + moved.saleResult;
-      const expenses = moved.closedShort + short - netOf(ofKind('expense').filter(within));
-      return {...moved, from, short, income, expenses};
+      const expenses = moved.closedShort - netOf(ofKind('expense').filter(within));
+      return {...moved, from, income, expenses};
     }
     const year = await account(reading);
     const months = await oneByOne(reading, splitInto('month', reading), async month => [await account(month)]);
@@ -57,6 +56,9 @@ export const incomeAndExpenses: Book = {
       ifAny(t('ledger.entryKind.capital'), netOf(ofKind('capital'))),
       ifAny(t('ledger.entryKind.drawings'), -netOf(ofKind('drawings'))),
       ifAny(t('reports.figure.waived'), year.waived),
+      // A difference is as often an entry that is missing or misdated as it is money lost or gained.
+      ifAny(t('books.countedShort'), -sum(differences.filter(difference => difference < 0))),
+      ifAny(t('books.countedOver'), sum(differences.filter(difference => difference > 0))),
     ];
 
     return [
@@ -71,7 +73,6 @@ export const incomeAndExpenses: Book = {
       rows(t('books.column.expenses'), [
         ...heads.map(({head, spent}) => ifAny(head, spent)),
         ifAny(t('books.incomeAndExpenses.closedShort'), year.closedShort),
-        ifAny(t(year.short > 0 ? 'books.countedShort' : 'books.countedOver'), year.short),
         {label: t('books.incomeAndExpenses.allExpenses'), value: money(year.expenses), strong: true},
       ]),
       table(t, months, {

@@ -3,7 +3,7 @@ import {daysBetween} from '@core/dates';
 import {rateOn} from '@core/loans';
 import {sum} from '@core/money';
 import {day, percent} from '@/documents';
-import {amount, column, summed, table} from '../table';
+import {amount, column, summed, table, withTotalsAbove} from '../table';
 import {openLoans, perhapsOpenIds, type OpenLoan} from './loansAsOn';
 import {inSlices, longTable, mustFit, type Book} from './reading';
 
@@ -19,21 +19,22 @@ export const outstanding: Book = {
   asks: 'day',
   opensOn: 'today',
   size: 'a4Landscape',
-  read: async reading => [
-    await longTable(reading, await perhapsOpenIds(reading), openLoans, {
-      empty: reading.t('books.noOpenLoans'),
-      columns: [
-        column('loanNo', loan => loan.number),
-        column('customer', loan => loan.customerName),
-        column('date', loan => day(loan.state.startDate)),
-        column('dueDate', loan => day(loan.dueDate)),
-        column('paidUntil', loan => day(loan.interestPaidUntil)),
-        column('status', loan => reading.t(`loans.status.${loan.status}`)),
-        column('rate', loan => percent(rateOn(loan.state, reading.to))),
-        ...DEBT_COLUMNS,
-      ],
-    }),
-  ],
+  read: async reading =>
+    withTotalsAbove(
+      await longTable(reading, await perhapsOpenIds(reading), openLoans, {
+        empty: reading.t('books.noOpenLoans'),
+        columns: [
+          column('loanNo', loan => loan.number),
+          column('customer', loan => loan.customerName),
+          column('date', loan => day(loan.state.startDate)),
+          column('dueDate', loan => day(loan.dueDate)),
+          column('paidUntil', loan => day(loan.interestPaidUntil)),
+          column('status', loan => reading.t(`loans.status.${loan.status}`)),
+          column('rate', loan => percent(rateOn(loan.state, reading.to))),
+          ...DEBT_COLUMNS,
+        ],
+      }),
+    ),
 };
 
 /** Days past the due date, both ends included. */

@@ -7,7 +7,7 @@ import {day, grams, percent, present} from '@/documents';
 import {maskId} from '@/lib/maskId';
 import {findRecords, loanFiles} from '@/store';
 import {loansMadeIn, loansStartedIn} from '../queries';
-import {amount, column, summed} from '../table';
+import {amount, column, summed, withTotalsAbove} from '../table';
 import {idsByStart, summariesOf} from './loansAsOn';
 import {footnote, longTable, type Book, type Reading} from './reading';
 
@@ -41,8 +41,8 @@ async function pledges(reading: Reading, ids: string[]) {
       terms: file.loan.fields,
       pawner: present([summary.customerName, customer?.relativeName && `(${customer.relativeName})`]).join(' '),
       address: present([customer?.address.trim(), customer?.place]).join(', '),
-      identity: present([customer?.idType, idsShown ? idNumber : maskId(idNumber)]).join(' '),
-      articles: file.items.map(item => article(reading, item)).join('; '),
+      identity: present([customer?.idType, idsShown ? idNumber : maskId(idNumber)]).join('\n'),
+      articles: file.items.map(item => article(reading, item)).join('\n'),
       weightG: milligrams > 0 ? milligrams / 1000 : null,
       value: sum(file.items.map(({fields}) => fields.appraisedValue)),
     };
@@ -69,36 +69,38 @@ export const pledgeRegister: Book = {
   size: 'a4Landscape',
   hasIdNumbers: true,
   read: async reading => [
-    await longTable(reading, await idsByStart(loansStartedIn(reading.db, reading)), pledges, {
-      columns: [
-        column('loanNo', one => (one.oldNo ? `${one.number} (${one.oldNo})` : one.number)),
-        column('date', one => day(one.startDate)),
-        column('nameAndAddress', one => present([one.pawner, one.address]).join(', ')),
-        column('identity', one => one.identity),
-        column('articles', one => one.articles),
-        summed('grossWeight', one => grams(unlessVoid(({weightG}) => weightG)(one))),
-        amount(
-          'value',
-          unlessVoid(one => one.value),
-        ),
-        amount(
-          'principal',
-          unlessVoid(one => one.lent),
-        ),
-        column('rate', one => percent(one.terms.ratePct)),
-        column('dueDate', one => day(one.state.dueDate)),
-        amount(
-          'interestCollected',
-          unlessVoid(one => totalOf(one.movements).interest),
-        ),
-        amount(
-          'recovered',
-          unlessVoid(one => totalOf(one.movements).recovered),
-        ),
-        column('status', one => outcome(reading, one)),
-        column('closedOn', one => day(one.state.closedOn)),
-      ],
-    }),
+    ...withTotalsAbove(
+      await longTable(reading, await idsByStart(loansStartedIn(reading.db, reading)), pledges, {
+        columns: [
+          column('loanNo', one => (one.oldNo ? `${one.number}\n(${one.oldNo})` : one.number)),
+          column('date', one => day(one.startDate)),
+          column('nameAndAddress', one => present([one.pawner, one.address]).join('\n')),
+          column('identity', one => one.identity),
+          column('articles', one => one.articles),
+          summed('grossWeight', one => grams(unlessVoid(({weightG}) => weightG)(one))),
+          amount(
+            'value',
+            unlessVoid(one => one.value),
+          ),
+          amount(
+            'principal',
+            unlessVoid(one => one.lent),
+          ),
+          column('rate', one => percent(one.terms.ratePct)),
+          column('dueDate', one => day(one.state.dueDate)),
+          amount(
+            'interestCollected',
+            unlessVoid(one => totalOf(one.movements).interest),
+          ),
+          amount(
+            'recovered',
+            unlessVoid(one => totalOf(one.movements).recovered),
+          ),
+          column('status', one => outcome(reading, one)),
+          column('closedOn', one => day(one.state.closedOn)),
+        ],
+      }),
+    ),
     footnote(reading.t('books.pledgeRegister.note', {day: reading.to})),
   ],
 };

@@ -10,6 +10,7 @@ export async function auditReport(
   {fields, staffId, updatedAt}: ShopRecord<'safeAudit'>,
 ): Promise<Block[]> {
   const {t, format} = reading;
+  const timeZone = reading.branches.find(({id}) => id === fields.branchId)?.fields.timeZone;
   const {expected, missing, unexpected} = fields;
   const list = (name: 'missing' | 'unexpected') =>
     longTable<LoanSummary>(reading, fields[name], ({db}, ids) => summariesOf(db, ids), {
@@ -36,7 +37,9 @@ export async function auditReport(
     },
     await list('missing'),
     await list('unexpected'),
-    footnote(t('books.safe.finishedBy', {name: personName(reading, staffId), time: format.dayAndTime(updatedAt)})),
+    footnote(
+      t('books.safe.finishedBy', {name: personName(reading, staffId), time: format.dayAndTime(updatedAt, timeZone)}),
+    ),
     {kind: 'signatures', labels: [t('books.safe.checkedBy'), t('books.safe.witness')]},
   ];
 }
