@@ -24,6 +24,8 @@ const setClock = errorOf => (world, phone) => {
 };
 
 async function connectAgain(world, phones) {
+  // The owner's phone makes the pairing codes, and would wait for ever on a refresh that is still travelling.
+  await world.network.cutOff(world.phones[0]);
   for (const phone of phones) {
     await world.network.cutOff(phone);
     await world.network.inCalm(() => connect(world, phone));

@@ -127,6 +127,23 @@ async function quieten(world) {
   await syncAll(phones);
 }
 
+/** A deadlock is a breach too, and must not hold up the seeds after it. */
+function unlessStuck(world, stage) {
+  return new Promise((resolve, reject) => {
+    let reached = world.time;
+    const watch = setInterval(() => {
+      if (world.time === reached) {
+        clearInterval(watch);
+        reject(new Error('Nothing has moved for two minutes'));
+      }
+      reached = world.time;
+    }, 120_000);
+    stage(world)
+      .then(resolve, reject)
+      .finally(() => clearInterval(watch));
+  });
+}
+
 /** Runs seeds one after another, on two servers and a database of their own. */
 export async function openSimulation() {
   const scratch = await scratchDatabase();
@@ -149,9 +166,9 @@ export async function openSimulation() {
     Object.assign(world, {network: simulatedNetwork(world), countFault: name => count(faults, name)});
     try {
       await setUp(world);
-      await trade(world);
+      await unlessStuck(world, trade);
       world.saved.forEach(deed => count(actions, deed.move) && deed.records.forEach(({type}) => count(types, type)));
-      await quieten(world);
+      await unlessStuck(world, quieten);
       for await (const breach of audit(world)) {
         world.breaches.push(breach);
       }
