@@ -49,6 +49,8 @@ export const databases: Databases = {
       await connection.execute('PRAGMA synchronous = FULL');
       // Apple's plain fsync returns before the storage has the data.
       await connection.execute('PRAGMA fullfsync = ON');
+      // 16 MB, as in the browser's build. A page that has left the cache must be decrypted again.
+      await connection.execute('PRAGMA cache_size = -16384');
     } catch (error) {
       connection.close();
       throw error;

@@ -1,7 +1,7 @@
 export * from './conditions';
 export {spanOf, type Span} from './counting';
 export * from './figures';
-export {interestDueOn, rateOn} from './interest';
+export {ACCRUAL_FIELDS, interestDueOn, rateOn, type Accrual} from './interest';
 export {madeAtOf} from './order';
 export * from './quote';
 export * from './replay';

@@ -4,6 +4,22 @@ import {divideRounded, rateUnits, WHOLE_RATE, type Money} from '../money/exact';
 import {MONTH_TICKS, ticksCharged} from './counting';
 import type {Charge, LoanState} from './types';
 
+/** All of a loan's state that its interest depends on. */
+export const ACCRUAL_FIELDS = [
+  'standing',
+  'principal',
+  'carried',
+  'ratePct',
+  'comingSteps',
+  'startDate',
+  'fixedOn',
+  'lastEventOn',
+  'counting',
+  'blockDays',
+  'minimumDays',
+] as const;
+export type Accrual = Pick<LoanState, (typeof ACCRUAL_FIELDS)[number]>;
+
 const DIVISOR = WHOLE_RATE * MONTH_TICKS;
 
 export function interestFor(principal: Money, ratePct: number, ticks: number): Money {
@@ -14,7 +30,7 @@ export function interestFor(principal: Money, ratePct: number, ticks: number): M
     : divideRounded(BigInt(principal) * BigInt(rateUnits(ratePct)) * BigInt(ticks), BigInt(DIVISOR));
 }
 
-function periodOf(state: LoanState, fixedOn: Day | null, day: Day, ratePct: number): Charge {
+function periodOf(state: Accrual, fixedOn: Day | null, day: Day, ratePct: number): Charge {
   const {principal} = state;
   const from = fixedOn ?? state.startDate;
   const to = laterOf(day, from);
@@ -23,7 +39,7 @@ function periodOf(state: LoanState, fixedOn: Day | null, day: Day, ratePct: numb
 }
 
 /** What has been charged from the last fixing to a day: one period, and one more for each rate step on the way. */
-export function runningCharges(state: LoanState, day: Day): Charge[] {
+export function runningCharges(state: Accrual, day: Day): Charge[] {
   const charges: Charge[] = [];
   let {fixedOn, ratePct} = state;
   for (const step of state.comingSteps) {
@@ -39,7 +55,7 @@ export function runningCharges(state: LoanState, day: Day): Charge[] {
 }
 
 /** A day before the loan's last event counts as that day, just as a new event would be dated. */
-export function interestDueOn(state: LoanState, day: Day): Money {
+export function interestDueOn(state: Accrual, day: Day): Money {
   if (state.standing !== 'open') {
     return 0;
   }
@@ -49,5 +65,5 @@ export function interestDueOn(state: LoanState, day: Day): Money {
 }
 
 /** The monthly rate that runs from this day on. */
-export const rateOn = (state: LoanState, day: Day) =>
+export const rateOn = (state: Accrual, day: Day) =>
   state.comingSteps.reduce((rate, step) => (step.on <= day ? step.ratePct : rate), state.ratePct);

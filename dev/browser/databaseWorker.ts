@@ -35,6 +35,9 @@ async function openPool(directory: string) {
   return sqlite.installOpfsSAHPoolVfs({directory});
 }
 
+// A browser has no shared memory for the log's index, and an exclusive lock needs none.
+const AS_ON_A_PHONE = 'pragma locking_mode = exclusive; pragma journal_mode = wal; pragma synchronous = full';
+
 const opening = openPool(self.name);
 const connections = new Map<string, Database>();
 
@@ -43,7 +46,7 @@ async function run(request: DatabaseRequest) {
   switch (request.job) {
     case 'open':
       connections.get(request.name)?.close();
-      connections.set(request.name, new pool.OpfsSAHPoolDb(`/${request.name}`));
+      connections.set(request.name, new pool.OpfsSAHPoolDb(`/${request.name}`).exec(AS_ON_A_PHONE));
       return [];
     case 'execute': {
       const connection = connections.get(request.name);

@@ -47,6 +47,8 @@ export interface LoanRow {
   place: string;
   /** `LoanState` as JSON. */
   state: string;
+  /** The values of `ACCRUAL_FIELDS` as JSON, until the loan closes. Home reads these of every open loan. */
+  accrual: string | null;
 }
 
 export interface MovementRow extends Omit<Movement, 'kind'> {

@@ -1,16 +1,18 @@
+import type {ExpressionBuilder} from 'kysely';
 import {addDays, type Day} from '@core/dates';
 import type {Fields} from '@core/records';
 import {
+  countCustomers,
   dayBalance,
   DUE_SOON_DAYS,
   openLoanTotals,
   overdueBefore,
-  selectCustomers,
   selectLoans,
   storeQuery,
   toSummary,
   type Db,
   type Page,
+  type Tables,
 } from '@/store';
 
 export const DUE_FILTERS = ['all', 'overdue', 'inGrace', 'soon'] as const;
@@ -26,19 +28,18 @@ export function dueSpans(today: Day, {graceDays, reminderLeadDays}: Schedule): R
   return {all: ['', horizon], overdue: ['', late], inGrace: [late, today], soon: [today, horizon]};
 }
 
-const dueIn = (db: Db, branchId: string, [from, before]: Span) =>
-  selectLoans(db)
-    .where('loans.branchId', '=', branchId)
-    .where('loans.standing', '=', 'open')
-    .where('loans.dueDate', '>=', from)
-    .where('loans.dueDate', '<', before);
+const dueIn =
+  (branchId: string, [from, before]: Span) =>
+  (is: ExpressionBuilder<Tables, 'loans'>) =>
+    is.and([is.and({branchId, standing: 'open'}), is('dueDate', '>=', from), is('dueDate', '<', before)]);
 
 /** Longest overdue first. */
 export const dueLoans = storeQuery(
   'dueLoans',
   ['loans', 'customers'],
   async (db: Db, branchId: string, span: Span, page: Page) => {
-    const rows = await dueIn(db, branchId, span)
+    const rows = await selectLoans(db)
+      .where(dueIn(branchId, span))
       .orderBy('loans.dueDate')
       .orderBy('loans.number')
       .limit(page.limit)
@@ -51,22 +52,24 @@ export const dueLoans = storeQuery(
 export const dueCounts = storeQuery(
   'dueCounts',
   ['loans'],
-  async (db: Db, branchId: string, spans: Record<DueFilter, Span>) => {
-    const counts: Partial<Record<DueFilter, number>> = {};
-    for (const filter of DUE_FILTERS) {
-      const counting = dueIn(db, branchId, spans[filter]).clearSelect().select(db.fn.countAll<number>().as('count'));
-      counts[filter] = (await counting.executeTakeFirstOrThrow()).count;
-    }
-    return counts;
+  (db: Db, branchId: string, spans: Record<DueFilter, Span>) => {
+    const counted = db.selectFrom('loans').select(db.fn.countAll<number>().as('count'));
+    const counts = DUE_FILTERS.map(filter =>
+      counted.where(dueIn(branchId, spans[filter])).$asScalar().$notNull().as(filter),
+    );
+    return db.selectNoFrom(counts).executeTakeFirstOrThrow();
   },
 );
 
 export const homeFigures = storeQuery(
   'homeFigures',
   [...openLoanTotals.reads, ...dayBalance.reads, 'customers'],
-  async (db: Db, branchId: string, today: Day, graceDays: number) => ({
-    loans: await openLoanTotals(db, [branchId], today, graceDays),
-    drawer: await dayBalance(db, branchId, today),
-    customers: (await selectCustomers(db).select(db.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count,
-  }),
+  async (db: Db, branchId: string, today: Day, graceDays: number) => {
+    const [drawer, customers, loans] = await Promise.all([
+      dayBalance(db, branchId, today),
+      countCustomers(db),
+      openLoanTotals(db, [branchId], today, graceDays),
+    ]);
+    return {drawer, customers, loans};
+  },
 );

@@ -46,7 +46,7 @@ export function CustomerRow({customer, onPress}: {customer: CustomerCard; onPres
         <Icon name="chevron-right" color="muted" />
       </Inline>
       {open.slice(0, LOANS_SHOWN).map(loan => (
-        <Inline key={loan.id} style={styles.loan}>
+        <Inline key={loan.number} style={styles.loan}>
           <Inline grow wrap style={styles.figures}>
             <Text variant="label" tabular>
               {loan.needsUpdate ? t('loans.row.needsUpdate') : money(loan.principal)}

@@ -2,13 +2,16 @@ import {anyOf, findRecords, groupBy, searchCustomers, storeQuery, type Db, type 
 
 /** Customers as a list shows them: each with their loans in these branches, soonest due first. */
 export async function cardsOf(db: Db, ids: string[], branchIds: string[]) {
-  const records = new Map((await findRecords(db, 'customer', ids)).map(record => [record.id, record.fields]));
-  const loans = await db
-    .selectFrom('loans')
-    .select(['id', 'customerId', 'branchId', 'number', 'principal', 'standing', 'dueDate', 'needsUpdate'])
-    .where('customerId', 'in', anyOf(ids))
-    .orderBy('dueDate')
-    .execute();
+  const [customers, loans] = await Promise.all([
+    findRecords(db, 'customer', ids),
+    db
+      .selectFrom('loans')
+      .select(['customerId', 'branchId', 'number', 'principal', 'standing', 'dueDate', 'needsUpdate'])
+      .where('customerId', 'in', anyOf(ids))
+      .orderBy('dueDate')
+      .execute(),
+  ]);
+  const records = new Map(customers.map(record => [record.id, record.fields]));
   const visible = loans.filter(loan => loan.standing !== 'void' && branchIds.includes(loan.branchId));
   const byCustomer = groupBy(visible, loan => loan.customerId);
   return ids.flatMap(id => {
@@ -24,7 +27,7 @@ export const customerCards = storeQuery(
   ['customers', 'loans'],
   async (db: Db, typed: string, branchIds: string[], page: Page) => {
     const ids = (await searchCustomers(db, typed, page)).map(row => row.id);
-    return cardsOf(db, ids, branchIds);
+    return ids.length > 0 ? cardsOf(db, ids, branchIds) : [];
   },
 );
 

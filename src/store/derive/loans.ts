@@ -1,4 +1,4 @@
-import {replayLoan} from '@core/loans';
+import {ACCRUAL_FIELDS, replayLoan} from '@core/loans';
 import {countOf} from '@core/numbers';
 import {isFromNewerRelease} from '@core/records';
 import {anyOf, putRows} from '../bulk';
@@ -43,6 +43,7 @@ function summarise(file: LoanFile, holderId: string): Derived {
       packetNo: packet?.fields.packetNo ?? '',
       place: packet?.fields.place ?? '',
       state: JSON.stringify(state),
+      accrual: state.closedOn === null ? JSON.stringify(ACCRUAL_FIELDS.map(name => state[name])) : null,
     },
     spells: dueSpells
       .filter(({since, until, dueDate}) => until > since && until > dueDate)

@@ -56,23 +56,27 @@ export const dayBalance = storeQuery(
   'dayBalance',
   ['dayTotals', 'branch', 'dayClose'],
   async (db: Db, branchId: string, day: Day) => {
-    const branch = (await findRecord(db, 'branch', branchId))?.fields;
+    const yesterday = addDays(day, -1);
+    const [record, count, latest] = await Promise.all([
+      findRecord(db, 'branch', branchId),
+      lastCloseUpTo(db, branchId, yesterday),
+      lastCloseUpTo(db, branchId, day),
+    ]);
+    const branch = record?.fields;
     const firstDay = branch?.firstLedgerDay ?? EARLIEST_DAY;
     if (!branch || day < firstDay) {
       return {opening: 0, cashIn: 0, cashOut: 0, closing: 0, close: null, entriesFrom: addDays(day, 1)};
     }
-    const yesterday = addDays(day, -1);
     // Cash dated before the ledger began, as by a slow clock, counts on its first day.
     const entriesFrom = day === firstDay ? EARLIEST_DAY : day;
-    let opening = branch.openingCashFirstDay;
-    if (day > firstDay) {
-      const count = await lastCloseUpTo(db, branchId, yesterday);
-      const counted = count && count.day >= firstDay ? count : null;
-      const since = await totalsBetween(db, [branchId], counted ? addDays(counted.day, 1) : EARLIEST_DAY, yesterday);
-      opening = (counted?.record.fields.counted ?? opening) + since.cashIn - since.cashOut;
-    }
-    const {cashIn, cashOut} = await totalsBetween(db, [branchId], entriesFrom, day);
-    const latest = await lastCloseUpTo(db, branchId, day);
+    const counted = count && count.day >= firstDay ? count : null;
+    const [since, {cashIn, cashOut}] = await Promise.all([
+      day > firstDay
+        ? totalsBetween(db, [branchId], counted ? addDays(counted.day, 1) : EARLIEST_DAY, yesterday)
+        : {cashIn: 0, cashOut: 0},
+      totalsBetween(db, [branchId], entriesFrom, day),
+    ]);
+    const opening = (counted?.record.fields.counted ?? branch.openingCashFirstDay) + since.cashIn - since.cashOut;
     const close = latest?.day === day ? latest.record : null;
     return {opening, cashIn, cashOut, closing: opening + cashIn - cashOut, close, entriesFrom};
   },

@@ -3,10 +3,21 @@ import {phoneKey} from '@core/phone';
 import {storeQuery, type Page} from '../query';
 import {compact, fold} from '../searchKeys';
 import type {Db} from '../tables';
-import {findRecord} from './records';
+import {recordNamedBy} from './records';
 
 /** Customers in their own right: those merged into another are left out. */
 export const selectCustomers = (db: Db) => db.selectFrom('customers').whereRef('holderId', '=', 'id');
+
+/** All of them less the merged ones, since both counts come from an index. */
+export async function countCustomers(db: Db) {
+  const {count} = await db
+    .selectFrom('customers')
+    .select(sql<number>`(select count(*) from customers) - count(*)`.as('count'))
+    .where('mergedInto', 'is not', null)
+    .whereRef('holderId', '!=', 'id')
+    .executeTakeFirstOrThrow();
+  return count;
+}
 
 const MOST_SEARCH_WORDS = 8;
 
@@ -18,7 +29,7 @@ export const searchCustomers = storeQuery('searchCustomers', ['customers'], (db:
   const bare = (word: string) => compact(word).replace(/^0+(?=\d{4})/, '') || word;
   return selectCustomers(db)
     .selectAll()
-    .where(({and, or}) => and(words.map(word => or([holds(word), holds(bare(word))]))))
+    .where(({and, or}) => and(words.map(word => or([...new Set([word, bare(word)])].map(holds)))))
     .orderBy('sortName')
     .orderBy('searchText')
     .limit(page.limit)
@@ -33,7 +44,6 @@ export async function customersWithPhone(db: Db, phone: string, country: string)
 }
 
 /** The customer with this id, or the one that they were merged into. */
-export const findCustomer = storeQuery('findCustomer', ['customers'], async (db: Db, customerId: string) => {
-  const row = await db.selectFrom('customers').select('holderId').where('id', '=', customerId).executeTakeFirst();
-  return row ? findRecord(db, 'customer', row.holderId) : null;
-});
+export const findCustomer = storeQuery('findCustomer', ['customers'], (db: Db, customerId: string) =>
+  recordNamedBy<'customer'>(db, sql`(select holderId from customers where id = ${customerId})`),
+);

@@ -1,5 +1,6 @@
+import {sql, type RawBuilder} from 'kysely';
 import {addDays, type Day} from '@core/dates';
-import {interestDueOn, type LoanState} from '@core/loans';
+import {ACCRUAL_FIELDS, interestDueOn, type Accrual, type LoanState} from '@core/loans';
 import {isEventType, isNewer, type LoanEvent, type ShopRecord} from '@core/records';
 import {anyOf, groupBy} from '../bulk';
 import {storeQuery} from '../query';
@@ -120,29 +121,36 @@ export const overdueBefore = (today: Day, graceDays: number) => addDays(today, -
 
 export const DUE_SOON_DAYS = 7;
 
+function toAccrual(values: unknown[]) {
+  const accrual: Record<string, unknown> = {};
+  ACCRUAL_FIELDS.forEach((name, at) => (accrual[name] = values[at]));
+  return accrual as Accrual;
+}
+
 /** Today's totals over the open loans of these branches. */
 export const openLoanTotals = storeQuery(
   'openLoanTotals',
   ['loans'],
   async (db: Db, branchIds: string[], today: Day, graceDays: number) => {
-    const rows = await db
+    const countDue = (when: RawBuilder<unknown>) => sql<number>`count(*) filter (where standing = 'open' and ${when})`;
+    // One text from one index: thousands of rows would take far longer to cross from SQLite than to work out.
+    const {accruals, needsUpdate, ...counts} = await db
       .selectFrom('loans')
-      .select(['state', 'needsUpdate'])
+      .select([
+        db.fn.countAll<number>().as('active'),
+        countDue(sql`dueDate < ${overdueBefore(today, graceDays)}`).as('overdue'),
+        countDue(sql`dueDate between ${today} and ${addDays(today, DUE_SOON_DAYS)}`).as('dueSoon'),
+        db.fn.max('needsUpdate').as('needsUpdate'),
+        sql<string | null>`group_concat(accrual)`.as('accruals'),
+      ])
       .where('branchId', 'in', anyOf(branchIds))
-      .where('standing', 'in', ['open', 'paid'])
-      .execute();
-    const lateBefore = overdueBefore(today, graceDays);
-    const soonUntil = addDays(today, DUE_SOON_DAYS);
-    const totals = {active: rows.length, principal: 0, interestDue: 0, overdue: 0, dueSoon: 0, needsUpdate: false};
-    for (const row of rows) {
-      const state: LoanState = JSON.parse(row.state);
-      totals.principal += state.principal;
-      totals.interestDue += interestDueOn(state, today);
-      totals.needsUpdate ||= row.needsUpdate === 1;
-      if (state.standing === 'open') {
-        totals.overdue += Number(state.dueDate < lateBefore);
-        totals.dueSoon += Number(state.dueDate >= today && state.dueDate <= soonUntil);
-      }
+      .where('accrual', 'is not', null)
+      .executeTakeFirstOrThrow();
+    const totals = {...counts, principal: 0, interestDue: 0, needsUpdate: needsUpdate === 1};
+    for (const values of JSON.parse(`[${accruals ?? ''}]`)) {
+      const accrual = toAccrual(values);
+      totals.principal += accrual.principal;
+      totals.interestDue += interestDueOn(accrual, today);
     }
     return totals;
   },

@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {sql, type Expression} from 'kysely';
 import {recordRules, type RecordType, type ShopRecord} from '@core/records';
 import {anyOf} from '../bulk';
 import {storeQuery} from '../query';
@@ -11,12 +11,19 @@ export const fieldOf = <Value = string>(name: string) => sql<Value>`fields ->> $
 const standing = (db: Db) => db.selectFrom('records').selectAll().where('deleted', '=', 0);
 
 export async function recordsById(db: Db, ids: Iterable<string>) {
-  return (await standing(db).where('id', 'in', anyOf(ids)).execute()).map(row => toRecord(row));
+  const wanted = [...ids];
+  const rows = wanted.length > 0 ? await standing(db).where('id', 'in', anyOf(wanted)).execute() : [];
+  return rows.map(row => toRecord(row));
 }
 
 export async function findRecords<Type extends RecordType>(db: Db, type: Type, ids: Iterable<string>) {
-  const rows = await standing(db).where('id', 'in', anyOf(ids)).execute();
-  return rows.filter(row => row.type === type).map(row => toRecord<Type>(row));
+  return (await recordsById(db, ids)).filter(record => record.type === type) as ShopRecord<Type>[];
+}
+
+/** The record whose id a subquery gives, in one trip to the database. The caller vouches for the type. */
+export async function recordNamedBy<Type extends RecordType>(db: Db, id: Expression<string>) {
+  const row = await standing(db).where('id', '=', id).executeTakeFirst();
+  return row ? toRecord<Type>(row) : null;
 }
 
 export async function findRecord<Type extends RecordType>(db: Db, type: Type, id: string) {
