@@ -1,6 +1,7 @@
 // Who may do what. The app's actions check this, and the server checks it again.
-import {GRANTABLE, ruleOf, type Fields, type Grantable, type Permission, type ShopRecord} from './records';
-import {schemeRate} from './schemeRate';
+import equal from 'fast-deep-equal';
+import {GRANTABLE, ruleOf, schemeTerms, type Fields, type Grantable, type Permission, type ShopRecord} from './records';
+import {usualTerms} from './usualTerms';
 
 export type Person = Pick<Fields<'staff'>, 'role' | 'active' | 'permissions' | 'lendingLimit'>;
 
@@ -27,7 +28,7 @@ export interface Demand {
 export interface DemandContext {
   /** The branch's day when the action was made. */
   today: string;
-  settings: Pick<Fields<'business'>, 'defaultRatePct'>;
+  settings: Pick<Fields<'business'>, 'defaultRatePct' | 'defaultTermMonths'>;
   /** The stored version of any record that `idsNamedBy` lists. */
   stored(id: string): ShopRecord | undefined;
 }
@@ -41,12 +42,20 @@ export function idsNamedBy(changes: readonly ShopRecord[]): string[] {
   return [...new Set(named.filter(id => typeof id === 'string'))];
 }
 
+const PLAIN_TERMS = schemeTerms.parse({});
+
 function usualRate(change: ShopRecord, {settings, stored}: DemandContext) {
   if (change.type !== 'loan') {
     return null;
   }
-  const scheme = change.fields.schemeId === null ? undefined : stored(change.fields.schemeId);
-  return scheme?.type === 'scheme' ? schemeRate(scheme.fields, change.fields.principal) : settings.defaultRatePct;
+  const {schemeId, principal, fee, scheme} = change.fields;
+  const named = schemeId === null ? undefined : stored(schemeId);
+  const usual = usualTerms(
+    settings,
+    named?.type === 'scheme' && named.fields.active ? named.fields : undefined,
+    principal,
+  );
+  return fee === usual.fee && equal(scheme ?? PLAIN_TERMS, usual.scheme ?? PLAIN_TERMS) ? usual.ratePct : null;
 }
 
 export function demandOf(changes: readonly ShopRecord[], context: DemandContext): Demand {
@@ -54,11 +63,13 @@ export function demandOf(changes: readonly ShopRecord[], context: DemandContext)
   let lends = 0;
   for (const change of changes) {
     const rule = ruleOf(change.type);
+    const loan = 'loanId' in change.fields ? context.stored(change.fields.loanId) : undefined;
     const needed = rule.needs?.(change.fields, {
       today: context.today,
       usualRatePct: usualRate(change, context),
       previous: context.stored(change.id)?.fields ?? null,
       target: ('targetId' in change.fields && context.stored(change.fields.targetId)) || null,
+      loan: loan?.type === 'loan' ? loan.fields : null,
     });
     needed?.forEach(permission => permission && permissions.add(permission));
     lends += rule.lends?.(change.fields) ?? 0;

@@ -48,12 +48,8 @@ export function applyItemRelease(book: Book, {id, fields}: ShopRecord<'itemRelea
 export function applySale(book: Book, {id, fields}: ShopRecord<'sale'>, day: Day) {
   const {state} = book;
   const {amount, costs, method} = fields;
-  if (book.movements.some(movement => movement.kind === 'sale')) {
-    flag(book, 'secondSettlement', id, amount);
-    return;
-  }
-
-  if (state.standing === 'forfeited') {
+  const isSecond = book.movements.some(movement => movement.kind === 'sale');
+  if (state.standing === 'forfeited' && !isSecond) {
     const surplus = saleSurplus(state, fields);
     const owed = fields.surplusTo === 'customer' ? Math.max(0, surplus) : 0;
     if (owed > 0) {
@@ -64,7 +60,8 @@ export function applySale(book: Book, {id, fields}: ShopRecord<'sale'>, day: Day
     const saleInterest = state.closing?.interest ?? 0;
     post(book, id, 'sale', {amount, method, owed, saleResult: surplus - owed, saleInterest});
   } else {
-    flag(book, 'saleWithoutForfeit', id, amount);
+    // It settles nothing, but its money has crossed the counter.
+    flag(book, isSecond ? 'secondSettlement' : 'saleWithoutForfeit', id, amount);
     post(book, id, 'sale', {amount, method});
   }
   if (costs > 0) {
@@ -78,6 +75,7 @@ export function applyRefund(book: Book, {id, fields: {targetId, amount, method}}
   // A payment that arrives late can raise what an already refunded one overpaid. Refunding that is no repeat.
   if (book.refunded.has(targetId) && amount > (named[0]?.amount ?? 0)) {
     flag(book, 'secondSettlement', id, amount);
+    post(book, id, 'refund', {amount: -amount, method});
     return;
   }
   book.refunded.add(targetId);

@@ -22,7 +22,7 @@ export type AnomalyKind =
   | 'closedShort'
   /** A release or forfeit of goods that had already gone. */
   | 'secondClose'
-  /** A void, refund or sale of what another had already settled. It counts for nothing. */
+  /** A void, refund or sale of what another had already settled. Only the cash that it moved counts. */
   | 'secondSettlement'
   | 'overRefunded'
   /** A forfeit of a loan that had been paid or renewed. */

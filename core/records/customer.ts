@@ -2,6 +2,16 @@ import {z} from 'zod';
 import * as field from './fields';
 import {recordRule} from './rule';
 
+interface IdProof {
+  idNumber: string;
+  idPhotoKeys: string[];
+}
+
+/** Anyone may add an ID. Changing one, or taking it off the record, needs the right to see it. */
+export const removesId = (before: IdProof, after: IdProof) =>
+  (before.idNumber !== '' && after.idNumber !== before.idNumber) ||
+  before.idPhotoKeys.some(key => !after.idPhotoKeys.includes(key));
+
 export const customer = recordRule({
   schema: z
     .object({
@@ -35,6 +45,9 @@ export const customer = recordRule({
   heldBy: 'business',
   editable: 'all',
   deletable: true,
-  // A merge is never undone, so an edit from a phone that has not heard of it asks for nothing.
-  needs: (person, {previous}) => [person.mergedInto !== null && !previous?.mergedInto && 'mergeCustomers'],
+  needs: (person, {previous}) => [
+    // A merge is never undone, so an edit from a phone that has not heard of it asks for nothing.
+    person.mergedInto !== null && !previous?.mergedInto && 'mergeCustomers',
+    previous !== null && removesId(previous, person) && 'idPhotos',
+  ],
 });

@@ -1,7 +1,7 @@
 // What can happen to a loan. Events never change; replaying them gives every balance.
 import {z} from 'zod';
 import * as field from './fields';
-import {recordRule} from './rule';
+import {recordRule, type WriteContext} from './rule';
 
 const happened = {
   loanId: field.id,
@@ -30,6 +30,9 @@ const receipted = {
   formerNo: field.optional(field.text(60)),
   printed: field.optional(printedFigures),
 };
+/** An earlier date changes what is owed, or when goods may be forfeited. */
+const ifBackdated = ({date}: {date: string}, {today}: Pick<WriteContext, 'today'>) => date < today && 'backdate';
+
 const atCounter = {heldBy: 'loan', numbered: 'receiptNo', movesValue: true} as const;
 const reason = field.requiredText(field.LIMITS.paragraph);
 const note = field.optionalText(field.LIMITS.paragraph);
@@ -46,37 +49,44 @@ export const payment = recordRule({
     method: field.method,
     note,
   }),
+  needs: (fields, context) => [ifBackdated(fields, context)],
 });
 
 export const renewal = recordRule({
   ...atCounter,
   schema: z.object({...event, ...receipted, dueDate: field.day, ratePct: field.optional(field.ratePct)}),
-  needs: ({ratePct}) => [ratePct !== null && 'changeRate'],
+  needs: (fields, context) => [ifBackdated(fields, context), fields.ratePct !== null && 'changeRate'],
 });
 
-// A scheme rounds down to 10 at most, so anything larger is a real waiver whatever it calls itself.
-const LARGEST_ROUNDING = 999;
+const LARGEST_ROUNDING = 10;
+
+/** What the loan's own scheme could not have rounded off is a real waiver, whatever it calls itself. */
+const couldBeRounding = (amount: number, loan: WriteContext['loan']) =>
+  amount < 100 * (loan ? (loan.scheme?.roundDownTo ?? 0) : LARGEST_ROUNDING);
 
 export const waiver = recordRule({
   ...atCounter,
   schema: z.object({...event, ...receipted, amount: field.positiveMoney, reason: note, rounding: field.flag(false)}),
-  needs: ({rounding, amount}) => [!(rounding && amount <= LARGEST_ROUNDING) && 'waive'],
+  needs: ({rounding, amount}, {loan}) => [!(rounding && couldBeRounding(amount, loan)) && 'waive'],
 });
 
 export const topUp = recordRule({
   ...atCounter,
   schema: z.object({...event, ...receipted, amount: field.positiveMoney, method: field.method.default('cash')}),
+  needs: (fields, context) => [ifBackdated(fields, context)],
   lends: ({amount}) => amount,
 });
 
 export const itemRelease = recordRule({
   ...atCounter,
   schema: z.object({...event, ...receipted, itemId: field.id, collectedBy: field.optionalText()}),
+  needs: (fields, context) => [ifBackdated(fields, context)],
 });
 
 export const release = recordRule({
   ...atCounter,
   schema: z.object({...event, ...receipted, collectedBy: field.optionalText()}),
+  needs: (fields, context) => [ifBackdated(fields, context)],
 });
 
 export const forfeit = recordRule({
@@ -111,7 +121,7 @@ export const refund = recordRule({
     amount: field.positiveMoney,
     method: field.method.default('cash'),
   }),
-  needs: () => ['cashOut'],
+  needs: (fields, context) => ['cashOut', ifBackdated(fields, context)],
 });
 
 /** `targetId` is an event of the loan, or the loan itself. */
@@ -146,6 +156,7 @@ export const notice = recordRule({
     note,
   }),
   heldBy: 'loan',
+  needs: (fields, context) => [ifBackdated(fields, context)],
 });
 
 export const lostTicket = recordRule({schema: z.object({...event, note}), heldBy: 'loan'});

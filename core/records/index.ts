@@ -1,4 +1,5 @@
 export {ENTRY_KINDS} from './cash';
+export {removesId} from './customer';
 export type {PrintedFigures} from './events';
 export * as field from './fields';
 export {LANGUAGES, LIMITS, METHODS, type Language, type Method} from './fields';

@@ -24,12 +24,14 @@ export type Permission =
 export interface WriteContext<Fields = Record<string, unknown>> {
   /** The branch's day when the change was made. */
   today: string;
-  /** The rate that this record may carry without the right to change rates. */
+  /** The rate that this record may carry without the right to change rates; none if its other charges are unusual. */
   usualRatePct: number | null;
   /** The version that this change replaces. */
   previous: Fields | null;
   /** The record that `targetId` names. */
   target: {type: string} | null;
+  /** The terms of the loan that `loanId` names, if they are at hand. */
+  loan: {scheme: {roundDownTo: number} | null} | null;
 }
 
 export interface RecordRule<Schema extends z.ZodObject = z.ZodObject> {

@@ -61,6 +61,7 @@ export const FLAGS = [
   'dayPassed',
   'clockWrong',
   'ownerActOnCounter',
+  'unverified',
 ] as const;
 export type Flag = (typeof FLAGS)[number];
 

@@ -68,7 +68,7 @@ export function accept(hearing: Hearing, rightsFlags: Flag[], writer: Writer): b
     reviveCustomer(writer, change.type === 'loan' ? textOf(change, 'customerId') : importedBorrower(shelf, change));
     const stored =
       change.type === 'customer'
-        ? writeCustomer(writer, change as ShopRecord<'customer'>, isWinner)
+        ? writeCustomer(hearing, writer, change as ShopRecord<'customer'>, isWinner)
         : writer.write(change, isWinner);
     if (ruleOf(sent.type).numbered || wasAltered(sent, stored)) {
       writer.report(stored);

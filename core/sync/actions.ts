@@ -1,4 +1,5 @@
 // Turns what a device sent into actions of checked records. A malformed change spoils only its own action.
+import equal from 'fast-deep-equal';
 import type {z} from 'zod';
 import {sentChange} from '../protocol';
 import {field, FLAGS, isRecordType, ruleOf, type Change, type RecordType} from '../records';
@@ -97,8 +98,12 @@ export function readActions(changes: readonly unknown[]): Action[] {
     actions.set(actionId.toLowerCase(), action);
     try {
       const change = readChange(sent);
-      refuseUnless(!action.changes.some(({id}) => id === change.id), 'malformed', 'one id twice in an action');
-      action.changes.push(change);
+      const twin = action.changes.find(({id}) => id === change.id);
+      if (twin) {
+        refuseUnless(equal(twin, change), 'malformed', 'one id twice in an action');
+      } else {
+        action.changes.push(change);
+      }
     } catch (error) {
       if (!(error instanceof Refusal)) {
         throw error;

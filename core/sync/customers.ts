@@ -1,5 +1,7 @@
 // Customers belong to the whole business, so offline phones can register one twice, or delete one who has a loan.
 import type {Fields, ShopRecord} from '../records';
+import type {Hearing} from './hearing';
+import {idProofToKeep} from './idProofs';
 import {isWithdrawn} from './imports';
 import {lookups, type Shelf} from './shelf';
 import type {Writer} from './writer';
@@ -65,11 +67,15 @@ export function reviveCustomer(writer: Writer, id: string | null) {
 }
 
 /** Returns the version as it was stored. A merge outlasts every edit, whichever of the two is newer. */
-export function writeCustomer(writer: Writer, sent: Customer, wins: boolean): Customer {
+export function writeCustomer(hearing: Hearing, writer: Writer, sent: Customer, wins: boolean): Customer {
   const {shelf, write, report} = writer;
   const before = shelf.get('customer', sent.id);
   const mergedInto = before?.fields.mergedInto ?? sent.fields.mergedInto;
+  const idProof = wins && idProofToKeep(hearing, sent);
   const stored = wins ? install(writer, {...sent, fields: {...sent.fields, mergedInto}}) : write(sent, false);
+  if (idProof) {
+    report(install(writer, amended(stored, idProof)));
+  }
   if (!wins && before && before.fields.mergedInto !== mergedInto) {
     report(install(writer, amended(before, {mergedInto})));
   }

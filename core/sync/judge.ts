@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import type {ActionResult} from '../protocol';
 import {ruleOf, SERVER_FIELDS} from '../records';
 import {accept} from './accept';
@@ -5,7 +6,7 @@ import type {Action, KnownChange} from './actions';
 import {checkAction, checkAgainstStored} from './checks';
 import type {Hearing, PushContext, Sitting} from './hearing';
 import {needsNewNumber, numberOn} from './numbering';
-import {Refusal} from './refusal';
+import {Refusal, refuseUnless} from './refusal';
 import {checkRights} from './rights';
 import type {Shelf, Version} from './shelf';
 import {wins} from './time';
@@ -20,10 +21,30 @@ export interface Verdict {
   written: Version[];
 }
 
-/** The stored version that a change merely repeats. */
-function repeated(shelf: Shelf, {type, id, actionId}: KnownChange) {
-  const same = shelf.versionsOf(id).find(version => version.change.actionId === actionId);
-  return same ?? (ruleOf(type).editable ? undefined : shelf.current(id));
+// The server fills these in, or carries them over from another version.
+const COMPLETED = [...SERVER_FIELDS, 'mergedInto', 'firstLedgerDay', 'createdAt'];
+
+const saysTheSame = (sent: KnownChange, stored: KnownChange) =>
+  sent.deleted === stored.deleted &&
+  Object.keys(sent.fields).every(name => COMPLETED.includes(name) || equal(sent.fields[name], stored.fields[name]));
+
+/** The stored version that a change merely repeats, under whichever action's id. */
+function repeated(shelf: Shelf, sent: KnownChange) {
+  const versions = shelf.versionsOf(sent.id);
+  const same = versions.find(({change}) => change.actionId === sent.actionId);
+  if (same) {
+    // Calling a later edit a repeat would drop it without a word.
+    const isRepeat = same.change.updatedAt === sent.updatedAt || saysTheSame(sent, same.change);
+    refuseUnless(
+      isRepeat || (sent.deleted && same.change.deleted),
+      'malformed',
+      'an edit needs an actionId of its own',
+    );
+    return same;
+  }
+  return ruleOf(sent.type).editable
+    ? versions.find(({change}) => change.updatedAt === sent.updatedAt && saysTheSame(sent, change))
+    : shelf.current(sent.id);
 }
 
 /** Only what the server once sent out names its device or carries a confirmed number. */

@@ -1,77 +1,121 @@
 // The server can prove the device but not the person, so it holds the named person's rights against the action.
+import {dayAt} from '../dates';
 import {demandOf, unmet, worksIn, type Demand, type DemandContext} from '../permissions';
-import {GRANTABLE, ruleOf, type Fields, type Flag, type ShopRecord} from '../records';
+import {GRANTABLE, recordRules, ruleOf, type Fields, type Flag, type ShopRecord} from '../records';
 import {textOf} from './actions';
 import {branchDay, holdersOf, type Hearing} from './hearing';
+import {asMeant} from './idProofs';
 import {refuseUnless} from './refusal';
 
 type Staff = Fields<'staff'>;
 
+/** Phones that were in use have sent back what a restore lost well before this. */
+const SENDING_BACK_MS = 7 * 24 * 60 * 60_000;
+
 /** Whether refusing the action would lose something that has already happened at the counter. */
-function isAccomplished({changes, shelf}: Hearing) {
+function isAccomplished({changes, shelf}: Hearing, demand: Demand) {
   const rules = changes.map(({type}) => ruleOf(type));
+  const onlyAdds = changes.every(({id}) => !shelf.current(id));
   return (
     (rules.some(rule => rule.movesValue) && !rules.some(rule => rule.ownerDevice)) ||
-    changes.every(({type, id}) => type === 'incident' || (type === 'customer' && !shelf.current(id)))
+    changes.every(({type}) => type === 'incident') ||
+    (onlyAdds && !isOwnerAct(demand))
   );
 }
 
+const isOwnerAct = ({permissions}: Demand) => permissions.some(needed => !GRANTABLE.some(one => one === needed));
+
 function demandIn(hearing: Hearing, today: string, settings: DemandContext['settings'], scheme?: ShopRecord): Demand {
-  const records = hearing.changes as ShopRecord[];
-  const targets = new Set(hearing.changes.map(change => textOf(change, 'targetId')));
+  const records = hearing.changes.map(change => asMeant(hearing, change as ShopRecord));
+  const targets = new Set(hearing.changes.flatMap(change => [textOf(change, 'targetId'), textOf(change, 'loanId')]));
   const stored = (id: string) =>
     (id === scheme?.id ? scheme : (hearing.shelf.current(id)?.change as ShopRecord | undefined)) ??
     (targets.has(id) ? records.find(record => record.id === id) : undefined);
   return demandOf(records, {today, settings, stored});
 }
 
-/** What the action would have asked under each default rate and scheme that the business has had. */
-function earlierDemands(hearing: Hearing, today: string, settings: DemandContext['settings']) {
-  const {shelf, changes, businessId} = hearing;
-  const rates = new Set(shelf.historyOf('business', businessId).map(({fields}) => fields.defaultRatePct));
-  const schemes = new Set(changes.flatMap(change => shelf.historyOf('scheme', textOf(change, 'schemeId'))));
-  return [
-    ...[...rates].map(defaultRatePct => demandIn(hearing, today, {defaultRatePct})),
-    ...[...schemes].map(scheme => demandIn(hearing, today, settings, scheme)),
-  ];
-}
-
-/** What an action asks, of whom, where and on which day. */
+/** What an action asks, of whom, where and when. */
 interface Case {
   staffId: string;
+  approverIds: string[];
   branches: string[];
+  madeAt: number;
   today: string;
   settings: DemandContext['settings'];
   demand: Demand;
 }
 
-function checkPeople(hearing: Hearing, {staffId, branches, today, settings, demand}: Case): Flag[] {
-  const {changes, shelf, now} = hearing;
+/** The day on which the action was made, in each time zone that its branch has had. */
+function possibleDays({shelf}: Hearing, {branches, madeAt, today}: Case) {
+  const days = shelf.historyOf('branch', branches[0]).map(({fields}) => dayAt(madeAt, fields.timeZone));
+  return [...new Set([today, ...days])];
+}
+
+/** What the action would have asked under each default rate, scheme and time zone that its phone may have known. */
+function earlierDemands(hearing: Hearing, asked: Case) {
+  const {settings} = asked;
+  const {shelf, changes, businessId} = hearing;
+  const rates = new Set(shelf.historyOf('business', businessId).map(({fields}) => fields.defaultRatePct));
+  const schemes = new Set(changes.flatMap(change => shelf.historyOf('scheme', textOf(change, 'schemeId'))));
+  return possibleDays(hearing, asked).flatMap(day => [
+    ...[...rates].map(defaultRatePct => demandIn(hearing, day, {...settings, defaultRatePct})),
+    ...[...schemes].map(scheme => demandIn(hearing, day, settings, scheme)),
+  ]);
+}
+
+const isPresent = (person: Staff, {branches}: Case) => person.active && branches.every(id => worksIn(person, id));
+
+/** `unknown` stands in for a person of whom the server has no record. */
+function wasEverAllowed(hearing: Hearing, asked: Case, unknown: Staff[] = []) {
+  function onceWas(id: string) {
+    const versions = hearing.shelf.historyOf('staff', id).map(({fields}) => fields);
+    return versions.length > 0 ? versions.filter(person => isPresent(person, asked)) : unknown;
+  }
+  const everyone = [asked.staffId, ...asked.approverIds].flatMap(onceWas);
+  return onceWas(asked.staffId).length > 0 && earlierDemands(hearing, asked).some(one => !unmet(one, everyone));
+}
+
+/**
+ * What is sent back was judged once, against staff records that may be lost too, so it is never refused. But only the
+ * device says that it is sent back, so the owner sees what the server cannot bear out.
+ */
+function doubtsAbout(hearing: Hearing, asked: Case): Flag[] {
+  const {
+    device: {branchId},
+    shelf,
+    now,
+  } = hearing;
+  if (branchId === null) {
+    return [];
+  }
+  const newcomer = recordRules.staff.schema.parse({branchId, name: asked.staffId, role: 'staff'});
+  const isPrompt = now - (shelf.restoredAt ?? now) < SENDING_BACK_MS;
+  return isPrompt && wasEverAllowed(hearing, asked, [newcomer]) ? [] : ['unverified'];
+}
+
+function checkPeople(hearing: Hearing, asked: Case): Flag[] {
+  const {staffId, approverIds, branches, today, settings, demand} = asked;
+  const {shelf, now} = hearing;
   const actor = shelf.get('staff', staffId)?.fields;
-  const approverIds = [...new Set(changes.flatMap(({approvedBy}) => approvedBy ?? []))];
   refuseUnless(actor && approverIds.every(id => shelf.get('staff', id)), 'unknownStaff');
 
-  const isPresent = (person: Staff) => person.active && branches.every(id => worksIn(person, id));
-  const approvers = approverIds.flatMap(id => shelf.get('staff', id)?.fields ?? []).filter(isPresent);
-  const people = [{...actor, active: true}, ...approvers];
-  const lacking = unmet(demand, people);
+  const approvers = approverIds.flatMap(id => shelf.get('staff', id)?.fields ?? []);
+  const people = [{...actor, active: true}, ...approvers.filter(person => isPresent(person, asked))];
+  const isAllowedOn = (day: string) => !unmet(demandIn(hearing, day, settings), people);
+  const allowedOn = unmet(demand, people) ? possibleDays(hearing, asked).find(isAllowedOn) : today;
+  const lacking = allowedOn ? null : unmet(demand, people);
 
-  if (lacking || !isPresent(actor)) {
-    const onceWas = (id: string) =>
-      shelf.historyOf('staff', id).flatMap(({fields}) => (isPresent(fields) ? fields : []));
-    const everyone = [staffId, ...approverIds].flatMap(onceWas);
-    const wasAllowed =
-      onceWas(staffId).length > 0 && earlierDemands(hearing, today, settings).some(one => !unmet(one, everyone));
+  if (lacking || !isPresent(actor, asked)) {
     const needs = lacking ? `needs: ${lacking.permissions.join(', ') || 'a higher lending limit'}` : 'not active here';
-    refuseUnless(wasAllowed && isAccomplished(hearing), 'notAllowed', needs);
+    refuseUnless(isAccomplished(hearing, demand) && wasEverAllowed(hearing, asked), 'notAllowed', needs);
   }
 
   const arrival = branchDay(hearing, branches[0], now);
   const flags: (Flag | false)[] = [
     !actor.active && 'deactivated',
-    (Boolean(lacking?.permissions.length) || (actor.active && !isPresent(actor))) && 'permissionWithdrawn',
+    (Boolean(lacking?.permissions.length) || (actor.active && !isPresent(actor, asked))) && 'permissionWithdrawn',
     Boolean(lacking?.lends) && 'overLimit',
-    !lacking && arrival > today && unmet(demandIn(hearing, arrival, settings), people) !== null && 'dayPassed',
+    allowedOn !== undefined && arrival > allowedOn && !isAllowedOn(arrival) && 'dayPassed',
   ];
   return flags.filter(flag => flag !== false);
 }
@@ -89,12 +133,15 @@ export function checkRights(hearing: Hearing): Flag[] {
   refuseUnless(settings, 'unknownTarget');
 
   const branches = [...new Set(changes.flatMap(change => holdersOf(hearing, change)[0] ?? device.branchId ?? []))];
-  const today = branchDay(hearing, branches[0], Math.min(Date.parse(first.updatedAt), now));
+  const madeAt = Math.min(Date.parse(first.updatedAt), now);
+  const today = branchDay(hearing, branches[0], madeAt);
   const demand = demandIn(hearing, today, settings);
-  // What is sent back was judged once, against staff records that may be lost too.
-  const flags = hearing.sentBack
-    ? []
-    : checkPeople(hearing, {staffId: first.staffId, branches, today, settings, demand});
-  const isOwnerAct = demand.permissions.some(needed => !GRANTABLE.some(one => one === needed));
-  return isOwnerAct && device.branchId !== null ? [...flags, 'ownerActOnCounter'] : flags;
+  const approverIds = [...new Set(changes.flatMap(({approvedBy}) => approvedBy ?? []))];
+  const asked = {staffId: first.staffId, approverIds, branches, madeAt, today, settings, demand};
+  const flags = hearing.sentBack ? doubtsAbout(hearing, asked) : checkPeople(hearing, asked);
+  const namesOwner = () =>
+    [first.staffId, ...approverIds].some(id =>
+      shelf.historyOf('staff', id).some(({fields}) => fields.role === 'owner'),
+    );
+  return isOwnerAct(demand) && device.branchId !== null && namesOwner() ? [...flags, 'ownerActOnCounter'] : flags;
 }

@@ -1,10 +1,19 @@
 import {branchesOf} from '../records';
 import type {KnownChange} from './actions';
 
-/** A version as a device of this branch gets it. A counter device needs only the PINs that can unlock it today. */
+/** Whether `asSeenFrom` may hold back a part of such a record. */
+export const hasPrivatePart = (type: string) => type === 'staff' || type === 'branch';
+
+/**
+ * A version as a device of this branch gets it. A counter device needs only the PINs that can unlock it today, and no
+ * other branch's cash.
+ */
 export function asSeenFrom(branchId: string | null, change: KnownChange, current = true): KnownChange {
-  if (change.type !== 'staff' || branchId === null) {
+  if (!hasPrivatePart(change.type) || branchId === null) {
     return change;
+  }
+  if (change.type === 'branch') {
+    return change.id === branchId ? change : {...change, fields: {...change.fields, openingCashFirstDay: undefined}};
   }
   const worksHere = branchesOf('staff', change.fields, null).every(id => id === branchId);
   return current && worksHere ? change : {...change, fields: {...change.fields, pinHash: '', pinSalt: ''}};

@@ -11,7 +11,7 @@ export interface Wanted {
   lookups: string[];
 }
 
-const POINTERS = ['customerId', 'loanId', 'targetId', 'itemId', 'schemeId', 'mergedInto'];
+const POINTERS = ['branchId', 'customerId', 'loanId', 'targetId', 'itemId', 'schemeId', 'mergedInto'];
 
 /**
  * What must be on the shelf before these actions are judged. Stored customers can point further, so ask again after
@@ -45,6 +45,9 @@ export function wantedBy(actions: readonly Action[], businessId: string, shelf: 
     ids.add(change.id).add(change.staffId).add(change.approvedBy);
     POINTERS.forEach(name => ids.add(textOf(change, name)));
     ids.add(importedBorrower(shelf, change));
+    // Only for someone who may not backdate does an event's day matter, and with it the branch's earlier time zones.
+    const person = shelf.get('staff', change.staffId)?.fields;
+    ids.add(person?.permissions.backdate === false ? person.branchId : null);
     wantCloses(change);
     wantCloses(shelf.current(change.id)?.change);
     if (change.type === 'loan') {

@@ -1,5 +1,6 @@
 import type {Database, Databases} from '@/services';
 import type {DatabaseReply, DatabaseRequest} from './databaseWorker';
+import type {Handset} from './handset';
 
 export interface BrowserDatabases extends Databases {
   removeAll(): Promise<void>;
@@ -45,3 +46,18 @@ export function browserDatabases(folder: string): BrowserDatabases {
     removeAll: () => tell({job: 'removeAll'}),
   };
 }
+
+/** While the handset's storage is full, adding a row fails as it does in SQLite. */
+export const withinStorageOf = (handset: Handset, databases: Databases): Databases => ({
+  ...databases,
+  async open(...which) {
+    const database = await databases.open(...which);
+    return {
+      ...database,
+      execute: (sql, params) =>
+        handset.state().storageFull && /^\s*insert/i.test(sql)
+          ? Promise.reject(new Error('SQLITE_FULL: database or disk is full'))
+          : database.execute(sql, params),
+    };
+  },
+});

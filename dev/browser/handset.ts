@@ -7,6 +7,7 @@ export interface Switches {
   cameraAllowed: boolean;
   notificationsAllowed: boolean;
   printerOn: boolean;
+  storageFull: boolean;
 }
 
 export interface Output {
@@ -59,6 +60,7 @@ const NEW_PHONE: Kept = {
   cameraAllowed: true,
   notificationsAllowed: true,
   printerOn: true,
+  storageFull: false,
   notificationsAsked: false,
   clockError: 0,
   scheduled: [],

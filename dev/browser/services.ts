@@ -3,7 +3,7 @@ import {version} from '../../package.json';
 import {browserClock} from './clock';
 import {pretendScanner} from './codeScanner';
 import {browserCrypto} from './crypto';
-import type {BrowserDatabases} from './databases';
+import {withinStorageOf, type BrowserDatabases} from './databases';
 import {DayPicker} from './DayPicker';
 import {devProcess} from './devProcess';
 import {browserFiles} from './files';
@@ -28,7 +28,7 @@ export function browserServices({name, storage, handset, databases}: PretendPhon
   return {
     ...recordingApps(handset),
     clock,
-    databases,
+    databases: withinStorageOf(handset, databases),
     secrets: textStorage(`${storage}.secrets`),
     preferences: textStorage(`${storage}.preferences`),
     crypto: browserCrypto(`${storage}.sealKey`),

@@ -3,7 +3,9 @@ import {createHash} from 'node:crypto';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {buildServer, type ServerOptions} from '../../server/app';
+import {s3Bucket, s3Settings} from '../../server/bucket';
 import {smtpMailer, type Mailer} from '../../server/mail';
+import {readSettings} from '../../server/settings';
 import {DEMO_EMAIL} from '../demo/logins';
 import type {SentCode} from '../devState';
 import {folderBucket} from '../node/folderBucket';
@@ -24,8 +26,20 @@ export function devMailer(show: (sent: SentCode) => void): Mailer {
   };
 }
 
-export function realServer(options: Omit<ServerOptions, 'masterKeys' | 'bucket'>) {
-  const bucket = folderBucket(join(tmpdir(), `pledgewell-photos-${fingerprint(options.databaseUrl)}`));
+/** The S3 bucket if S3_ENDPOINT is set, and otherwise a temp folder. */
+async function devBucket(databaseUrl: string) {
+  if (!process.env.S3_ENDPOINT) {
+    return folderBucket(join(tmpdir(), `pledgewell-photos-${fingerprint(databaseUrl)}`));
+  }
+  const bucket = s3Bucket(readSettings(s3Settings, process.env));
+  await bucket.check().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`S3_BUCKET could not be opened at S3_ENDPOINT: ${error.code ?? error.name}`);
+  });
+  return bucket;
+}
+
+export async function realServer(options: Omit<ServerOptions, 'masterKeys' | 'bucket'>) {
+  const bucket = await devBucket(options.databaseUrl);
   return buildServer({...options, masterKeys: [DEV_MASTER_KEY], bucket}).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`The server could not start on DATABASE_URL: ${error.message || error.code}`);
   });

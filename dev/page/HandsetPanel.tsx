@@ -8,6 +8,7 @@ const SWITCHES: [keyof Switches, string][] = [
   ['cameraAllowed', 'Allow camera and photos'],
   ['notificationsAllowed', 'Allow notifications'],
   ['printerOn', 'Bluetooth printer on'],
+  ['storageFull', 'Storage full'],
 ];
 const NEWEST_SHOWN = 3;
 

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {asSeenFrom} from '@core/sync';
+import {asSeenFrom, hasPrivatePart} from '@core/sync';
 import type {Visit} from '../auth/visit';
 import type {Tables} from '../db/tables';
 import type {Limits} from '../limits';
@@ -53,7 +53,7 @@ export async function readPage(visit: Visit, after: number, limits: Limits): Pro
   let bytes = 0;
   for (const {id, type, current, body} of rows) {
     let json = key.open(body, id);
-    if (type === 'staff') {
+    if (hasPrivatePart(type)) {
       json = Buffer.from(JSON.stringify(asSeenFrom(device.branchId, JSON.parse(json.toString()), current)));
     }
     (current ? changes : history).push(json);

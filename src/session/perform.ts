@@ -1,5 +1,6 @@
 // Every action ends here: rights are checked, and records, summaries and outbox are written in one transaction.
 import {demandOf, idsNamedBy, unmet, worksIn} from '@core/permissions';
+import {MAX_CHANGES_PER_PUSH} from '@core/protocol';
 import {ruleOf, type ShopRecord} from '@core/records';
 import {raiseCounters, recordsById, shopDirectory, storedActions, writeRecords} from '@/store';
 import type {Shop} from '@/sync';
@@ -61,6 +62,10 @@ export async function performAll(shift: Shift, jobs: readonly Job[]) {
     for (const job of jobs.filter(({actionId}) => !done.has(actionId))) {
       const work = new Work(desk, job.actionId);
       await job.run(work);
+      // The server takes an action whole, so a larger one would be saved here and never sent.
+      if (work.changes.length > MAX_CHANGES_PER_PUSH) {
+        throw new Refusal('session.tooMuchAtOnce');
+      }
       works.push(work);
     }
 

@@ -9,9 +9,10 @@ const OWNER_DEVICE_TYPES = Object.entries(recordRules).flatMap(([type, rule]) =>
 
 /** Queues every action that this phone holds and may write, oldest first, at positions before all unsent work. */
 async function queueEverything(tx: Tx, {kind, branchId}: Identity) {
+  // As a counter phone it was not told other branches' opening cash, which must not come back as zero.
   const mayWrite =
     kind === 'owner'
-      ? sql`true`
+      ? sql`(type != 'branch' or fields ->> 'openingCashFirstDay' is not null)`
       : sql`type not in ${anyOf(OWNER_DEVICE_TYPES)} and coalesce(
           (select branchId from loans where loans.id = loanId), fields ->> 'branchId', ${branchId}) = ${branchId}`;
   await sql`insert into outbox (position, actionId, changeCount, queuedAt, changes)

@@ -52,6 +52,7 @@ test.each([
   expect(totalOf(sold.movements)).toMatchObject({...result, forfeited: 50000_00, saleInterest: 14000_00, interest: 0});
   expect(sold.state).toMatchObject({standing: 'sold', owedToCustomer: result.owed});
   expect(anomaliesOf(sold)).toEqual([['secondSettlement', amount]]);
+  expect(cashOf(sold).map(([, , moved]) => moved)).toEqual([-50000_00, amount, -500_00, amount, -500_00]);
 });
 
 describe('a void', () => {
@@ -106,6 +107,17 @@ describe('phones that could not see each other', () => {
       ['secondSettlement', 10200_00],
     ]);
     expect(totalOf(refunded.movements)).toMatchObject({interest: 200_00, owed: 0, opened: 0});
+  });
+
+  test('refund twice: both leave the drawer, until either is voided', () => {
+    const twice = [settle, ['release', 30], settle, refund, refund];
+    const drawerAfter = events => cashOf(replay({}, events)).reduce((total, [, , moved]) => total + moved, 0);
+    expect(drawerAfter(twice)).toBe(200_00 - 10200_00);
+    for (const mistake of [3, 4]) {
+      const mended = [...twice, ['void', 33, {targetId: eventId(mistake), reason: 'Twice'}]];
+      expect(drawerAfter(mended)).toBe(200_00);
+      expect(anomaliesOf(replay({}, mended))).toEqual([]);
+    }
   });
 
   test.each([

@@ -131,3 +131,18 @@ test('a number that only a second phone had heard of stays findable', async () =
   const news = (await back.pull(since)).changes.find(({id}) => id === unanswered[0].id);
   expect(news.fields).toMatchObject({loanNo: 'MAIN-00001', formerNo: 'MAIN-00002'});
 });
+
+test('what a counter device sends back without the right, or long after, is kept and shown to the owner', async () => {
+  const counter = await owner.counter();
+  const loan = await counter.add(counter.pledge());
+  const claim = {staffId: counter.clerk.id, deviceId: owner.session.deviceId, updatedAt: owner.instant()};
+  const restored = (await restore(backUp())).server as TestServer;
+  async function flagsOf(sent) {
+    const paired = await (await Client.signIn(restored, owner.email)).counter();
+    return (await paired.stored(await paired.add(sent, claim))).flags;
+  }
+  expect(await flagsOf(counter.entry())).toBeUndefined();
+  expect(await flagsOf(counter.event('waiver', loan, {amount: 500_00}))).toEqual(['unverified']);
+  restored.clock.set(restored.clock.now() + 8 * 86_400_000);
+  expect(await flagsOf(counter.entry())).toEqual(['unverified']);
+});

@@ -174,3 +174,16 @@ test('the server reports its health and describes every route and record type', 
   const change = paths['/sync'].post.requestBody.content['application/json'].schema.properties.changes.items;
   expect(change.anyOf.map(({title}) => title)).toEqual(Object.keys(recordRules));
 });
+
+test('a repeat is known under another action’s id and within one push, and an edit is never taken for one', async () => {
+  const action = owner.action(owner.pledge());
+  const statusOf = async changes => (await owner.push(changes)).body.results.map(({status}) => status);
+  expect(await statusOf([...action, ...action])).toEqual(['accepted']);
+  for (const digit of '0f') {
+    const actionId = action[0].actionId.replace(/^.{8}/, digit.repeat(8));
+    expect(await statusOf(action.map(change => ({...change, actionId})))).toEqual(['accepted']);
+  }
+  const renamed = {...action[2], ...edited(action[2], {name: 'Renamed'}), updatedAt: owner.instant(1000)};
+  expect(await statusOf([renamed])).toEqual(['refused']);
+  expect((await owner.pull()).history).toEqual([]);
+});

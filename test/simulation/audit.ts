@@ -61,6 +61,11 @@ function visibleTo({branchId}, versions) {
   });
 }
 
+function withoutOthersCash({branchId}, version) {
+  const {openingCashFirstDay, ...fields} = version.fields;
+  return branchId && openingCashFirstDay !== undefined && version.id !== branchId ? {...version, fields} : version;
+}
+
 async function* holdsWhatItMaySee(phone, versions) {
   const held = new Map();
   for (const table of ['records', 'history']) {
@@ -69,7 +74,7 @@ async function* holdsWhatItMaySee(phone, versions) {
     }
   }
   const substance = ({fields, updatedAt, deleted, flags, current}) => ({fields, updatedAt, deleted, flags, current});
-  for (const version of visibleTo(phone, versions)) {
+  for (const version of visibleTo(phone, versions).map(one => withoutOthersCash(phone, one))) {
     const own = held.get(keyOf(version));
     // A counter phone is not given the PINs that people used to have.
     const comparable = version.current || version.type !== 'staff';

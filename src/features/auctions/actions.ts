@@ -40,7 +40,6 @@ export function recordNotice(shift: Shift, actionId: string, {loanId, kind, last
     if (date === today) {
       await loan.add('notice', details);
     } else {
-      work.require('backdate');
       work.put('notice', {...details, loanId, date, madeAt: work.now()});
     }
   });

@@ -37,14 +37,6 @@ async function checkPhones(work: Work, details: Partial<CustomerDetails>, before
   return true;
 }
 
-/** Anyone may add an ID. Taking one off the record needs the right to see it. */
-const removesId = (
-  before: CustomerDetails,
-  {idNumber = before.idNumber, idPhotoKeys = before.idPhotoKeys}: Partial<CustomerDetails>,
-) =>
-  (before.idNumber !== '' && idNumber !== before.idNumber) ||
-  before.idPhotoKeys.some(key => !idPhotoKeys.includes(key));
-
 /** Gives the customer's id. By default that is the action's, so that a repeat names the same customer. */
 export async function saveCustomer(shift: Shift, actionId: string, input: CustomerInput) {
   const {id = actionId, ...details} = trimmed(input);
@@ -61,9 +53,6 @@ export async function saveCustomer(shift: Shift, actionId: string, input: Custom
       work.put('customer', {name: '', ...details, ...origin}, id);
       return;
     }
-    if (removesId(customer.fields, details)) {
-      work.require('idPhotos');
-    }
     work.edit(customer, newNumber ? {...details, duplicateOf: null} : details);
   });
   return id;
@@ -72,9 +61,9 @@ export async function saveCustomer(shift: Shift, actionId: string, input: Custom
 export function deleteCustomer(shift: Shift, actionId: string, {customerId}: {customerId: string}) {
   return perform(shift, actionId, async work => {
     const id = (await findCustomer(work.db, customerId))?.id;
- if (!id) {
- throw new Refusal('customers.gone');
-}
+    if (!id) {
+      throw new Refusal('customers.gone');
+    }
     if (await hasLoans(work.db, id)) {
       throw new Refusal('customers.hasLoans');
     }

@@ -114,12 +114,7 @@ export const eventMoves = {
     byOwner: true,
     play: onLoan("standing = 'forfeited'", (turn, {id, lent}) => {
       const [amount, method] = [turn.dice.between(1000, 3 * lent), anyMethod(turn)];
-      return act(
-        turn,
-        sellGoods,
-        {loanId: id, amount, costs: 500, method},
-        {cash: inCash(method, amount - 500), settles: id},
-      );
+      return act(turn, sellGoods, {loanId: id, amount, costs: 500, method}, {cash: inCash(method, amount - 500)});
     }),
   },
 };

@@ -97,17 +97,7 @@ export const loanMoves = {
     weight: 2,
     play: onLoan("irregular and state ->> 'owedToCustomer' > 0", (turn, {id, state}) => {
       const [{recordId: targetId, amount}] = state.credits;
-      // A customer who has been paid back does not come for it again.
-      const paid = turn.world.saved.some(deed => deed.settles === targetId);
-      return (
-        !paid &&
-        act(
-          turn,
-          refundCredit,
-          {loanId: id, targetId, agreed: amount, method: 'cash'},
-          {cash: -amount, settles: targetId},
-        )
-      );
+      return act(turn, refundCredit, {loanId: id, targetId, agreed: amount, method: 'cash'}, {cash: -amount});
     }),
   },
   'send a reminder': {

@@ -59,7 +59,8 @@ export function Timeline({loan}: {loan: LoanView}) {
     const repeated = state.anomalies.some(
       ({kind, recordId}) => recordId === id && (kind === 'secondClose' || kind === 'secondSettlement'),
     );
-    const lines = [item, ...facts, repeated && t('loans.history.repeat'), whenAndWho(step.day, event), paper];
+    const repeat = repeated && t('amount' in fields ? 'loans.history.repeatWithCash' : 'loans.history.repeat');
+    const lines = [item, ...facts, repeat, whenAndWho(step.day, event), paper];
     return {
       id,
       title,

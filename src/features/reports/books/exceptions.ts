@@ -37,13 +37,13 @@ const everyVersion = (db: Db) =>
     .selectFrom(db.selectFrom('records').selectAll().unionAll(db.selectFrom('history').selectAll()).as('versions'))
     .selectAll();
 
-/** A loan's rate is held against the settings and schemes of its own moment. */
+/** A record is held against the settings, schemes and time zone of its own moment. */
 async function termsThroughTime({db, settings}: Reading) {
   const found = await everyVersion(db)
-    .where('type', 'in', ['business', 'scheme'])
+    .where('type', 'in', ['business', 'scheme', 'branch'])
     .orderBy('updatedAt', 'desc')
     .execute();
-  const versions = found.map(row => toRecord<'business' | 'scheme'>(row));
+  const versions = found.map(row => toRecord<'business' | 'scheme' | 'branch'>(row));
   const businesses = versions.filter(version => version.type === 'business');
   const asAt = <Version extends ShopRecord>(moment: string, own: Version[]) =>
     own.find(({updatedAt}) => updatedAt <= moment) ?? own.at(-1);
@@ -109,11 +109,13 @@ async function exceptionsIn(
     if (!branch || !branchIds.includes(branch.id) || (record.type === 'loan' && record.fields.importBatchId)) {
       return [];
     }
-    const today = dayAt(Date.parse(updatedAt), branch.fields.timeZone);
+    const terms = termsAt(updatedAt);
+    const asItWas = terms.stored(branch.id);
+    const today = dayAt(Date.parse(updatedAt), (asItWas?.type === 'branch' ? asItWas : branch).fields.timeZone);
     if (today < from || today > to) {
       return [];
     }
-    const {permissions} = demandOf([record], {today, ...termsAt(updatedAt)});
+    const {permissions} = demandOf([record], {today, ...terms});
     const kinds = present<Kind>([
       ...permissions.map(right => KIND_OF[right]),
       approved.includes(record) && 'approvals',
