@@ -14,8 +14,9 @@ export async function putRows<Table extends keyof Tables>(db: Db, table: Table, 
   const columns = Object.keys(rows[0]) as (keyof Tables[Table] & string)[];
   const values = JSON.stringify(rows.map(row => columns.map(column => row[column])));
   const picks = columns.map((_, index) => `value ->> ${index}`);
+  // As JSONB, a row is not written out and parsed again before its columns are picked.
   await sql`replace into ${sql.table(table)} (${sql.raw(columns.join())})
-    select ${sql.raw(picks.join())} from json_each(${values})`.execute(db);
+    select ${sql.raw(picks.join())} from jsonb_each(${values})`.execute(db);
 }
 
 export function groupBy<Row>(rows: Iterable<Row>, keyOf: (row: Row) => string) {

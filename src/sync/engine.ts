@@ -37,6 +37,7 @@ export async function syncEngine({services, identity, store, clock, exchange, ph
   let held: AbortController | null = null;
   let mayHold = false;
   let callersWaiting = 0;
+  let pushHolders = 0;
 
   const pushAll = () => turns.push(() => board.track('push', outbox.push));
 
@@ -83,7 +84,7 @@ export async function syncEngine({services, identity, store, clock, exchange, ph
     );
 
   const workers = {
-    push: inBackground(pushAll),
+    push: inBackground(async () => (pushHolders > 0 ? undefined : pushAll())),
     pull: inBackground(() => turns.pull(keepPulling)),
     photos: inBackground(() => turns.photos(photos.exchange)),
   };
@@ -139,6 +140,13 @@ export async function syncEngine({services, identity, store, clock, exchange, ph
         await pushAll();
       }
       await turns.photos(photos.exchange).finally(board.fresh);
+    },
+    holdingPushes(work) {
+      pushHolders++;
+      return work().finally(() => {
+        pushHolders--;
+        workers.push.wake();
+      });
     },
     retry: (actionId, approvedBy) => store.transact(tx => retryRefused(tx, actionId, approvedBy)).then(board.fresh),
     // In the push's turn, so that the action is not on its way to the server while it is taken back.

@@ -36,6 +36,8 @@ export interface SyncEngine {
   stop(): void;
   /** One full push and pull, photos included. Throws `ServerError` if it could not finish. */
   syncNow(): Promise<void>;
+  /** Puts off background pushes until bulk work ends, which they would otherwise take turns with. */
+  holdingPushes<Result>(work: () => Promise<Result>): Promise<Result>;
   /** The same object until something changes. */
   status(): SyncStatus;
   subscribe(listener: () => void): Unsubscribe;

@@ -100,15 +100,15 @@ test('the same file adds nothing: again, sorted otherwise, or on a phone that ha
 
 test('an import that was cut off is finished by the same file, as one batch', async () => {
   const {owner, device} = await openShop();
-  const {bytes, customers} = bigRegister(300, TODAY);
+  const {bytes, customers} = bigRegister(600, TODAY);
   let slices = 0;
   expect(await importFile(owner, bytes, TODAY, {shouldStop: () => ++slices > 2})).toMatchObject({finished: false});
   await device.restart();
   const [cutOff] = await pastImports(dbOf(device));
   expect(cutOff.state).toBe('running');
   expect(cutOff.loans).toBeGreaterThan(0);
-  expect((await importFile(owner, bytes, TODAY)).plan.loans).toHaveLength(300 - cutOff.loans);
-  expect(await pastImports(dbOf(device))).toMatchObject([{state: 'finished', loans: 300, customers}]);
+  expect((await importFile(owner, bytes, TODAY)).plan.loans).toHaveLength(600 - cutOff.loans);
+  expect(await pastImports(dbOf(device))).toMatchObject([{state: 'finished', loans: 600, customers}]);
 });
 
 test('an undo clears every phone, keeps a customer who was completed, and lets the file in again', async () => {

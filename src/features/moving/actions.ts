@@ -7,7 +7,7 @@ import {inGroupsOf} from './inGroups';
 import {customersOnlyImported, cutOffImport, importBatches, loanWithActivity} from './queries';
 
 /** Each slice is one transaction, between which the counter and the screen get their turn. */
-const ACTIONS_PER_SLICE = 250;
+const ACTIONS_PER_SLICE = 500;
 const REMOVALS_PER_ACTION = 200;
 const PART = {action: 1, packet: 2, firstItem: 3};
 
@@ -65,48 +65,49 @@ export interface ImportInput {
   shouldStop?(): boolean;
 }
 
+async function writeBatch(shift: Shift, batchId: string, {plan, file, onProgress, shouldStop}: ImportInput) {
+  const {shop} = shift;
+  await perform(shift, batchId, work => {
+    const counts = {loans: plan.loans.length, customers: plan.customers.length};
+    const source = {fileName: [...file.name].slice(0, 100).join(''), fileDigest: file.digest};
+    work.put(
+      'importBatch',
+      {...source, ...counts, branchId: work.branch.id, date: work.today, state: 'running'},
+      batchId,
+    );
+  });
+  const slices = slicesOf(plan, batchId);
+  for (const [place, jobs] of slices.entries()) {
+    if (shouldStop?.() || (await undoneImports(shop.store.db, new Set([batchId]))).size > 0) {
+      return false;
+    }
+    await performAll(shift, jobs);
+    onProgress?.((place + 1) / slices.length);
+  }
+  await perform(shift, shop.services.crypto.uuid(), async work => {
+    const batch = await findRecord(work.db, 'importBatch', batchId);
+    if (batch?.fields.state === 'running') {
+      work.edit(batch, {state: 'finished'});
+    }
+  });
+  return true;
+}
+
 const running = new WeakMap<Shop, string>();
 
 /** An import goes on behind the lock and behind other screens. */
 export const isRunningHere = (shop: Shop, batchId: string) => running.get(shop) === batchId;
 
 /** Gives false if it was stopped. A file whose import was cut off carries on under the same batch. */
-export async function importRegister(
-  shift: Shift,
-  actionId: string,
-  {plan, file, onProgress, shouldStop}: ImportInput,
-) {
+export async function importRegister(shift: Shift, actionId: string, input: ImportInput) {
   const {shop} = shift;
-  const batchId = (await cutOffImport(shop.store.db, file.digest)) ?? actionId;
+  const batchId = (await cutOffImport(shop.store.db, input.file.digest)) ?? actionId;
   if (running.has(shop)) {
     throw new Refusal('moving.import.alreadyRunning');
   }
   running.set(shop, batchId);
   try {
-    await perform(shift, batchId, work => {
-      const counts = {loans: plan.loans.length, customers: plan.customers.length};
-      const source = {fileName: [...file.name].slice(0, 100).join(''), fileDigest: file.digest};
-      work.put(
-        'importBatch',
-        {...source, ...counts, branchId: work.branch.id, date: work.today, state: 'running'},
-        batchId,
-      );
-    });
-    const slices = slicesOf(plan, batchId);
-    for (const [place, jobs] of slices.entries()) {
-      if (shouldStop?.() || (await undoneImports(shop.store.db, new Set([batchId]))).size > 0) {
-        return false;
-      }
-      await performAll(shift, jobs);
-      onProgress?.((place + 1) / slices.length);
-    }
-    await perform(shift, shop.services.crypto.uuid(), async work => {
-      const batch = await findRecord(work.db, 'importBatch', batchId);
-      if (batch?.fields.state === 'running') {
-        work.edit(batch, {state: 'finished'});
-      }
-    });
-    return true;
+    return await shop.sync.holdingPushes(() => writeBatch(shift, batchId, input));
   } finally {
     running.delete(shop);
   }

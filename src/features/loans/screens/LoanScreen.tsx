@@ -38,6 +38,7 @@ function LoanPage({loan}: {loan: LoanView}) {
   return (
     <Page
       title={number}
+      subtitle={loan.summary.oldNo ? t('paper.oldNumber', {number: loan.summary.oldNo}) : undefined}
       menu={useLoanMenu(loan)}
       top={<Tabs label={t('loans.loan')} options={tabs} value={tab} onChange={setTab} />}
       scrollKey={tab}

@@ -52,6 +52,7 @@ export async function exportBusiness(shift: Shift, actionId: string, {files, tod
   const {
     store: {db},
     photos,
+    sync,
     clock,
     identity,
   } = shift.shop;
@@ -65,10 +66,12 @@ export async function exportBusiness(shift: Shift, actionId: string, {files, tod
   const outcome = {place: '', names: [] as string[], records: 0, photos: 0, missingPhotos: 0};
 
   async function* photoFiles(keys: string[]): AsyncGenerator<ArchiveFile> {
+    const onPhone = new Set((await db.selectFrom('photos').select('key').execute()).map(({key}) => key));
     const missing: string[] = [];
     for (const [place, key] of keys.entries()) {
       onProgress?.({stage: 'photos', done: place / keys.length});
-      const photo = await photos.load(key);
+      // On a dead line, each download would wait out its own timeout.
+      const photo = onPhone.has(key) || sync.status().connection === 'online' ? await photos.load(key) : 'missing';
       if (typeof photo === 'string') {
         missing.push(key);
       } else {

@@ -36,6 +36,9 @@ export type Stage =
 // Opening a workbook is one long call, so the screen first gets to say that it is busy.
 const afterDrawing = () => new Promise(resolve => setTimeout(resolve, 50));
 
+// The reader reports far more often than is worth drawing.
+const coarse = (done: number) => Math.floor(done * 10) / 10;
+
 export function useImport() {
   const {t} = useTranslation();
   const {files, crypto} = useServices();
@@ -87,7 +90,7 @@ export function useImport() {
       termMonths: settings.defaultTermMonths,
       unnamedItem: t('moving.columns.description'),
     };
-    const reading = await readRegister(sheet, layout, {shop, answers, onProgress: setProgress});
+    const reading = await readRegister(sheet, layout, {shop, answers, onProgress: done => setProgress(coarse(done))});
     if ('refusal' in reading) {
       goTo({at: 'columns', file, sheet, layout});
       setTrouble(refusalText(reading.refusal));
