@@ -5,7 +5,7 @@ import {pdfFile, workbookFile} from '@/documents';
 import {saveCustomer} from '@/features/customers/actions';
 import {releaseItem, topUpLoan, voidEntry, voidLoan, waiveInterest} from '@/features/events/actions';
 import {addEntry, removeEntry} from '@/features/ledger/actions';
-import {releaseLoan, renewLoan, takePayment} from '@/features/loans/actions';
+import {releaseLoan, takePayment} from '@/features/loans/actions';
 import {createLoan} from '@/features/pledge/actions';
 import {revealBookIds} from '@/features/reports/actions';
 import {financialYearName, presetPeriod} from '@/features/reports/periods';
@@ -135,6 +135,7 @@ test('a long book is read in slices, and its PDF and spreadsheet give back its f
   const {document} = await readBook(db, 'outstanding', over('2027-01-03'), {onProgress});
   expect(onProgress.mock.calls).toEqual([
     [0, 210],
+    [100, 210],
     [200, 210],
   ]);
 

@@ -58,10 +58,10 @@ export const table = <Row>(t: Translate, rows: readonly Row[], layout: Layout<No
 
 /** On a phone, the last row of a long table is far away. */
 export function withTotalsAbove(long: Table): Block[] {
-  const figures = long.columns.map(({title}, at) => ({label: title, value: long.totals?.[at] ?? null}));
-  return long.totals
-    ? [{kind: 'figures', figures: figures.slice(1).filter(({value}) => value !== null)}, long]
-    : [long];
+  const figures = long.columns
+    .map(({title}, at) => ({label: title, value: long.totals?.[at] ?? null}))
+    .filter(({value}) => typeof value === 'object' && value?.kind === 'money');
+  return figures.length > 0 ? [{kind: 'figures', figures}, long] : [long];
 }
 
 export interface Cover {

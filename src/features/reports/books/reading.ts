@@ -26,7 +26,7 @@ export interface Book {
 }
 
 export const MOST_ROWS = 50_000;
-const SLICE_ROWS = 200;
+const SLICE_ROWS = 100;
 
 export class BookTooLong extends Error {
   override name = 'BookTooLong';

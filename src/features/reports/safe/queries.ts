@@ -18,14 +18,17 @@ export const untickedLoans = (db: Db, branchId: string) =>
   loansInSafe(db, [branchId]).where(({not}) => not(isTicked(branchId)));
 
 export const auditProgress = storeQuery('auditProgress', READS, async (db: Db, branchId: string) => {
+  const findings = db.selectFrom('facts').where(isFindingIn(branchId));
+  const loanId = sql<string>`substr(name, ${findingName(branchId).length + 1})`;
+  // This runs after every tick. Matching by rowid keeps it to indexes, and off the loans' wide rows.
+  const ticked = findings
+    .crossJoin('loans')
+    .where('loans.id', '=', loanId)
+    .select(sql`loans.rowid`.as('row'));
   const counts = await loansInSafe(db, [branchId])
-    .select([sql<number>`count(*)`.as('expected'), sql<number>`coalesce(sum(${isTicked(branchId)}), 0)`.as('found')])
+    .select([sql<number>`count(*)`.as('expected'), sql<number>`count(*) filter (where rowid in ${ticked})`.as('found')])
     .executeTakeFirstOrThrow();
-  const strayIds = db
-    .selectFrom('facts')
-    .select(sql<string>`substr(name, ${findingName(branchId).length + 1})`.as('id'))
-    .where(isFindingIn(branchId))
-    .where('value', '=', JSON.stringify('stray' satisfies Finding));
+  const strayIds = findings.select(loanId.as('id')).where('value', '=', JSON.stringify('stray' satisfies Finding));
   const strays = (await selectLoans(db).where('loans.id', 'in', strayIds).orderBy('number').execute()).map(toSummary);
   // Voiding a mistaken release makes a stray belong again.
   return {...counts, strays: strays.filter(loan => !belongsIn(branchId, loan))};
