@@ -26,13 +26,13 @@ export function ForfeitsScreen({navigation}: ScreenProps<'Forfeits'>) {
     }
   }
 
-  function rowOf({loan: {id, number, customerName, dueDate, state}, bar}: ForfeitCandidate) {
+  function rowOf({loan: {id, number, customerName, dueDate, state, needsUpdate}, bar}: ForfeitCandidate) {
     const lastNotice = state.lastNoticeOn && t('paper.notices.lastNotice', {date: state.lastNoticeOn});
     const lines = [number, t('loans.row.due', {day: dueDate}), bar ? t(`auctions.bar.${bar.reason}`, bar) : lastNotice];
     const row = {
       title: customerName,
       subtitle: present(lines).join('\n'),
-      value: money(figuresOn(state, today).settlement),
+      value: needsUpdate ? t('loans.row.needsUpdate') : money(figuresOn(state, today).settlement),
     };
     const checked = loanIds.includes(id);
     // One that was barred after it was ticked keeps its box, so that it can be taken out.

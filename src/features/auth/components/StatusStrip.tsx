@@ -2,26 +2,30 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useAccess, useSyncStatus} from '@/session/hooks';
+import {useAccess, useStoreQuery, useSyncStatus} from '@/session/hooks';
 import {themedStyles} from '@/theme';
 import {Button, Icon, Inline, Text} from '@/ui';
+import {holdsNewerRecords} from '../queries';
 
 const ICONS = {
   sessionLost: 'account-alert-outline',
   offline: 'cloud-off-outline',
   clockWrong: 'clock-alert-outline',
+  needsUpdate: 'update',
 } as const;
 
-/** The banner above every screen, for when work is not reaching the server or the phone's clock is wrong. */
+/** The banner above every screen, for when work is not reaching the server, or the clock or the app is out of date. */
 export function StatusStrip({onSignIn, children}: {onSignIn(): void; children: ReactNode}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const {access} = useAccess();
   const {connection, clockErrorMs} = useSyncStatus();
+  const needsUpdate = useStoreQuery(holdsNewerRecords).data;
   const trouble =
     (access === 'sessionLost' && access) ||
     (connection === 'offline' && connection) ||
+    (needsUpdate && 'needsUpdate') ||
     (clockErrorMs !== 0 && 'clockWrong');
   return (
     <>

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Language} from '@core/records';
+import {isFromNewerRelease, type Language} from '@core/records';
 import type {ScreenProps} from '@/navigation/routes';
 import {DocumentPage, useStationery} from '@/parts/paper';
 import {useCounter, useStoreQuery} from '@/session/hooks';
@@ -15,7 +15,11 @@ export function StatementScreen({route}: ScreenProps<'Statement'>) {
   const source = useStoreQuery(accountOf, route.params.customerId, visibleBranchIds);
   const account = source.data;
   const paper = useStationery({language: language ?? account?.customer.fields.language});
-  const document = useMemo(() => account && statementDocument(paper, account, today), [paper, account, today]);
+  const needsUpdate = account?.files.some(({records}) => records.some(isFromNewerRelease));
+  const document = useMemo(
+    () => (needsUpdate ? null : account && statementDocument(paper, account, today)),
+    [paper, account, today, needsUpdate],
+  );
   return (
     <DocumentPage
       title={t('paper.statement')}
@@ -23,7 +27,11 @@ export function StatementScreen({route}: ScreenProps<'Statement'>) {
       excel
       document={document}
       source={source}
-      empty={{icon: 'account-off-outline', title: t('paper.noCustomer')}}
+      empty={
+        needsUpdate
+          ? {icon: 'update', title: t('loans.row.needsUpdate'), message: t('home.needsUpdate')}
+          : {icon: 'account-off-outline', title: t('paper.noCustomer')}
+      }
       menu={[otherLanguageItem(paper.style.language, setLanguage)]}
     />
   );
