@@ -1,11 +1,14 @@
+import {Suspense} from 'react';
 import {Reminders} from '@/features/alerts/components/Reminders';
 import {CrashGuard} from '@/features/app/CrashGuard';
 import {Entrance} from '@/features/auth/components/Entrance';
 import {OpenAccount} from '@/features/auth/components/OpenAccount';
+import {OpeningScreen} from '@/features/auth/screens/OpeningScreen';
 import {ServicesProvider} from '@/lib/useServices';
-import {Navigator} from '@/navigation/Navigator';
 import type {Services} from '@/services';
 import {KitProvider} from '@/ui';
+
+const loadScreens = async () => (await import('@/navigation/Unlocked')).Unlocked;
 
 export function App({services}: {services: Services}) {
   return (
@@ -14,12 +17,9 @@ export function App({services}: {services: Services}) {
         <CrashGuard>
           <OpenAccount>
             <Reminders>
-              <Entrance>
-                {/* A screen's crash leads back to Home without asking for the PIN again. */}
-                <CrashGuard>
-                  <Navigator />
-                </CrashGuard>
-              </Entrance>
+              <Suspense fallback={<OpeningScreen />}>
+                <Entrance loadScreens={loadScreens} />
+              </Suspense>
             </Reminders>
           </OpenAccount>
         </CrashGuard>

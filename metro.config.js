@@ -5,4 +5,8 @@ const expo = require('expo/metro-config');
 module.exports = mergeConfig(getDefaultConfig(__dirname), expo.getDefaultConfig(__dirname), {
   // A release has the address written into its code, and Metro's cache would otherwise keep the last build's.
   cacheVersion: `1.0${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`,
+  transformer: {
+    // A module runs when it is first used, so the workbook reader, charts and phone plans cost the start nothing.
+    getTransformOptions: async () => ({transform: {experimentalImportSupport: true, inlineRequires: true}}),
+  },
 });

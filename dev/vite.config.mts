@@ -1,5 +1,5 @@
 import {realpathSync} from 'node:fs';
-import {join} from 'node:path';
+import {join, relative} from 'node:path';
 import {defineConfig} from 'vite';
 import {importedPackages} from './vite/importedPackages.mjs';
 import {expoDeclarations, worklets} from './vite/plugins.mjs';
@@ -56,7 +56,12 @@ export default defineConfig(({mode}) => {
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 8000,
-      rolldownOptions: {input: [join(root, 'index.html'), join(root, 'phone.html')], moduleTypes},
+      rolldownOptions: {
+        input: [join(root, 'index.html'), join(root, 'phone.html')],
+        moduleTypes,
+        // As with Metro's inline requires, importing one part of the kit does not run all the others.
+        treeshake: {moduleSideEffects: id => (/^(src|core)\//.test(relative(project, id)) ? false : undefined)},
+      },
     },
   };
 });

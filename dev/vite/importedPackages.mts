@@ -1,7 +1,7 @@
 import {readdirSync, readFileSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 
-const PACKAGE_IMPORT = /^(?:import|export) (?!type )(?:[^';]*? from )?'(?!\.|@\/|@core\/)([^']+)'/gm;
+const PACKAGE_IMPORT = /(?:^(?:import|export) (?!type )(?:[^';]*? from )?|import\()'(?!\.|@\/|@core\/)([^']+)'/gm;
 
 function sourceFiles(path: string): string[] {
   if (statSync(path).isFile()) return [path];

@@ -8,6 +8,7 @@ export * from './queries/alerts';
 export * from './queries/attention';
 export * from './queries/cash';
 export * from './queries/customers';
+export * from './queries/homeFigures';
 export * from './queries/ledgerLines';
 export * from './queries/imports';
 export * from './queries/loanDetail';

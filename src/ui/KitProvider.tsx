@@ -1,6 +1,5 @@
 import {useEffect, type ReactNode} from 'react';
-import {AccessibilityInfo, StatusBar} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {AccessibilityInfo, StatusBar, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {LanguageProvider} from '@/i18n/LanguageProvider';
 import {useServices} from '@/lib/useServices';
@@ -11,13 +10,13 @@ import {ToastOutlet} from './overlays/ToastOutlet';
 function Ground({children}: {children: ReactNode}) {
   const styles = useStyles();
   return (
-    <GestureHandlerRootView style={styles.ground}>
+    <View style={styles.ground}>
       <StatusBar barStyle={useTheme().dark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
         {children}
         <ToastOutlet />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -2,10 +2,7 @@ import type {ExpressionBuilder} from 'kysely';
 import {addDays, type Day} from '@core/dates';
 import type {Fields} from '@core/records';
 import {
-  countCustomers,
-  dayBalance,
   DUE_SOON_DAYS,
-  openLoanTotals,
   overdueBefore,
   selectLoans,
   storeQuery,
@@ -61,15 +58,4 @@ export const dueCounts = storeQuery(
   },
 );
 
-export const homeFigures = storeQuery(
-  'homeFigures',
-  [...openLoanTotals.reads, ...dayBalance.reads, 'customers'],
-  async (db: Db, branchId: string, today: Day, graceDays: number) => {
-    const [drawer, customers, loans] = await Promise.all([
-      dayBalance(db, branchId, today),
-      countCustomers(db),
-      openLoanTotals(db, [branchId], today, graceDays),
-    ]);
-    return {drawer, customers, loans};
-  },
-);
+export {homeFigures} from '@/store';

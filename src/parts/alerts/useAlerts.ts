@@ -1,4 +1,4 @@
-import {useCounter, useShop, useStoreQuery, useSyncStatus} from '@/session/hooks';
+import {useCounter, useShop, useStoreQuery, useSyncFact} from '@/session/hooks';
 import {attentionCount, recentAlerts, seenAlerts} from '@/store';
 
 const DAY_MS = 86_400_000;
@@ -7,12 +7,13 @@ const DAY_MS = 86_400_000;
 export function useAlerts() {
   const {clock} = useShop();
   const {person, branch, visibleBranchIds, today, may} = useCounter();
-  const {waiting, waitingSince} = useSyncStatus();
   const reader = {branchIds: visibleBranchIds, oversees: may('oversee')};
   const recent = useStoreQuery(recentAlerts, {...reader, today, timeZone: branch.fields.timeZone});
   const seen = useStoreQuery(seenAlerts, person.id).data;
   const attention = useStoreQuery(attentionCount, reader).data ?? 0;
-  const longUnsent = waitingSince !== null && clock.now() - waitingSince >= DAY_MS ? waiting : 0;
+  const longUnsent = useSyncFact(({waiting, waitingSince}) =>
+    waitingSince !== null && clock.now() - waitingSince >= DAY_MS ? waiting : 0,
+  );
   const unseen = (seen && recent.data?.filter(({id}) => !seen.includes(id)).length) ?? 0;
   return {recent, attention, longUnsent, newCount: unseen + attention + Math.min(longUnsent, 1)};
 }

@@ -46,9 +46,19 @@ export function Photo({photoKey, label, size = 56}: Props) {
   );
 }
 
-/** A customer's face, or their initials. */
-export function Portrait({name, photoKey, size}: {name: string; photoKey?: string | null; size?: number}) {
-  return <Avatar name={name} uri={usePhoto(photoKey).uri} size={size} />;
+interface PortraitProps {
+  name: string;
+  photoKey?: string | null;
+  size?: number;
+}
+
+function Face({photoKey, ...avatar}: PortraitProps) {
+  return <Avatar {...avatar} uri={usePhoto(photoKey).uri} />;
+}
+
+/** A customer's face, or their initials. Most have no photo, and a row of theirs then watches none. */
+export function Portrait({photoKey, ...avatar}: PortraitProps) {
+  return photoKey ? <Face {...avatar} photoKey={photoKey} /> : <Avatar {...avatar} />;
 }
 
 const useStyles = themedStyles(({colors, radius}) => ({

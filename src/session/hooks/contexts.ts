@@ -4,7 +4,7 @@ import type {Demand} from '@core/permissions';
 import type {Extra, Permission, ShopRecord} from '@core/records';
 import {requiredContext} from '@/lib/requiredContext';
 import type {ShopDirectory} from '@/store';
-import type {Account, Shop} from '@/sync';
+import type {Account, Shop, SyncStatus} from '@/sync';
 import type {Shift} from '../shift';
 
 /** What every screen behind the PIN lock knows. */
@@ -40,4 +40,10 @@ export function useAccess() {
 export function useSyncStatus() {
   const {sync} = useShop();
   return useSyncExternalStore(sync.subscribe, sync.status);
+}
+
+/** One fact of the status, for a part that must not be drawn again at every save. */
+export function useSyncFact<Fact extends string | number | boolean>(read: (status: SyncStatus) => Fact) {
+  const {sync} = useShop();
+  return useSyncExternalStore(sync.subscribe, () => read(sync.status()));
 }

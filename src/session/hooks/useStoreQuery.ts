@@ -1,18 +1,35 @@
-import {keepPreviousData, useInfiniteQuery, useQuery} from '@tanstack/react-query';
-import {useInFront} from '@/lib/useInFront';
+import {NavigationContext} from '@react-navigation/native';
+import {hashKey, keepPreviousData, useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useContext, useEffect} from 'react';
 import type {Page, StoreQuery} from '@/store';
 import {useShop} from './contexts';
 
-const PAGE_SIZE = 50;
+// Most lists are never scrolled, and a search reads its first page again for each letter.
+const FIRST_PAGE: Page = {offset: 0, limit: 25};
+const PAGE_SIZE = 75;
 
 function useOptions(query: Pick<StoreQuery<never, unknown>, 'key' | 'reads'>, args: unknown[]) {
+  const navigation = useContext(NavigationContext);
+  const client = useQueryClient();
+  const queryKey = ['store', query.key, ...args];
+  const hash = hashKey(queryKey);
+  useEffect(
+    () =>
+      navigation?.addListener('focus', () =>
+        client.refetchQueries(
+          {predicate: one => one.queryHash === hash && one.isStaleByTime(Infinity)},
+          {cancelRefetch: false},
+        ),
+      ),
+    [client, hash, navigation],
+  );
   return {
-    queryKey: ['store', query.key, ...args],
+    queryKey,
     meta: {reads: query.reads},
     staleTime: Infinity,
     retry: false,
-    // A covered screen stops reading, so that it never delays the one in front. It catches up when it is back.
-    enabled: useInFront(),
+    // A covered screen neither reads nor draws, so it never delays the one in front. It catches up when it is back.
+    enabled: () => navigation?.isFocused() ?? true,
   };
 }
 
@@ -27,9 +44,10 @@ export function usePagedQuery<Args extends unknown[], Row>(query: StoreQuery<[..
   const {store} = useShop();
   return useInfiniteQuery({
     ...useOptions(query, [...args, 'pages']),
-    queryFn: ({pageParam}) => query(store.db, ...args, {offset: pageParam, limit: PAGE_SIZE}),
-    initialPageParam: 0,
-    getNextPageParam: (last, _, offset) => (last.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
+    queryFn: ({pageParam}) => query(store.db, ...args, pageParam),
+    initialPageParam: FIRST_PAGE,
+    getNextPageParam: (rows, _, {offset, limit}) =>
+      rows.length < limit ? null : {offset: offset + limit, limit: PAGE_SIZE},
     placeholderData: keepPreviousData,
   });
 }

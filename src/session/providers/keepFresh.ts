@@ -17,7 +17,13 @@ export function keepFresh(client: QueryClient, store: Store) {
       // Dropped, so that a screen which opens later never starts from an old balance.
       cache.remove(query);
     } else {
-      await client.invalidateQueries({predicate: other => other === query});
+      query.invalidate();
+      // By then a screen that saved has made way for its receipt, and need not read again.
+      await new Promise(later => setTimeout(later, 0));
+      await client.refetchQueries(
+        {predicate: other => other === query && query.state.isInvalidated},
+        {cancelRefetch: false},
+      );
     }
   }
 

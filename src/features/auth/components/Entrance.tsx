@@ -1,12 +1,12 @@
-import {useState, type ReactNode} from 'react';
+import {useState} from 'react';
 import {useAccess} from '@/session/hooks';
 import {ShopQueries} from '@/session/providers/ShopQueries';
-import {SignInScreen} from '../screens/SignInScreen';
-import {ShopDoor} from './ShopDoor';
+import {SignInScreen} from '../screens/seldomSeen';
+import {ShopDoor, type DoorProps} from './ShopDoor';
 import {StatusStrip} from './StatusStrip';
 
 /** All that stands before the counter: sign-in, the first download, set-up and the PIN. */
-export function Entrance({children}: {children: ReactNode}) {
+export function Entrance(props: DoorProps) {
   const {shop, access} = useAccess();
   const [signingInAgain, setSigningInAgain] = useState(false);
   if (signingInAgain && access !== 'sessionLost') {
@@ -18,7 +18,7 @@ export function Entrance({children}: {children: ReactNode}) {
   return (
     <ShopQueries key={shop.identity.deviceId} shop={shop}>
       <StatusStrip onSignIn={() => setSigningInAgain(true)}>
-        <ShopDoor>{children}</ShopDoor>
+        <ShopDoor {...props} />
       </StatusStrip>
     </ShopQueries>
   );

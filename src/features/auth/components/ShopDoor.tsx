@@ -1,22 +1,34 @@
-import {useCallback, useState, type ReactNode} from 'react';
+import {useQuery} from '@tanstack/react-query';
+import {useCallback, useState, type ComponentType} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {FormatProvider} from '@/lib/useFormat';
 import {chosenBranchId, holdsBranch, peopleAt} from '@/session';
-import {useShop, useStoreQuery, useSyncStatus} from '@/session/hooks';
+import {useShop, useStoreQuery, useSyncFact} from '@/session/hooks';
 import {OpenCounter} from '@/session/providers/OpenCounter';
 import {shopDirectory} from '@/store';
 import {Covered} from '@/ui';
 import {DownloadScreen} from '../screens/DownloadScreen';
 import {OpeningScreen} from '../screens/OpeningScreen';
 import {PinScreen} from '../screens/PinScreen';
-import {SetUpScreen} from '../screens/SetUpScreen';
+import {SetUpScreen} from '../screens/seldomSeen';
 import {useIdleLock} from '../useIdleLock';
-import {Approvals} from './Approvals';
 
-function Unlocking({children}: {children: ReactNode}) {
+export interface DoorProps {
+  /** The screens behind the lock. They are loaded once it is showing, while someone picks their name. */
+  loadScreens(): Promise<ComponentType>;
+}
+
+function Unlocking({loadScreens}: DoorProps) {
   const shop = useShop();
   const directory = useStoreQuery(shopDirectory).data;
   const chosen = useStoreQuery(chosenBranchId).data;
+  const {data: Screens} = useQuery({
+    queryKey: ['screens'],
+    queryFn: loadScreens,
+    enabled: directory !== undefined,
+    staleTime: Infinity,
+    throwOnError: true,
+  });
   const [{staffId, locked}, setWorking] = useState({staffId: '', locked: true});
   const unlock = (id: string) => setWorking({staffId: id, locked: false});
   const lock = useCallback(() => {
@@ -54,18 +66,18 @@ function Unlocking({children}: {children: ReactNode}) {
           onFocus={noteUse}>
           <Covered.Provider value={locked}>
             <OpenCounter directory={directory} person={person} branch={branch} lock={lock}>
-              <Approvals>{children}</Approvals>
+              {Screens ? <Screens /> : <OpeningScreen />}
             </OpenCounter>
           </Covered.Provider>
         </View>
       )}
-      {locked && <PinScreen shopName={directory.settings.name} branch={branch} people={people} onUnlock={unlock} />}
+      {locked && <PinScreen settings={directory.settings} branch={branch} people={people} onUnlock={unlock} />}
     </FormatProvider>
   );
 }
 
-export function ShopDoor({children}: {children: ReactNode}) {
-  return useSyncStatus().ready ? <Unlocking>{children}</Unlocking> : <DownloadScreen />;
+export function ShopDoor(props: DoorProps) {
+  return useSyncFact(status => status.ready) ? <Unlocking {...props} /> : <DownloadScreen />;
 }
 
 const styles = StyleSheet.create({shown: {flex: 1}, hidden: {display: 'none'}});

@@ -1,22 +1,30 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {withoutUserData} from '@core/crashReport';
-import type {ShopRecord} from '@core/records';
+import type {Fields, ShopRecord} from '@core/records';
 import {noteIncident} from '@/session';
-import {useShop} from '@/session/hooks';
+import {useShop, useStoreQuery} from '@/session/hooks';
+import {useToday} from '@/session/providers/useToday';
+import {homeFigures} from '@/store';
 import {Button, GlowPage, Avatar, Stack, Text, BrandMark} from '@/ui';
 import {PeopleList} from '../components/PeopleList';
 import {PinEntry} from '../components/PinEntry';
-import {ForgotPinScreen} from './ForgotPinScreen';
+import {ForgotPinScreen} from './seldomSeen';
 
 interface Props {
-  shopName: string;
+  settings: Fields<'business'>;
   branch: ShopRecord<'branch'>;
   people: ShopRecord<'staff'>[];
   onUnlock(staffId: string): void;
 }
 
-export function PinScreen({shopName, branch, people, onUnlock}: Props) {
+/** Adds up the open loans while the PIN is being typed, so that Home opens with its figures. */
+function ReadAhead({settings, branch}: Pick<Props, 'settings' | 'branch'>) {
+  useStoreQuery(homeFigures, branch.id, useToday(branch.fields.timeZone), settings.graceDays);
+  return null;
+}
+
+export function PinScreen({settings, branch, people, onUnlock}: Props) {
   const {t} = useTranslation();
   const shop = useShop();
   const [pickedId, pick] = useState<string | null>(null);
@@ -31,7 +39,7 @@ export function PinScreen({shopName, branch, people, onUnlock}: Props) {
           <Text role="heading" variant="headline">
             {t('auth.pin.who')}
           </Text>
-          <Text color="muted">{`${shopName} · ${branch.fields.name}`}</Text>
+          <Text color="muted">{`${settings.name} · ${branch.fields.name}`}</Text>
         </Stack>
         <PeopleList people={people} onPick={pick} />
       </GlowPage>
@@ -56,6 +64,7 @@ export function PinScreen({shopName, branch, people, onUnlock}: Props) {
         </Text>
         <Text color="muted">{t('auth.pin.enter')}</Text>
       </Stack>
+      <ReadAhead settings={settings} branch={branch} />
       <PinEntry key={person.id} person={person} branchId={branch.id} onRight={unlock} />
       <Stack gap="xs" align="center">
         <Button variant="plain" label={t('auth.pin.someoneElse')} onPress={() => pick(null)} />

@@ -1,14 +1,13 @@
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScreenProps} from '@/navigation/routes';
-import {customerCards, CustomerRow} from '@/parts/customer';
+import {useRoutes, type ScreenProps} from '@/navigation/routes';
+import {CustomerRow} from '@/parts/customer';
 import {LoanRow} from '@/parts/loan';
 import {useAttempt, useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
 import {loansByNumber} from '@/store';
 import {Empty, Page, PagedList, Row, RowGroup, SearchBox, Section} from '@/ui';
+import {findings, type Finding} from '../queries';
 import {forgetVisits, recentVisits, rememberVisit, type Visit} from '../recent';
-
-const KINDS = ['loan', 'receipt', 'packet', 'serial'] as const;
 
 function RecentVisits({onOpen}: {onOpen(visit: Visit): void}) {
   const {t} = useTranslation();
@@ -35,23 +34,44 @@ function RecentVisits({onOpen}: {onOpen(visit: Visit): void}) {
   );
 }
 
+function FindingRow({finding, onOpen}: {finding: Finding; onOpen(visit: Visit): void}) {
+  const routes = useRoutes();
+  if (finding.kind === 'customer') {
+    const {customer} = finding;
+    return <CustomerRow customer={customer} onPress={() => onOpen({kind: 'customer', id: customer.id})} />;
+  }
+  const {kind, loan, actionId} = finding;
+  const open = () =>
+    kind === 'receipt' ? routes.navigate('Receipt', {actionId}) : onOpen({kind: 'loan', id: loan.id});
+  return <LoanRow loan={loan} onPress={open} />;
+}
+
+// The old rows stay while a letter is being looked up, and drawing them again would delay the new ones.
+const SteadyRow = memo(FindingRow);
+
 export function SearchScreen({navigation}: ScreenProps<'Search'>) {
   const {t} = useTranslation();
   const {shift, visibleBranchIds} = useCounter();
   const [search, setSearch] = useState('');
   const typed = search.trim();
-  const customers = usePagedQuery(customerCards, typed, visibleBranchIds);
-  const numbered = useStoreQuery(loansByNumber, typed, visibleBranchIds).data ?? [];
-
-  function open(visit: Visit) {
-    if (visit.kind === 'loan') {
-      navigation.navigate('Loan', {loanId: visit.id});
-    } else {
-      navigation.navigate('Customer', {customerId: visit.id});
-    }
-    // On a full disk the search still works, without its list of recent ones.
-    rememberVisit(shift, visit).catch(() => {});
+  const found = usePagedQuery(findings, typed, visibleBranchIds);
+  const [answered, setAnswered] = useState('');
+  if (!found.isPlaceholderData && answered !== typed) {
+    setAnswered(typed);
   }
+
+  const open = useCallback(
+    (visit: Visit) => {
+      if (visit.kind === 'loan') {
+        navigation.navigate('Loan', {loanId: visit.id});
+      } else {
+        navigation.navigate('Customer', {customerId: visit.id});
+      }
+      // The new screen reads first. On a full disk the search still works, without its list of recent ones.
+      setTimeout(() => rememberVisit(shift, visit).catch(() => {}), 0);
+    },
+    [navigation, shift],
+  );
 
   // A scanner types a whole number and Enter faster than the list answers, so this asks the store itself.
   async function openTicket(number: string) {
@@ -63,28 +83,10 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>) {
     }
   }
 
-  const groups = KINDS.filter(kind => numbered.some(match => match.kind === kind)).map(kind => (
-    <Section key={kind} title={t(`search.by.${kind}`)}>
-      <RowGroup>
-        {numbered
-          .filter(match => match.kind === kind)
-          .map(({loan, actionId}) => (
-            <LoanRow
-              key={loan.id}
-              loan={loan}
-              onPress={() =>
-                kind === 'receipt' ? navigation.navigate('Receipt', {actionId}) : open({kind: 'loan', id: loan.id})
-              }
-            />
-          ))}
-      </RowGroup>
-    </Section>
-  ));
-
   return (
     <Page
       title={t('common.search')}
-      scroll={typed === ''}
+      scroll={false}
       titleView={
         <SearchBox
           autoFocus
@@ -96,32 +98,26 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>) {
         />
       }
       buttons={[{icon: 'qrcode-scan', label: t('search.scan'), onPress: () => navigation.navigate('Scan')}]}>
-      {typed === '' ? (
-        <RecentVisits onOpen={open} />
-      ) : (
-        <PagedList
-          query={customers}
-          scrollKey={typed}
-          header={groups.length > 0 && groups}
-          keyOf={customer => customer.id}
-          sectionOf={() => ({title: t('customers.title')})}
-          renderRow={customer => (
-            <CustomerRow customer={customer} onPress={() => open({kind: 'customer', id: customer.id})} />
-          )}
-          empty={
-            groups.length === 0 && {
-              icon: 'magnify-close',
-              title: t('search.nothing'),
-              message: t('search.nothingHint'),
-              action: {
-                label: t('customers.add'),
-                icon: 'account-plus-outline',
-                onPress: () => navigation.navigate('CustomerForm', {typed}),
-              },
-            }
+      <PagedList
+        query={found}
+        scrollKey={answered}
+        header={answered === '' && <RecentVisits onOpen={open} />}
+        keyOf={finding => (finding.kind === 'customer' ? finding.customer : finding.loan).id}
+        sectionOf={({kind}) => ({title: kind === 'customer' ? t('customers.title') : t(`search.by.${kind}`)})}
+        renderRow={finding => <SteadyRow finding={finding} onOpen={open} />}
+        empty={
+          answered !== '' && {
+            icon: 'magnify-close',
+            title: t('search.nothing'),
+            message: t('search.nothingHint'),
+            action: {
+              label: t('customers.add'),
+              icon: 'account-plus-outline',
+              onPress: () => navigation.navigate('CustomerForm', {typed}),
+            },
           }
-        />
-      )}
+        }
+      />
     </Page>
   );
 }
