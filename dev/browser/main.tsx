@@ -46,7 +46,7 @@ async function start() {
   }
 
   // A phone has its fonts before the first screen is measured.
-  await Promise.all([...document.fonts].map(font => font.load()));
+  await Promise.allSettled([...document.fonts].map(font => font.load()));
   root.render(<App services={services} />);
 }
 

@@ -1,4 +1,4 @@
-import type {RequestListener} from 'node:http';
+import {Server, type RequestListener} from 'node:http';
 import {join} from 'node:path';
 import type {Connect, InlineConfig} from 'vite';
 
@@ -31,5 +31,9 @@ export async function servePages({port, source, mounts}: PagesOptions) {
     preview: listen,
   };
   const server = source === 'built' ? await preview(config) : await (await createServer(config)).listen();
+  if (server.httpServer instanceof Server) {
+    // Building the demo shop can outlast Node's five seconds, and would find its connection closed under it.
+    server.httpServer.keepAliveTimeout = 120_000;
+  }
   return {address: server.resolvedUrls?.local[0] ?? '', close: () => server.close()};
 }

@@ -37,6 +37,8 @@ const SHORT_UNITS = {
 
 export function createFormat({currency, grouping, language, timeZone}: FormatSettings) {
   const locale = language === 'hi' ? hi : enUS;
+  // Hindi's short month names read as other words.
+  const month = language === 'hi' ? 'MMMM' : 'MMM';
   // Noon by the phone's own clock is the same calendar day in every time zone.
   const onDay = (pattern: string) => (day: Day) => formatDate(new Date(`${day}T12:00:00`), pattern, {locale});
   const atInstant =
@@ -61,17 +63,17 @@ export function createFormat({currency, grouping, language, timeZone}: FormatSet
     },
     words: (amount: Money) => amountInWords(amount, {currency, grouping, language}),
     /** 2 Feb 2026 */
-    day: onDay('d MMM yyyy'),
+    day: onDay(`d ${month} yyyy`),
     /** 2 Feb */
-    shortDay: onDay('d MMM'),
+    shortDay: onDay(`d ${month}`),
     /** Mon, 2 Feb 2026 */
-    longDay: onDay('EEE, d MMM yyyy'),
+    longDay: onDay(`EEE, d ${month} yyyy`),
     /** Feb 2026, from any day of that month. */
-    month: onDay('MMM yyyy'),
+    month: onDay(`${month} yyyy`),
     /** 4:05 PM */
-    time: atInstant('h:mm a'),
+    time: atInstant('h:mm\u00a0a'),
     /** 2 Feb 2026, 4:05 PM */
-    dayAndTime: atInstant('d MMM yyyy, h:mm a'),
+    dayAndTime: atInstant(`d ${month} yyyy, h:mm\u00a0a`),
     /** 12.5 g */
     weight: (grams: number) => `${Number(grams.toFixed(3))} ${language === 'hi' ? 'ग्राम' : 'g'}`,
     /** 2.5% */

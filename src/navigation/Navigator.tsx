@@ -2,6 +2,7 @@ import {createDrawerNavigator, type DrawerContentComponentProps} from '@react-na
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ComponentType} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useTheme} from '@/theme';
 import type {RouteName, Routes} from './routes';
@@ -31,16 +32,22 @@ function Pages() {
 const drawMenu = ({navigation}: DrawerContentComponentProps) => <SideMenu navigation={navigation} />;
 
 export function Navigator() {
-  const {dark, colors} = useTheme();
+  const {dark, colors, space} = useTheme();
+  const {width} = useWindowDimensions();
   const theme = useMemo(() => {
     const {accent: primary, page, text, border, danger: notification} = colors;
     return {...DefaultTheme, dark, colors: {primary, background: page, card: page, text, border, notification}};
   }, [colors, dark]);
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer theme={theme}>
       <Drawer.Navigator
         drawerContent={drawMenu}
-        screenOptions={{headerShown: false, drawerType: 'front', drawerStyle: {width: 304}, swipeEdgeWidth: 0}}>
+        screenOptions={{
+          headerShown: false,
+          drawerType: 'front',
+          drawerStyle: {width: Math.min(320, width - space.xl)},
+          swipeEdgeWidth: 0,
+        }}>
         <Drawer.Screen name="Pages" component={Pages} />
       </Drawer.Navigator>
     </NavigationContainer>

@@ -17,7 +17,9 @@ export {Card, RowGroup, Rule} from './layout/Card'; // A padded card; a card of 
 export {Section} from './layout/Section'; // A small heading over its children.
 export {CheckRow, Row, SwitchRow, type RowProps} from './layout/Row'; // The rows of a `RowGroup` or a list.
 export {Inline, Pair, Stack} from './layout/Stack'; // Side by side; two equal halves; one below the other.
+export {useHasRoom, useRoom} from './layout/room'; // How much fits, given the width and the text size.
 
+export {BigFigure} from './figures/BigFigure'; // The main amount, sized to fit.
 export {Breakdown, type Line} from './figures/Breakdown'; // Labels and values, with a bold total.
 export {FigureTiles, type Figure} from './figures/FigureTiles'; // A grid of figures.
 export {HeadlineCard, HIDDEN_FIGURE} from './figures/HeadlineCard'; // The gradient card with the main figure.
@@ -31,7 +33,7 @@ export {StepBar} from './choices/StepBar'; // The numbered steps of a long form.
 
 export {DraftNotice, Notice} from './states/Notice'; // Information, a warning or a danger, in place.
 export {Empty, LoadFailure, type EmptyProps} from './states/Empty'; // Nothing here yet; it failed, with Retry.
-export {Loaded, LoadingRows} from './states/Loaded'; // Skeleton, failure, empty or content for a query; the skeleton.
+export {Loaded, LoadingBlocks, LoadingRows} from './states/Loaded'; // Skeleton, failure, empty or content for a query; the skeletons.
 export {LoadedPage} from './states/LoadedPage'; // The same around a whole screen.
 export {PagedList} from './states/PagedList'; // A virtual list with those states, in a `Page` with `scroll={false}`.
 

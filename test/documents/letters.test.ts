@@ -64,7 +64,7 @@ describe('notices', () => {
     const {pages} = await shop.pdfOf(noticesDocument(await shop.order(), run, addressees));
     expect(pages).toHaveLength(2);
     expectAll(pages[0], 'Auction notice', 'Today you owe ₹11,000.00', '29 Jun 2027');
-    expectAll(pages[1], 'नीलामी की सूचना', 'किरण', '₹11,000.00', 'आखिरी दिन 29 जून 2027');
+    expectAll(pages[1], 'नीलामी का नोटिस', 'किरण', '₹11,000.00', 'आखिरी दिन 29 जून 2027');
   });
 
   test('are recorded once, and bar a forfeit until their last day has passed', async () => {

@@ -2,6 +2,7 @@ import {translator} from '@/i18n';
 import {en} from '@/i18n/en';
 import {hi} from '@/i18n/hi';
 import {createFormat} from '@/lib/format';
+import {initialsOf} from '@/lib/initials';
 
 const flatten = (words: object, path = ''): [string, string][] =>
   Object.entries(words).flatMap(([key, value]) =>
@@ -30,6 +31,16 @@ test.each(['<b>Ravi</b> & "Sons"', '{{name}} {{count}}', '$t(common.save) $& $1'
   },
 );
 
+test.each([
+  ['ravi k. menon', 'RK'],
+  ['"O\'Neil" 💍 (senior)', 'OS'],
+  ['e\u0301mile Жуков', 'E\u0301Ж'],
+  ['प्रिया शर्मा', 'प'],
+  ['Ravi முருகன்', 'R'],
+  ['محمد علي', 'م'],
+  ['𠮷田 花子', '𠮷'],
+])('the initials of %s are %s', (name, initials) => expect(initialsOf(name)).toBe(initials));
+
 test('figures follow the shop and the language', () => {
   const indian = createFormat({currency: '₹', grouping: 'indian', language: 'en', timeZone: 'Asia/Kolkata'});
   const western = createFormat({currency: '$', grouping: 'western', language: 'hi'});
@@ -41,6 +52,6 @@ test('figures follow the shop and the language', () => {
     '₹1.5Cr',
   ]);
   expect(western.shortMoney(-150_000_000)).toBe('-$1.5M');
-  expect(indian.dayAndTime('2027-02-01T20:00:00Z')).toBe('2 Feb 2027, 1:30 AM');
+  expect(indian.dayAndTime('2027-02-01T20:00:00Z')).toBe('2 Feb 2027, 1:30\u00a0AM');
   expect(western.day('2027-03-02')).toBe('2 मार्च 2027');
 });

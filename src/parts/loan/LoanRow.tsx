@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {useFormat} from '@/lib/useFormat';
 import type {LoanSummary} from '@/store';
-import {Avatar, Row} from '@/ui';
+import {Avatar, Row, useRoom} from '@/ui';
 import {StatusPill} from './StatusPill';
 
 interface Props {
@@ -20,8 +19,7 @@ const ROOM_FOR_AVATAR = 350;
 export function LoanRow({loan, byItem, actions, onPress}: Props) {
   const {t} = useTranslation();
   const {money} = useFormat();
-  const {width, fontScale} = useWindowDimensions();
-  const cramped = width / fontScale < ROOM_FOR_AVATAR;
+  const cramped = useRoom() < ROOM_FOR_AVATAR;
   const {firstItem, itemCount, closedOn} = loan;
   const goods = itemCount > 1 ? t('loans.row.moreItems', {item: firstItem, more: itemCount - 1}) : firstItem;
   const number = loan.oldNo ? `${loan.number} (${loan.oldNo})` : loan.number;

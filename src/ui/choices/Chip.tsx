@@ -1,6 +1,8 @@
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useFormat} from '@/lib/useFormat';
-import {themedStyles} from '@/theme';
+import {space, themedStyles} from '@/theme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
@@ -49,14 +51,35 @@ const chipsOf = <Value extends string>({options, value, onChange}: Omit<Choice<V
 
 export function FilterChips<Value extends string>({label, ...choice}: Choice<Value>) {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [ends, setEnds] = useState<Record<string, number>>({});
+  const still = useReducedMotion();
+  const end = ends[String(choice.value)] ?? 0;
+  // The chosen chip comes into sight, with the start of the next one.
+  useEffect(() => {
+    if (width > 0) {
+      strip.current?.scrollTo({x: end > width ? end + 2 * space.xl - width : 0, animated: !still});
+    }
+  }, [end, still, width]);
   return (
     <View role="radiogroup" aria-label={label} style={styles.edgeToEdge}>
       <ScrollView
+        ref={strip}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.strip}>
-        {chipsOf(choice)}
+        {chipsOf(choice).map(chip => (
+          <View
+            key={chip.key}
+            onLayout={({nativeEvent: {layout}}) =>
+              setEnds(known => ({...known, [String(chip.key)]: layout.x + layout.width}))
+            }>
+            {chip}
+          </View>
+        ))}
       </ScrollView>
     </View>
   );
@@ -73,7 +96,7 @@ export function ChoiceBox<Value extends string>({options, value, onChange, ...la
   );
 }
 
-const useStyles = themedStyles(({colors, size, space, radius, tint}) => ({
+const useStyles = themedStyles(({colors, size, radius, tint}) => ({
   target: {minHeight: size.target, maxWidth: '100%', justifyContent: 'center'},
   chip: {
     minHeight: 38,

@@ -50,8 +50,15 @@ export function Breakdown({lines, total}: {lines: Optional<Line>[]; total?: Opti
 }
 
 const useStyles = themedStyles(({colors, space}) => ({
-  line: {flexDirection: 'row', alignItems: 'flex-start', gap: space.md},
+  // A value too long to stand beside its label takes the next line.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    columnGap: space.md,
+  },
   total: {paddingTop: space.md, marginTop: space.xs, borderTopWidth: 1, borderColor: colors.outline},
-  label: {flex: 1},
-  value: {maxWidth: '62%'},
+  label: {flexGrow: 1, flexBasis: '34%'},
+  value: {maxWidth: '100%'},
 }));

@@ -1,8 +1,9 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {space} from '@/theme';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Card} from '../layout/Card';
+import {useRoom} from '../layout/room';
 import {Inline} from '../layout/Stack';
 import {present, type Optional} from '@/lib/present';
 import type {Line} from './Breakdown';
@@ -12,13 +13,13 @@ export interface Figure extends Line {
 }
 
 export function FigureTiles({figures}: {figures: Optional<Figure>[]}) {
-  const {fontScale} = useWindowDimensions();
+  const mostLetters = useRoom() / 25;
   const variant = present(figures).some(({value}) => value.length > 10) ? 'large' : 'figure';
   return (
     <Inline wrap gap="md" align="stretch">
       {present(figures).map(({label, value, note, color, onPress}) => (
         // An amount is never cut or broken: a long one is set smaller, and then takes the whole row.
-        <Card key={label} onPress={onPress} style={[styles.tile, value.length * fontScale > 14 && styles.wide]}>
+        <Card key={label} onPress={onPress} style={[styles.tile, value.length > mostLetters && styles.wide]}>
           <Inline gap="xs">
             <Text variant="caption" color="muted" style={styles.label}>
               {label}

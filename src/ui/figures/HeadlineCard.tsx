@@ -6,21 +6,29 @@ import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
 import {Gradient} from '../layout/Gradient';
 import {present, type Optional} from '@/lib/present';
+import {BigFigure} from './BigFigure';
 import type {Figure} from './FigureTiles';
 
 export const HIDDEN_FIGURE = '••••';
 
-function FigureView({label, value, note, onPress, main, hidden}: Figure & {main?: boolean; hidden?: boolean}) {
+type Size = 'main' | 'large' | 'body';
+
+function FigureView({label, value, note, onPress, size, hidden}: Figure & {size: Size; hidden?: boolean}) {
   const styles = useStyles();
-  const mainSize = value.length > 15 ? 'headline' : 'display';
+  const main = size === 'main';
+  const shown = hidden ? HIDDEN_FIGURE : value;
   const content = (
     <>
       <Text variant={main ? 'small' : 'caption'} weight="medium" color="onAccent" style={main && styles.mainLabel}>
         {label}
       </Text>
-      <Text variant={main ? mainSize : 'large'} weight="bold" color="onAccent" tabular>
-        {hidden ? HIDDEN_FIGURE : value}
-      </Text>
+      {main ? (
+        <BigFigure color="onAccent">{shown}</BigFigure>
+      ) : (
+        <Text variant={size} weight="bold" color="onAccent" tabular>
+          {shown}
+        </Text>
+      )}
       {note ? (
         <Text variant="caption" color="onAccent">
           {note}
@@ -49,14 +57,15 @@ interface Props extends Figure {
 export function HeadlineCard({figures = [], hidden, onToggleHidden, ...main}: Props) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const letters = present(figures).reduce((count, {value}) => count + value.length, 0);
   return (
     <Gradient style={styles.card}>
       <View style={styles.ring} />
-      <FigureView main hidden={hidden} {...main} />
+      <FigureView size="main" hidden={hidden} {...main} />
       {figures.length > 0 && (
         <View style={styles.figures}>
           {present(figures).map(figure => (
-            <FigureView key={figure.label} hidden={hidden} {...figure} />
+            <FigureView key={figure.label} size={letters > 26 ? 'body' : 'large'} hidden={hidden} {...figure} />
           ))}
         </View>
       )}
@@ -89,6 +98,6 @@ const useStyles = themedStyles(({colors, space, size, radius, dark}) => ({
   },
   figure: {flexGrow: 1, minHeight: size.target, justifyContent: 'center'},
   mainLabel: {marginRight: space.xxl},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
   eye: {position: 'absolute', top: 2, right: space.xs},
 }));

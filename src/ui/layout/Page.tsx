@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space, themedStyles} from '@/theme';
 import {Button, type ButtonProps} from '../basics/Button';
 import {present, type Optional} from '@/lib/present';
-import {Gradient} from './Gradient';
+import {Fade, Gradient} from './Gradient';
 import {KeyboardSafe} from './KeyboardSafe';
 import {PageFoot} from './pageFoot';
 import {PageHeader, type PageHeaderProps} from './PageHeader';
@@ -45,6 +45,7 @@ export function Page({children, top, action, secondAction, scroll = true, scroll
             <View style={[styles.column, styles.fill]}>{children}</View>
           )}
         </PageFoot.Provider>
+        {actions.length > 0 && <Fade style={[styles.fade, {height: foot}]} />}
         {actions.length > 0 && (
           <View
             onLayout={event => setActionsHeight(event.nativeEvent.layout.height)}
@@ -68,6 +69,7 @@ const useStyles = themedStyles(({colors, size, shadow, radius}) => ({
   top: {gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm},
   content: {gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs},
   band: {position: 'absolute', top: 0, left: 0, right: 0, height: 64},
+  fade: {position: 'absolute', bottom: 0, left: 0, right: 0, pointerEvents: 'none'},
   actions: {
     position: 'absolute',
     flexDirection: 'row',

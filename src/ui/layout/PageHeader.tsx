@@ -34,7 +34,9 @@ export function PageHeader({title, subtitle, root, titleView, buttons = [], menu
   const {top} = useSafeAreaInsets();
   const [menuOpen, setMenuOpen] = useState(false);
   const variant = band ? 'onBand' : 'framed';
-  const align = root ? 'left' : 'center';
+  const centred = !root && !titleView;
+  const align = centred ? 'center' : 'left';
+  const rootSize = subtitle || title.length > 14 ? 'figure' : 'headline';
   const ends = present<IconButtonProps>([
     ...buttons,
     present(menu).length > 0 && {icon: 'dots-horizontal', label: t('common.more'), onPress: () => setMenuOpen(true)},
@@ -59,15 +61,16 @@ export function PageHeader({title, subtitle, root, titleView, buttons = [], menu
             onPress={onBack ?? (() => navigation?.goBack())}
           />
         )}
+        {centred && ends.length > 1 && <View style={styles.balance} />}
         <View style={styles.titles}>
           {titleView ?? (
             <Text
               role="heading"
-              variant={root ? 'headline' : 'large'}
+              variant={root ? rootSize : 'large'}
               weight={root ? 'bold' : 'semibold'}
               color={band ? 'onAccent' : 'text'}
               align={align}
-              numberOfLines={2}
+              numberOfLines={subtitle ? 1 : 2}
               maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
@@ -86,7 +89,7 @@ export function PageHeader({title, subtitle, root, titleView, buttons = [], menu
         {ends.map(button => (
           <IconButton key={button.icon} variant={variant} {...button} />
         ))}
-        {ends.length === 0 && !root && !titleView && <View style={styles.balance} />}
+        {centred && ends.length === 0 && <View style={styles.balance} />}
       </View>
       <ActionMenu open={menuOpen} onClose={() => setMenuOpen(false)} title={title} items={menu} />
     </View>

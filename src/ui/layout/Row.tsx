@@ -4,6 +4,7 @@ import {themedStyles, type ColorName} from '@/theme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
+import {useRoom} from './room';
 
 export interface RowProps {
   title: string;
@@ -24,6 +25,8 @@ export interface RowProps {
   disabled?: boolean;
 }
 
+const LETTER_WIDTH = 8.4;
+
 export function Row({
   title,
   subtitle,
@@ -39,11 +42,25 @@ export function Row({
   disabled,
 }: RowProps) {
   const styles = useStyles();
+  const room = useRoom();
+  // A long value goes below the words, where it need not break.
+  const below = (value?.length ?? 0) * LETTER_WIDTH > room * (leading || icon ? 0.33 : 0.42);
+  const end =
+    value || trailing ? (
+      <View style={below ? styles.below : styles.end}>
+        {value ? (
+          <Text weight="semibold" color={valueColor} align={below ? 'left' : 'right'} tabular style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+        {trailing}
+      </View>
+    ) : null;
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} size={22} color={color} />)}
       <View style={styles.words}>
-        <Text weight={subtitle ? 'semibold' : 'medium'} color={color}>
+        <Text weight={subtitle ? 'semibold' : 'medium'} color={color} numberOfLines={4}>
           {title}
         </Text>
         {subtitle ? (
@@ -51,17 +68,9 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {below && end}
       </View>
-      {value || trailing ? (
-        <View style={styles.end}>
-          {value ? (
-            <Text weight="semibold" color={valueColor} align="right" tabular style={styles.value}>
-              {value}
-            </Text>
-          ) : null}
-          {trailing}
-        </View>
-      ) : null}
+      {!below && end}
       {chevron && <Icon name="chevron-right" color="muted" />}
     </>
   );
@@ -139,6 +148,7 @@ const useStyles = themedStyles(({colors, space, radius}) => ({
   },
   words: {flex: 1},
   end: {maxWidth: '55%', alignItems: 'flex-end', gap: 2},
+  below: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 2},
   value: {maxWidth: '100%'},
   actions: {flexDirection: 'row', alignItems: 'center', marginLeft: -space.sm, paddingRight: space.sm},
   track: {width: 46, height: 28, padding: 4, borderRadius: radius.pill, backgroundColor: colors.border},

@@ -1,6 +1,7 @@
 import {Children, isValidElement, type ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {space} from '@/theme';
+import {useHasRoom} from './room';
 
 interface Props {
   children: ReactNode;
@@ -25,7 +26,7 @@ export function Inline({gap = 'sm', align = 'center', wrap, style, ...rest}: Pro
 }
 
 export function Pair({children}: {children: ReactNode}) {
-  const sideBySide = useWindowDimensions().fontScale <= 1.3;
+  const sideBySide = useHasRoom();
   return (
     <Stack style={sideBySide && styles.row}>
       {Children.toArray(children)

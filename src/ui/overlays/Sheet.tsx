@@ -67,11 +67,11 @@ function Panel({title, subtitle, children, action, secondAction, holdOpen, onClo
               <View style={[styles.content, {paddingBottom: hasActions ? space.sm : foot}]}>
                 <Inline style={styles.head}>
                   <View style={styles.titles}>
-                    <Text role="heading" variant="title">
+                    <Text role="heading" variant="title" numberOfLines={3}>
                       {title}
                     </Text>
                     {subtitle ? (
-                      <Text variant="small" color="muted">
+                      <Text variant="small" color="muted" numberOfLines={4}>
                         {subtitle}
                       </Text>
                     ) : null}
@@ -136,6 +136,6 @@ const useStyles = themedStyles(({colors, radius, size, dark}) => ({
     paddingTop: space.sm,
     backgroundColor: colors.card,
   },
-  head: {marginRight: -space.md, marginBottom: -space.sm},
+  head: {marginRight: -space.md, marginBottom: -space.xs},
   titles: {flex: 1},
 }));

@@ -1,15 +1,8 @@
 import {Image} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
+import {initialsOf} from '@/lib/initials';
 import {themedStyles} from '@/theme';
 import {Text} from '../basics/Text';
-
-const firstLetters = (name: string) =>
-  name
-    .split(/\s+/)
-    .flatMap(word => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? [])
-    .slice(0, 2)
-    .join('')
-    .toUpperCase();
 
 export function Avatar({name, uri, size = 40}: {name: string; uri?: string | null; size?: number}) {
   const styles = useStyles();
@@ -18,8 +11,8 @@ export function Avatar({name, uri, size = 40}: {name: string; uri?: string | nul
       {uri ? (
         <Image source={{uri}} cachePolicy="none" accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : (
-        <Text variant={size >= 56 ? 'figure' : 'label'} color="accent" allowFontScaling={false}>
-          {firstLetters(name)}
+        <Text variant={size >= 56 ? 'figure' : 'body'} weight="semibold" color="accent" allowFontScaling={false}>
+          {initialsOf(name)}
         </Text>
       )}
     </View>

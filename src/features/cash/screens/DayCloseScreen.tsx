@@ -60,7 +60,11 @@ function CountForm({figures: {day, closing, close}}: {figures: LedgerDay}) {
           />
         </Card>
       }
-      action={{label: t('cash.close.with', {amount: counted}), busy: save.busy, onPress: submit}}>
+      action={{
+        label: begun ? t('cash.close.with', {amount: counted}) : t('cash.close.title'),
+        busy: save.busy,
+        onPress: submit,
+      }}>
       <DraftNotice {...draft} />
       <PastDayNotice day={day} />
       <Section title={t('cash.close.pieces')}>

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes, type LoanFilter} from '@/navigation/routes';
 import {useCounter, useStoreQuery} from '@/session/hooks';
-import {FigureTiles, HeadlineCard, HIDDEN_FIGURE, Loaded, Notice} from '@/ui';
+import {FigureTiles, HeadlineCard, HIDDEN_FIGURE, Loaded, LoadingBlocks, Notice} from '@/ui';
 import {homeFigures} from '../queries';
 
 export function HomeFigures({hidden, onToggleHidden}: {hidden: boolean; onToggleHidden(): void}) {
@@ -15,7 +15,7 @@ export function HomeFigures({hidden, onToggleHidden}: {hidden: boolean; onToggle
   const ledger = () => routes.navigate('Ledger', {day: today});
   const cash = (amount: number) => (hidden ? HIDDEN_FIGURE : format.money(amount));
   return (
-    <Loaded query={figures}>
+    <Loaded query={figures} skeleton={<LoadingBlocks heights={[151, 73, 73]} />}>
       {({loans, drawer, customers}) =>
         loans.needsUpdate ? (
           <Notice tone="warning" message={t('home.needsUpdate')} />

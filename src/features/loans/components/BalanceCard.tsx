@@ -6,7 +6,7 @@ import {useRoutes} from '@/navigation/routes';
 import {StatusPill, type LoanView} from '@/parts/loan';
 import {Portrait} from '@/parts/photos';
 import {size} from '@/theme';
-import {Breakdown, Card, Icon, Inline, Meter, Rule, Stack, Tap, Text} from '@/ui';
+import {BigFigure, Breakdown, Card, Icon, Inline, Meter, Rule, Stack, Tap, Text} from '@/ui';
 
 /** The one figure that matters most, which depends on how the loan ended. */
 function headlineOf({state, figures, movements, summary}: LoanView) {
@@ -75,8 +75,6 @@ function Sold({on, amount, surplus}: NonNullable<LoanView['state']['sale']>) {
   );
 }
 
-const LONGEST_LARGE_FIGURE = 15;
-
 export function BalanceCard({loan}: {loan: LoanView}) {
   const {t} = useTranslation();
   const {money} = useFormat();
@@ -89,7 +87,7 @@ export function BalanceCard({loan}: {loan: LoanView}) {
         <Inline gap="md" style={styles.customer}>
           <Portrait name={customerName} photoKey={loan.customer?.fields.photoKey} size={44} />
           <Stack grow gap="xs">
-            <Text variant="large" weight="semibold">
+            <Text variant="large" weight="semibold" numberOfLines={2}>
               {customerName}
             </Text>
             {customerPhone ? (
@@ -106,7 +104,7 @@ export function BalanceCard({loan}: {loan: LoanView}) {
           {t(`loans.balance.${kind}`, {day: closedOn})}
         </Text>
         <Inline wrap justify="space-between">
-          <Text variant={money(amount).length > LONGEST_LARGE_FIGURE ? 'headline' : 'display'}>{money(amount)}</Text>
+          <BigFigure>{money(amount)}</BigFigure>
           <Stack>
             <StatusPill loan={loan.state} />
           </Stack>

@@ -61,7 +61,7 @@ export function LoanShortcuts({loan}: {loan: LoanView}) {
         label={t('loans.action.receipt')}
         onPress={() => routes.navigate('Receipt', latestReceipt(loan))}
       />
-      {may('forfeit') && <Forfeit loan={loan} />}
+      {may('forfeit') && loan.figures.status === 'overdue' && <Forfeit loan={loan} />}
     </Inline>
   ) : null;
 }

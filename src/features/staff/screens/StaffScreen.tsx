@@ -45,7 +45,7 @@ export function StaffScreen({navigation}: ScreenProps<'Staff'>) {
             leading={<Avatar name={fields.name} />}
             title={fields.name}
             subtitle={postingOf(fields)}
-            trailing={<ActivePill active={fields.active} />}
+            trailing={!fields.active && <ActivePill active={false} />}
             onPress={() => navigation.navigate('StaffMember', {staffId: id})}
           />
         ))}

@@ -6,7 +6,7 @@ import type {ScreenProps} from '@/navigation/routes';
 import {loanCaption, WithLoan} from '@/parts/loan';
 import {methodOptions} from '@/parts/shopChoices';
 import {useAction} from '@/session/hooks';
-import {Card, ChoiceBox, Notice, SheetPage, Text, toast} from '@/ui';
+import {BigFigure, Card, ChoiceBox, Notice, SheetPage, Text, toast} from '@/ui';
 import {refundCredit} from '../actions';
 
 export function RefundSheet({route, navigation}: ScreenProps<'Refund'>) {
@@ -38,7 +38,7 @@ export function RefundSheet({route, navigation}: ScreenProps<'Refund'>) {
                   <Text variant="small" color="muted">
                     {t('sync.refund.owed')}
                   </Text>
-                  <Text variant="display">{format.money(amount)}</Text>
+                  <BigFigure>{format.money(amount)}</BigFigure>
                 </Card>
                 <ChoiceBox
                   label={t('sync.refund.method')}
