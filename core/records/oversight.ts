@@ -13,6 +13,7 @@ export const INCIDENTS = [
   'discarded',
   'pairingCode',
   'revoked',
+  'signedOut',
 ] as const;
 
 export const incident = recordRule({
@@ -25,13 +26,19 @@ export const incident = recordRule({
     detail: field.optionalText(),
   }),
   heldBy: itsBranch,
-  needs: ({kind}) => [kind === 'idRevealed' && 'idPhotos', kind === 'export' && 'moveData'],
+  needs: ({kind}) => [
+    kind === 'idRevealed' && 'idPhotos',
+    kind === 'export' && 'moveData',
+    kind === 'signedOut' && 'manageDevices',
+  ],
 });
 
 /** The owner has seen something that was flagged. */
 export const acknowledgement = recordRule({
   schema: z.object({branchId: field.id, subjectId: field.id}),
   heldBy: itsBranch,
+  // Whoever has learnt an owner's PIN must not be able to hide, with that PIN, what they did.
+  ownerDevice: true,
   needs: () => ['oversee'],
 });
 

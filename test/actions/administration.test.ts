@@ -168,3 +168,12 @@ test('staff are refused every one of these, and so is the owner on a counter pho
   await expect(deleteBusiness(clerk, uuid(), '123456')).rejects.toBeInstanceOf(NeedsApproval);
   await counter.close();
 });
+
+test('a sign-out that an owner approves keeps both names', async () => {
+  const {owner, hire, db} = await openShop();
+  const clerk = await hire();
+  const actionId = uuid();
+  await signOut({...clerk, approvedBy: owner.staffId}, actionId, {signOut: async () => {}});
+  const kept = await db.selectFrom('records').selectAll().where('actionId', '=', actionId).execute();
+  expect(kept).toMatchObject([{type: 'incident', staffId: clerk.staffId, approvedBy: owner.staffId}]);
+});

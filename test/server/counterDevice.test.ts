@@ -92,3 +92,9 @@ test('an edit made before the phone heard of an ID counts, and the ID stays', as
   await counter.save(edited(customer, {address: 'Fort Road'}));
   expect((await owner.stored(customer)).fields).toMatchObject({...idProof, address: 'Fort Road'});
 });
+
+test('it cannot take anything off the owner’s list, even in the owner’s name', async () => {
+  const unpaid = await counter.add(counter.event('release', await counter.add(counter.pledge())));
+  const seen = draft('acknowledgement', {branchId: counter.session.branchId, subjectId: unpaid.id});
+  expect((await counter.save(seen, {staffId: owner.session.staffId})).outcome).toBe('ownerDeviceOnly');
+});

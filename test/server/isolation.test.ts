@@ -83,7 +83,7 @@ test('another business reads and changes no record, even with the real ids', asy
   // In its own owner's name, a record that names nothing else is simply its own.
   await stranger.push(actions.flatMap(action => stranger.action(action)));
   const own = (await stranger.pull()).changes.slice(3);
-  expect(own.map(({type}) => type)).toEqual(['branch', 'scheme', 'metalRate', 'customer', 'importBatch']);
+  expect(own.map(({type}) => type)).toEqual(['branch', 'scheme', 'metalRate', 'customer']);
   expect(own.at(-1)).toMatchObject({deviceId: stranger.session.deviceId, fields: {duplicateOf: null}});
 });
 
@@ -100,7 +100,7 @@ test('another business gets nothing from the other routes', async () => {
 
 test('another branch’s device gets only what the whole business shares', async () => {
   const {changes, history} = await otherBranch.pull();
-  const shared = ['business', 'branch', 'staff', 'scheme', 'metalRate', 'customer'];
+  const shared = ['business', 'branch', 'staff', 'scheme', 'metalRate', 'customer', 'importBatch'];
   expect(new Set([...changes, ...history].map(({type}) => type))).toEqual(new Set(shared));
   const staff = changes.filter(({type}) => type === 'staff');
   expect(staff.map(({id}) => id)).toEqual([owner.session.staffId, otherBranch.session.staffId]);

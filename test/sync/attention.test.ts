@@ -50,7 +50,7 @@ test('a double release asks for a refund, and shows the owner the second release
 
   const left = await concernsOn(owner);
   expect(left).toMatchObject([{anomaly: {kind: 'secondClose'}}]);
-  await expect(run(counter, acknowledge, left)).rejects.toMatchObject({name: 'NeedsApproval'});
+  await expect(run(counter, acknowledge, left, {staffId: owner.staffId})).rejects.toThrow('session.needsOwnerDevice');
   await run(owner, acknowledge, left);
   await syncAll(owner, counter);
   expect(await concernsOn(counter)).toEqual([]);
@@ -125,7 +125,7 @@ test("an owner's act on a counter phone can be cleared only from an owner's phon
   const asOwner = {staffId: owner.staffId};
   await counter.act(work => work.put('forfeit', {loanId: loan.id, date: work.today, madeAt: work.now()}), asOwner);
   await counter.sync();
-  await run(counter, acknowledge, await concernsOn(counter), asOwner);
+  await expect(run(counter, acknowledge, await concernsOn(counter), asOwner)).rejects.toThrow('needsOwnerDevice');
   await syncAll(counter, owner);
   expect(await concernsOn(owner)).toMatchObject([{flags: ['ownerActOnCounter'], about: {type: 'forfeit'}}]);
   await run(owner, acknowledge, await concernsOn(owner));

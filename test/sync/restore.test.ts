@@ -93,3 +93,17 @@ test('work by someone whom the backup lacks goes by itself once the owner has se
   expect(counter.status().refused).toBe(0);
   expect(await owner.find(payment)).not.toBeNull();
 });
+
+test('a counter phone that becomes the owner’s does not send back another branch without its opening cash', async () => {
+  const {owner, counter} = await world.withLoan();
+  const restore = await backUp();
+  await owner.act(work => work.put('branch', {name: 'East', code: 'EAST', openingCashFirstDay: 5000_00}));
+  await syncAll(owner, counter);
+  await restore();
+  await signIn(counter, world.server, owner.email);
+  await counter.sync();
+  await signIn(owner, world.server, owner.email);
+  await syncAll(owner, counter);
+  const east = (await counter.all('branch')).find(({fields}) => fields.code === 'EAST');
+  expect(east.fields.openingCashFirstDay).toBe(5000_00);
+});

@@ -31,7 +31,9 @@ export function switchExtra(shift: Shift, actionId: string, {extra, on}: {extra:
 
 /** Only the owner can let a phone back in, so staff need the owner's approval to take it out. */
 export async function signOut(shift: Shift, actionId: string, account: Account) {
-  await perform(shift, actionId, work => work.require('manageDevices'));
+  await perform(shift, actionId, work =>
+    work.put('incident', {kind: 'signedOut', branchId: work.branch.id, date: work.today}),
+  );
   await account.signOut();
 }
 

@@ -28,8 +28,6 @@ export type Concern = Particulars & {subjectId: string; branchId: string | null;
 const READS = ['outbox', 'records'] as const;
 const branchOfRecord = sql`coalesce((select branchId from loans where loans.id = r.loanId), r.fields ->> 'branchId')`;
 const seen = sql`select fields ->> 'subjectId' from records where type = 'acknowledgement'`;
-// Whoever has learnt an owner's PIN must not be able to hide, with that PIN, what they did with it.
-const seenOnOwnerDevice = sql`${seen} and not instr(coalesce(flags, ''), 'ownerActOnCounter')`;
 
 const concerns = ({branchIds, oversees}: AttentionReader) => sql`
   select * from (
@@ -61,7 +59,7 @@ const concerns = ({branchIds, oversees}: AttentionReader) => sql`
   )
   where (branchId is null or branchId in ${anyOf(branchIds)} or (rank = 0 and ${Number(oversees)}))
     and (not forOwner or (${Number(oversees)}
-      and iif(instr(particulars, 'ownerActOnCounter'), subjectId not in (${seenOnOwnerDevice}), subjectId not in (${seen}))))`;
+      and subjectId not in (${seen})))`;
 
 export const attentionCount = storeQuery('attentionCount', READS, async (db: Db, reader: AttentionReader) => {
   const {rows} = await sql<{total: number}>`select count(*) as total from (${concerns(reader)})`.execute(db);

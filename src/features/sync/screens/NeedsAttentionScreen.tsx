@@ -31,11 +31,9 @@ export function NeedsAttentionScreen({navigation}: ScreenProps<'NeedsAttention'>
   const see = useAction(acknowledge);
   const retry = useAction(retryRefused, {onDone: () => toast.info(t('sync.attention.retrying'))});
   const discard = useAction(discardRefused, {onDone: () => setDiscarding(null)});
-  const canClear = (concern: Concern) =>
-    shift.shop.identity.kind === 'owner' || concern.kind !== 'flagged' || !concern.flags.includes('ownerActOnCounter');
+  const canClear = shift.shop.identity.kind === 'owner';
   const onlyToSee = (concerns.data?.pages.flat() ?? [])
-    .filter(({kind}) => kind === 'flagged' || kind === 'clockWrong')
-    .filter(canClear)
+    .filter(({kind}) => canClear && (kind === 'flagged' || kind === 'clockWrong'))
     .slice(0, MOST_SEEN_AT_ONCE);
 
   function remediesFor(concern: Concern): Optional<ButtonProps>[] {
@@ -66,7 +64,7 @@ export function NeedsAttentionScreen({navigation}: ScreenProps<'NeedsAttention'>
       const label = t('sync.refund.action', {amount: concern.anomaly.amount});
       return [open, {label, onPress: () => navigation.navigate('Refund', credit)}];
     }
-    return [open, canClear(concern) && {label: t('sync.attention.seen'), onPress: () => see.run([concern])}];
+    return [open, canClear && {label: t('sync.attention.seen'), onPress: () => see.run([concern])}];
   }
 
   return (
