@@ -34,6 +34,7 @@ export {StepBar} from './choices/StepBar'; // The numbered steps of a long form.
 export {DraftNotice, Notice} from './states/Notice'; // Information, a warning or a danger, in place.
 export {Empty, LoadFailure, type EmptyProps} from './states/Empty'; // Nothing here yet; it failed, with Retry.
 export {Loaded, LoadingBlocks, LoadingRows} from './states/Loaded'; // Skeleton, failure, empty or content for a query; the skeletons.
+export {IfSlow} from './states/IfSlow'; // Shows its children only once a wait can be felt.
 export {LoadedPage} from './states/LoadedPage'; // The same around a whole screen.
 export {PagedList} from './states/PagedList'; // A virtual list with those states, in a `Page` with `scroll={false}`.
 
@@ -41,7 +42,7 @@ export {toast} from './overlays/toast'; // `.success` with a haptic tick, `.erro
 export {Sheet, SheetPage} from './overlays/Sheet'; // In a screen; as the whole of a transparent route.
 export {ActionMenu, type MenuItem} from './overlays/ActionMenu'; // A sheet of actions.
 export {Confirmation} from './overlays/Confirmation'; // Asks a second time, and for a reason if need be.
-export {Covered} from './overlays/Layer'; // Hides the sheets of screens that are behind the lock.
+export {Covered} from './overlays/covered'; // Hides the sheets of screens that are behind the lock.
 
 export {FormAmount, FormChoice, FormDay, FormDecimal, FormPicker, FormSwitch, FormText} from './inputs/formFields'; // By `control` and `name`.
 export {BareBox, SearchBox, TextBox} from './inputs/TextBox'; // The same fields outside a form, by value.

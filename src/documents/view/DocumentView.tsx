@@ -1,9 +1,9 @@
 import {useContext, useMemo, type ReactNode} from 'react';
-import {FlatList, useWindowDimensions, View} from 'react-native';
+import {FlatList, ScrollView, useWindowDimensions, View, type ScrollViewProps} from 'react-native';
 import {themedStyles, useTheme} from '@/theme';
 import {PageFoot} from '@/ui/layout/pageFoot';
 import type {PaperDocument} from '../model';
-import {piecesOf} from '../pieces';
+import {piecesOf, type Piece} from '../pieces';
 import {penFor} from './pen';
 import {PieceView} from './PieceView';
 import {PenProvider} from './Words';
@@ -12,7 +12,8 @@ import {PenProvider} from './Words';
 const COLUMN_WIDTH = 96;
 const GUTTERS = 64;
 /** A whole receipt is drawn at once. Beyond that, pieces are drawn as they come into view. */
-const FIRST_PIECES = 40;
+const MOST_AT_ONCE = 40;
+const FIRST_PIECES = 12;
 
 /** A document as a scrolling sheet of paper, in a `Page` with `scroll={false}`. */
 export function DocumentView({document, header}: {document: PaperDocument; header?: ReactNode}) {
@@ -31,28 +32,42 @@ export function DocumentView({document, header}: {document: PaperDocument; heade
     [document, mostColumns],
   );
 
+  const draw = (piece: Piece, at: number) => (
+    <View
+      key={at}
+      style={[
+        styles.paper,
+        piece.kind === 'head' && styles.top,
+        (pieces[at + 1]?.kind ?? 'head') === 'head' && styles.bottom,
+      ]}>
+      <PieceView piece={piece} />
+    </View>
+  );
+  const top = <View style={styles.header}>{header}</View>;
+  const scrolling: ScrollViewProps = {
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [styles.list, {paddingBottom}],
+  };
+
   return (
     <PenProvider value={pen}>
-      <FlatList
-        tabIndex={0}
-        data={pieces}
-        keyExtractor={(_, at) => String(at)}
-        initialNumToRender={FIRST_PIECES}
-        windowSize={9}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, {paddingBottom}]}
-        ListHeaderComponent={<View style={styles.header}>{header}</View>}
-        renderItem={({item, index}) => (
-          <View
-            style={[
-              styles.paper,
-              item.kind === 'head' && styles.top,
-              (pieces[index + 1]?.kind ?? 'head') === 'head' && styles.bottom,
-            ]}>
-            <PieceView piece={item} />
-          </View>
-        )}
-      />
+      {pieces.length <= MOST_AT_ONCE ? (
+        <ScrollView {...scrolling}>
+          {top}
+          {pieces.map(draw)}
+        </ScrollView>
+      ) : (
+        <FlatList
+          {...scrolling}
+          data={pieces}
+          keyExtractor={(_, at) => String(at)}
+          initialNumToRender={FIRST_PIECES}
+          windowSize={9}
+          ListHeaderComponent={top}
+          renderItem={({item, index}) => draw(item, index)}
+        />
+      )}
     </PenProvider>
   );
 }

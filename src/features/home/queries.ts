@@ -57,5 +57,3 @@ export const dueCounts = storeQuery(
     return db.selectNoFrom(counts).executeTakeFirstOrThrow();
   },
 );
-
-export {homeFigures} from '@/store';

@@ -1,7 +1,7 @@
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {goodsAreInShop, type LoanState} from '@core/loans';
-import {Loaded, Notice} from '@/ui';
+import {IfSlow, Loaded, Notice} from '@/ui';
 import {loanCaption, useLoan, type LoanView} from './useLoan';
 
 const CONDITIONS = {
@@ -30,11 +30,12 @@ export function WithLoan({loanId, title, Frame, mustBe = [], children}: Props) {
   if (loan && !obstacle) {
     return children(loan);
   }
-  return (
+  const frame = (
     <Frame title={title} subtitle={loan ? loanCaption(loan) : undefined}>
       <Loaded query={query} empty={{icon: 'file-search-outline', title: t('loans.refusal.notFound')}}>
         {() => obstacle && <Notice tone="warning" message={t(`loans.refusal.${obstacle}`)} />}
       </Loaded>
     </Frame>
   );
+  return loan === undefined ? <IfSlow>{frame}</IfSlow> : frame;
 }

@@ -1,5 +1,5 @@
 import {Text as NativeText, type TextProps as NativeTextProps, type TextStyle} from 'react-native';
-import {useTheme, type ColorName, type Theme} from '@/theme';
+import {fonts, sharedStyle, typeScale, useTheme, type ColorName, type Theme} from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof Theme['type'];
@@ -10,14 +10,24 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({variant = 'body', color = 'text', weight, align, tabular, style, ...rest}: TextProps) {
-  const {type, colors, fonts} = useTheme();
-  const look: TextStyle = {
-    ...type[variant],
-    color: colors[color],
+const lookOf = sharedStyle(
+  (
+    variant: keyof Theme['type'],
+    color: string,
+    weight: TextProps['weight'],
+    align: TextProps['align'],
+    tabular?: boolean,
+  ): TextStyle => ({
+    ...typeScale[variant],
+    color,
     textAlign: align,
     ...(weight && {fontFamily: fonts[weight]}),
     ...((tabular || variant === 'display' || variant === 'figure') && {fontVariant: ['tabular-nums']}),
-  };
-  return <NativeText maxFontSizeMultiplier={type[variant].fontSize > 18 ? 1.4 : 2} style={[look, style]} {...rest} />;
+  }),
+);
+
+export function Text({variant = 'body', color = 'text', weight, align, tabular, style, ...rest}: TextProps) {
+  const look = lookOf(variant, useTheme().colors[color], weight, align, tabular);
+  const mostGrowth = typeScale[variant].fontSize > 18 ? 1.4 : 2;
+  return <NativeText maxFontSizeMultiplier={mostGrowth} style={style ? [look, style] : look} {...rest} />;
 }

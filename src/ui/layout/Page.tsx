@@ -48,7 +48,7 @@ export function Page({children, top, action, secondAction, scroll = true, scroll
         {actions.length > 0 && <Fade style={[styles.fade, {height: foot}]} />}
         {actions.length > 0 && (
           <View
-            onLayout={event => setActionsHeight(event.nativeEvent.layout.height)}
+            onLayout={event => setActionsHeight(event.nativeEvent.layout.height || actionsHeight)}
             style={[styles.column, styles.actions, {bottom}]}>
             {actions.map((button, index) => (
               <View key={actions.length - index} style={styles.floating}>

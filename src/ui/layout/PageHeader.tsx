@@ -26,11 +26,14 @@ export interface PageHeaderProps {
   onBack?(): unknown;
 }
 
+function StatusBarOnBand() {
+  const {dark} = useTheme();
+  return useInFront() && <StatusBar barStyle={dark ? 'dark-content' : 'light-content'} />;
+}
+
 export function PageHeader({title, subtitle, root, titleView, buttons = [], menu = [], band, onBack}: PageHeaderProps) {
   const {t} = useTranslation();
-  const {dark} = useTheme();
   const navigation = useContext(NavigationContext);
-  const inFront = useInFront();
   const {top} = useSafeAreaInsets();
   const [menuOpen, setMenuOpen] = useState(false);
   const variant = band ? 'onBand' : 'framed';
@@ -44,7 +47,7 @@ export function PageHeader({title, subtitle, root, titleView, buttons = [], menu
   return (
     <View style={{paddingTop: top}}>
       {band && <Gradient style={StyleSheet.absoluteFill} />}
-      {band && inFront && top > 0 && <StatusBar barStyle={dark ? 'dark-content' : 'light-content'} />}
+      {band && top > 0 && <StatusBarOnBand />}
       <View style={styles.bar}>
         {root ? (
           <IconButton

@@ -1,6 +1,6 @@
 import {Children, isValidElement, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {space} from '@/theme';
+import {sharedStyle, space} from '@/theme';
 import {useHasRoom} from './room';
 
 interface Props {
@@ -13,12 +13,16 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+const spacing = sharedStyle(
+  (gap: keyof typeof space, alignItems: Props['align'], justifyContent: Props['justify']) => ({
+    gap: space[gap],
+    alignItems,
+    justifyContent,
+  }),
+);
+
 export function Stack({children, gap = 'md', align, justify, grow, style}: Props) {
-  return (
-    <View style={[{gap: space[gap], alignItems: align, justifyContent: justify}, grow && styles.grow, style]}>
-      {children}
-    </View>
-  );
+  return <View style={[spacing(gap, align, justify), grow && styles.grow, style]}>{children}</View>;
 }
 
 export function Inline({gap = 'sm', align = 'center', wrap, style, ...rest}: Props & {wrap?: boolean}) {

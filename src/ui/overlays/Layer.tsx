@@ -1,13 +1,11 @@
-import {createContext, useContext, type ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {Modal, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useInFront} from '@/lib/useInFront';
+import {Covered} from './covered';
 import {ToastOutlet} from './ToastOutlet';
 import {TypingIn} from '../layout/PageScroll';
-
-/** True around screens that stay mounted behind the PIN lock, whose sheets must not show above it. */
-export const Covered = createContext(false);
 
 interface Props {
   label: string;

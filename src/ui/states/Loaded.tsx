@@ -5,6 +5,7 @@ import {themedStyles} from '@/theme';
 import {RowGroup} from '../layout/Card';
 import {Inline, Stack} from '../layout/Stack';
 import {Empty, LoadFailure, type EmptyProps} from './Empty';
+import {IfSlow} from './IfSlow';
 
 export function LoadingRows({count = 4}: {count?: number}) {
   const styles = useStyles();
@@ -39,6 +40,12 @@ export function LoadingBlocks({heights}: {heights: number[]}) {
   );
 }
 
+export const LATE_ROWS = (
+  <IfSlow>
+    <LoadingRows />
+  </IfSlow>
+);
+
 interface Props<Data> {
   query: {data: Data | undefined; isError: boolean; refetch(): unknown};
   /** Shown for null, and for an empty list. */
@@ -48,7 +55,7 @@ interface Props<Data> {
   children(data: NonNullable<Data>): ReactNode;
 }
 
-export function Loaded<Data>({query, empty, failure, skeleton = <LoadingRows />, children}: Props<Data>) {
+export function Loaded<Data>({query, empty, failure, skeleton = LATE_ROWS, children}: Props<Data>) {
   const {data} = query;
   if (data === undefined) {
     return query.isError ? <LoadFailure message={failure} onRetry={query.refetch} /> : skeleton;

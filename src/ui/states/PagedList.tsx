@@ -5,7 +5,7 @@ import {themedStyles} from '@/theme';
 import {PageFoot} from '../layout/pageFoot';
 import {Section} from '../layout/Section';
 import {Empty, LoadFailure, type EmptyProps} from './Empty';
-import {LoadingRows} from './Loaded';
+import {LATE_ROWS} from './Loaded';
 
 interface Props<Item> {
   /** A React Query result: pages of rows, or one list. */
@@ -30,6 +30,8 @@ interface Props<Item> {
   scrollKey?: string;
 }
 
+const DRAWN_AHEAD = 700;
+const SETTLE_MS = 400;
 const NO_ANCHOR = {disabled: true};
 
 export function PagedList<Item>({
@@ -62,6 +64,14 @@ export function PagedList<Item>({
     list.current?.scrollToTop({animated: false});
   }, [scrollKey]);
 
+  // The rows in sight come first. Those beyond are drawn once the list has stood still for a moment.
+  const [settledKey, setSettledKey] = useState<string | undefined | null>(null);
+  const hasRows = items.length > 0;
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledKey(hasRows ? scrollKey : null), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [hasRows, scrollKey]);
+
   function renderItem({item, index}: {item: Item; index: number}) {
     const section = sectionOf?.(item);
     const endsAt = (neighbour: Item | undefined) =>
@@ -88,9 +98,10 @@ export function PagedList<Item>({
           data={items}
           keyExtractor={keyOf}
           renderItem={renderItem}
-          drawDistance={500}
+          drawDistance={settledKey === scrollKey ? DRAWN_AHEAD : 0}
           initialScrollIndex={resumeAt > 0 && resumeAt < items.length ? resumeAt : undefined}
           onScroll={() => {
+            setSettledKey(scrollKey);
             firstInSight.current = list.current?.getFirstVisibleIndex() ?? 0;
           }}
           maintainVisibleContentPosition={NO_ANCHOR}
@@ -102,7 +113,7 @@ export function PagedList<Item>({
           ListFooterComponent={
             <View style={[styles.gutter, styles.footer, {paddingBottom: foot}]}>
               {isError && <LoadFailure onRetry={query.refetch} />}
-              {!isError && items.length === 0 && (data ? empty && <Empty {...empty} /> : <LoadingRows />)}
+              {!isError && items.length === 0 && (data ? empty && <Empty {...empty} /> : LATE_ROWS)}
               {footer}
             </View>
           }

@@ -7,7 +7,7 @@ import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {ReminderInvitation, useAlerts, useReminders} from '@/parts/alerts';
 import {useCounter} from '@/session/hooks';
 import {seenAlertsFact, writeFact, type Alert} from '@/store';
-import {Loaded, Notice, Page, Row, RowGroup} from '@/ui';
+import {Notice, Page, PagedList, Row, RowGroup} from '@/ui';
 import {digestText} from '../planReminders';
 
 function AlertRow({alert}: {alert: Alert}) {
@@ -63,8 +63,8 @@ export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
   }, [crashes, listed, shift]);
 
   const quiet = attention + longUnsent === 0;
-  return (
-    <Page title={t('alerts.title')}>
+  const header = (
+    <>
       <ReminderInvitation />
       {permission === 'denied' && (
         <Notice
@@ -91,19 +91,17 @@ export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
           />
         )}
       </RowGroup>
-      <Loaded
+    </>
+  );
+  return (
+    <Page title={t('alerts.title')} scroll={false}>
+      <PagedList
         query={recent}
-        empty={
-          quiet ? {icon: 'bell-check-outline', title: t('alerts.none'), message: t('alerts.noneHint')} : undefined
-        }>
-        {alerts => (
-          <RowGroup>
-            {alerts.map(alert => (
-              <AlertRow key={alert.id} alert={alert} />
-            ))}
-          </RowGroup>
-        )}
-      </Loaded>
+        header={header}
+        keyOf={alert => alert.id}
+        renderRow={alert => <AlertRow alert={alert} />}
+        empty={quiet && {icon: 'bell-check-outline', title: t('alerts.none'), message: t('alerts.noneHint')}}
+      />
     </Page>
   );
 }

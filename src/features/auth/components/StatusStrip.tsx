@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useAccess, useStoreQuery, useSyncStatus} from '@/session/hooks';
+import {useAccess, useStoreQuery, useSyncFact} from '@/session/hooks';
 import {themedStyles} from '@/theme';
 import {Button, Icon, Inline, Text} from '@/ui';
 import {holdsNewerRecords} from '../queries';
@@ -20,7 +20,8 @@ export function StatusStrip({onSignIn, children}: {onSignIn(): void; children: R
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const {access} = useAccess();
-  const {connection, clockErrorMs} = useSyncStatus();
+  const connection = useSyncFact(status => status.connection);
+  const clockErrorMs = useSyncFact(status => status.clockErrorMs);
   const needsUpdate = useStoreQuery(holdsNewerRecords).data;
   const trouble =
     (access === 'sessionLost' && access) ||

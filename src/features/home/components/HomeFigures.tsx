@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes, type LoanFilter} from '@/navigation/routes';
 import {useCounter, useStoreQuery} from '@/session/hooks';
+import {homeFigures} from '@/store';
 import {FigureTiles, HeadlineCard, HIDDEN_FIGURE, Loaded, LoadingBlocks, Notice} from '@/ui';
-import {homeFigures} from '../queries';
 
 export function HomeFigures({hidden, onToggleHidden}: {hidden: boolean; onToggleHidden(): void}) {
   const {t} = useTranslation();
