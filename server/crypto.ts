@@ -5,9 +5,18 @@ const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 export const KEY_BYTES = 32;
 
+let unusedRandom = Buffer.alloc(0);
+
+/** Drawn many at a time, since a draw costs nearly as much as sealing a record. */
+function nextNonce() {
+  const random = unusedRandom.length > 0 ? unusedRandom : randomBytes(1000 * NONCE_BYTES);
+  unusedRandom = random.subarray(NONCE_BYTES);
+  return random.subarray(0, NONCE_BYTES);
+}
+
 /** `label` says where the bytes belong, so that sealed bytes moved to another place do not open. */
 function seal(key: CipherKey, plain: Buffer, label: string) {
-  const nonce = randomBytes(NONCE_BYTES);
+  const nonce = nextNonce();
   const cipher = createCipheriv(CIPHER, key, nonce).setAAD(Buffer.from(label));
   return Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
 }

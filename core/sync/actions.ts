@@ -1,6 +1,6 @@
 // Turns what a device sent into actions of checked records. A malformed change spoils only its own action.
 import equal from 'fast-deep-equal';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {sentChange} from '../protocol';
 import {field, FLAGS, isRecordType, ruleOf, type Change, type RecordType} from '../records';
 import {Refusal, refuseUnless} from './refusal';
@@ -21,6 +21,16 @@ export interface Action {
 
 type Json = Record<string, unknown>;
 const isObject = (value: unknown): value is Json => typeof value === 'object' && value !== null;
+
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** The same checks, several times faster. */
+function compiled<Schema extends z.ZodType>(schema: Schema) {
+  if (!compiledSchemas.has(schema)) {
+    compiledSchemas.set(schema, z.compile(schema));
+  }
+  return compiledSchemas.get(schema) as Schema;
+}
 
 function checkPlain(value: unknown, depth: number) {
   if (isObject(value)) {
@@ -54,7 +64,7 @@ function malformed({issues: [issue]}: z.ZodError) {
 
 function readFields(type: RecordType, sent: Json, deleted: boolean) {
   checkPlain(sent, MAX_NESTING);
-  const parsed = ruleOf(type).schema.safeParse(sent);
+  const parsed = compiled(ruleOf(type).schema).safeParse(sent);
   if (!parsed.success) {
     // A deletion need not repeat the fields: the stored ones stand.
     if (deleted) {
@@ -67,7 +77,7 @@ function readFields(type: RecordType, sent: Json, deleted: boolean) {
 }
 
 function readChange(sent: unknown): KnownChange {
-  const parsed = sentChange.safeParse(sent);
+  const parsed = compiled(sentChange).safeParse(sent);
   if (!parsed.success) {
     throw malformed(parsed.error);
   }

@@ -84,7 +84,7 @@ function judgeAction(action: Action, context: Sitting, writer: Writer, mayWait: 
     const sent = action.changes.map(change => checkAgainstStored(context, change));
     const repeats = new Map(sent.map(change => [change, repeated(shelf, change)]));
     const changes = sent.filter(change => !repeats.get(change));
-    const hearing: Hearing = {...context, changes, sentBack: isSentBack(shelf, action.changes)};
+    const hearing: Hearing = {changes, sentBack: isSentBack(shelf, action.changes), ...context};
     checkAction(
       hearing,
       changes.filter(change => wins(context, change)),
@@ -106,7 +106,7 @@ function judgeAction(action: Action, context: Sitting, writer: Writer, mayWait: 
 
 /** Judges a push against the shelf, which must hold what `wantedBy` lists, and updates the shelf. */
 export function judgePush(actions: readonly Action[], push: PushContext): Verdict {
-  const context = {...push, days: new Map<string, string>()};
+  const context = {days: new Map<string, string>(), ...push};
   const writer = createWriter(context.shelf);
   // Numbers that are sent back go first, or one that is taken would push every later record off its own.
   const reclaiming = actions.some(({changes}) => isSentBack(context.shelf, changes));

@@ -2,6 +2,7 @@
 import {sql, type Selectable} from 'kysely';
 import type {Context} from '../context';
 import {inBusiness} from '../db/connection';
+import {prepared} from '../db/statements';
 import type {Db, Tables} from '../db/tables';
 import {ApiError} from '../errors';
 import type {Books} from '../sync/versions';
@@ -40,8 +41,9 @@ export function asDevices<Result>(
   work: (admit: (deviceId: string) => Admission) => Promise<Result>,
 ) {
   return inBusiness(db, businessId, async trx => {
-    const {rows} = await sql<BusinessRow & DeviceRow & {device_id: string}>`
-      select b.*, d.id as device_id, d.branch_id, d.generation, d.last_synced_at, d.revoked_at
+    const {rows} = await sql<BusinessRow & DeviceRow & {device_id: string}>`${prepared}
+      select b.id, b.wrapped_key, b.epoch, b.stamp, b.counters, b.restored_at,
+        d.id as device_id, d.branch_id, d.generation, d.last_synced_at, d.revoked_at
       from businesses b join devices d on d.business_id = b.id
       where b.id = ${businessId} and d.id = any(${deviceIds})
       ${sql.raw(exclusive ? 'for no key update of b, d' : '')}`.execute(trx);

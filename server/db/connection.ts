@@ -1,5 +1,6 @@
 import {CompiledQuery, Kysely, PostgresDialect, sql, type PostgresDialectConfig} from 'kysely';
 import {Pool, TypeOverrides, types, type PoolConfig} from 'pg';
+import {hastenedPool} from './statements';
 import type {Db, Tables} from './tables';
 
 /**
@@ -29,11 +30,11 @@ export const connectionSettings = (connectionString: string) => ({
 type PoolOptions = Pick<PoolConfig, 'max' | 'query_timeout'> & Pick<PostgresDialectConfig, 'onCreateConnection'>;
 
 export function openPool(databaseUrl: string, {onCreateConnection, ...options}: PoolOptions): Db {
-  const pool = new Pool({...connectionSettings(databaseUrl), ...options});
+  const pool = new Pool({...connectionSettings(databaseUrl), pipeline: true, ...options});
   // A cut connection fails its own query and is replaced. Unheard, its error event would end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
-  return new Kysely<Tables>({dialect: new PostgresDialect({pool, onCreateConnection})});
+  return new Kysely<Tables>({dialect: new PostgresDialect({pool: hastenedPool(pool), onCreateConnection})});
 }
 
 /** Outside `inBusiness`, it sees no business's rows. */

@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {withDefaults} from '@core/records';
 import {Shelf, type KnownChange, type Version, type Wanted} from '@core/sync';
 import type {DataKey} from '../crypto';
+import {prepared} from '../db/statements';
 import type {Db, Tables} from '../db/tables';
 
 /** One business's records, opened inside a transaction. */
@@ -20,7 +21,7 @@ const hashOf = (key: DataKey, lookup: string) => key.hash(lookup).subarray(0, LO
 async function fetchRows({trx, businessId, key}: Books, {ids, lookups}: Wanted) {
   const columns = sql.raw('id, action_id, type, current, branches, body, stamp');
   // `offset 0` makes it one index probe for each id, whatever the planner believes about the business's size.
-  const {rows} = await sql<Row>`
+  const {rows} = await sql<Row>`${prepared}
     select found.* from unnest(${ids}::uuid[]) as wanted,
       lateral (select ${columns} from versions where business_id = ${businessId} and id = wanted offset 0) found
     union all
@@ -82,7 +83,7 @@ export async function storeVersions(
       update versions set current = false, lookup = null
       where business_id = ${businessId} and id = any(${replaced}::uuid[]) and current`.execute(trx);
   }
-  await sql`
+  await sql`${prepared}
     with stamped as (
       update businesses set stamp = ${first + actionIds.length - 1}, counters = ${JSON.stringify(shelf.counters)}
       where id = ${businessId}

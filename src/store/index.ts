@@ -1,6 +1,7 @@
+export {admitArrivals, keepArrivals} from './arrivals';
 export {anyOf, groupBy, putRows} from './bulk';
 export {highestCount, raiseCounters} from './counters';
-export {rebuildDerived} from './derive';
+export {rebuildDerived} from './derive/rebuild';
 export {readFact, writeFact} from './facts';
 export {NewerFormatError} from './migrations';
 export {openStore, type Store} from './open';

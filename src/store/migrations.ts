@@ -10,12 +10,23 @@ const figureColumns = `interest integer not null, fees integer not null, waived 
   closedShort integer not null, saleResult integer not null, saleInterest integer not null,
   owed integer not null, opened integer not null`;
 
+const figures = figureColumns.match(/\w+(?= integer)/g) ?? [];
+
+const addToDayTotals = (movement: 'new' | 'old', sign: '+' | '-') => `insert into dayTotals
+  values (${movement}.branchId, ${movement}.date,
+    ${sign}iif(${movement}.method = 'cash', max(${movement}.amount, 0), 0),
+    ${sign}iif(${movement}.method = 'cash', max(-${movement}.amount, 0), 0),
+    ${figures.map(figure => `${sign}${movement}.${figure}`).join()})
+  on conflict do update set ${['cashIn', 'cashOut', ...figures].map(sum => `${sum} = ${sum} + excluded.${sum}`).join()}`;
+
 const bookedDay = `coalesce(fields ->> 'countsOn', fields ->> 'date')`;
 
 /** One list of statements per format version. A released list never changes: add the next one. */
 const migrations = [
   [
-    `create table records (${versionColumns}, primary key (id))`,
+    `create table arrivals (${versionColumns})`,
+    `create table records (${versionColumns})`,
+    'create unique index recordsById on records (id)',
     'create index recordsByLoan on records (loanId) where loanId is not null',
     'create index recordsByAction on records (actionId)',
     'create index recordsByType on records (type, updatedAt)',
@@ -34,6 +45,7 @@ const migrations = [
       changeCount integer not null, queuedAt text not null, refusalCode text, refusalReason text,
       changes text not null)`,
     'create index refusedActions on outbox (position) where refusalCode is not null',
+    'create index outboxInBrief on outbox (queuedAt, refusalCode)',
     `create table photos (key text primary key, mimeType text not null, size integer not null,
       uploaded integer not null, usedAt integer not null, bytes blob not null)`,
     'create index photosByUse on photos (uploaded, usedAt, size)',
@@ -62,6 +74,8 @@ const migrations = [
       where kind = 'payment'`,
     `create table dayTotals (branchId text not null, date text not null, cashIn integer not null,
       cashOut integer not null, ${figureColumns}, primary key (branchId, date)) without rowid`,
+    `create trigger movementBooked after insert on movements begin ${addToDayTotals('new', '+')}; end`,
+    `create trigger movementRemoved after delete on movements begin ${addToDayTotals('old', '-')}; end`,
     `create table dueSpells (loanId text not null, branchId text not null, since text not null, until text not null,
       dueDate text not null, primary key (loanId, since)) without rowid`,
     'create index spellsByEnd on dueSpells (branchId, until, dueDate)',

@@ -8,17 +8,13 @@ export const fold = (text: string) =>
     .toLowerCase()
     .trim();
 
-const SEPARATORS = /[\s\-–_./\\#:()+,]+/g;
+const SEPARATING = '\\s\\-–_./\\\\#:()+,';
+const SEPARATORS = new RegExp(`[${SEPARATING}]+`, 'g');
+/** Runs of digits without their leading zeros, and runs of letters. */
+const NUMBER_PARTS = new RegExp(`[1-9][0-9]*|0(?![0-9])|[^0-9${SEPARATING}]+`, 'g');
 
 /** A phone or ID number without its separators. */
 export const compact = (text: string) => fold(text).replace(SEPARATORS, '');
 
 /** MAIN-00042, main 42 and Main42 are one key. */
-export const numberKey = (text: string) =>
-  (
-    fold(text)
-      .replace(SEPARATORS, ' ')
-      .match(/\d+|[^\d ]+/g) ?? []
-  )
-    .map(part => part.replace(/^0+(?=\d)/, ''))
-    .join('-');
+export const numberKey = (text: string) => fold(text).match(NUMBER_PARTS)?.join('-') ?? '';

@@ -97,6 +97,8 @@ export interface Tables {
   records: VersionRow;
   /** Every other version. */
   history: VersionRow;
+  /** The versions of a first download, until it is complete. It has the columns of `records`, whose place it takes. */
+  arrivals: VersionRow;
   outbox: {
     position: Generated<number>;
     actionId: string;

@@ -1,4 +1,5 @@
 // A version of a record, as a row and back.
+import {sql} from 'kysely';
 import {withDefaults, type Change, type RecordType, type ShopRecord} from '@core/records';
 import type {VersionRow} from './tables';
 
@@ -35,8 +36,19 @@ export const toChange = (row: VersionRow): Change => ({
 });
 
 /** As this release reads it. The caller vouches for the type. */
-export function toRecord<Type extends RecordType = RecordType>(row: VersionRow) {
-  const change = toChange(row);
+function asRecord<Type extends RecordType>(change: Change) {
   change.fields = withDefaults(change);
   return change as ShopRecord<Type>;
 }
+
+export const toRecord = <Type extends RecordType = RecordType>(row: VersionRow) => asRecord<Type>(toChange(row));
+
+/** Gathers rows as a JSON list of changes. `fields` is JSON already, so it is copied and not parsed. */
+export const versionsAsJson = sql`'[' || coalesce(group_concat(concat(
+  '{"id":', json_quote(id), ',"type":', json_quote(type), ',"actionId":', json_quote(actionId),
+  ',"updatedAt":', json_quote(updatedAt), ',"staffId":', json_quote(staffId),
+  iif(approvedBy is null, '', ',"approvedBy":' || json_quote(approvedBy)),
+  iif(deviceId is null, '', ',"deviceId":' || json_quote(deviceId)),
+  ',"flags":' || flags, iif(deleted, ',"deleted":true', ''), ',"fields":', fields, '}')), '') || ']'`;
+
+export const toRecords = (json: string) => (JSON.parse(json) as Change[]).map(change => asRecord(change));

@@ -1,7 +1,7 @@
 // The one way in for records, whether an action made them or the server sent them.
-import equal from 'fast-deep-equal';
 import {isNewer, type Change} from '@core/records';
 import {anyOf, groupBy, putRows} from './bulk';
+import {confirmRecords, isSameCopy, isSameWork} from './confirmations';
 import {derive} from './derive';
 import type {Tx} from './tables';
 import {toChange, toRow} from './versions';
@@ -24,11 +24,18 @@ async function reviseVersions(tx: Tx, ids: string[], revise: (id: string, held: 
   const winners: Change[] = [];
   const losers: Change[] = [];
   const gone: string[] = [];
+  const confirmed: {before: Change[]; after: Change[]} = {before: [], after: []};
   for (const id of ids) {
     const held = heldById.get(id) ?? [];
     const revised = revise(id, held);
     // A phone's own work comes back in a pull, and need not be replayed or redrawn again.
-    if (revised.length === held.length && equal(revised.map(toRow), held.map(toRow))) {
+    if (revised.length === held.length && held.every((version, place) => isSameCopy(version, revised[place]))) {
+      continue;
+    }
+    const [[ours], [theirs]] = [held, revised];
+    if (ours && theirs && held.length + revised.length === 2 && isSameWork(ours, theirs)) {
+      confirmed.before.push(ours);
+      confirmed.after.push(theirs);
       continue;
     }
     before.push(...held.slice(0, 1));
@@ -52,6 +59,7 @@ async function reviseVersions(tx: Tx, ids: string[], revise: (id: string, held: 
   }
   await putRows(tx, 'history', losers.map(toRow));
   await putRows(tx, 'records', winners.map(toRow));
+  await confirmRecords(tx, confirmed);
   await derive(tx, {before, after: winners});
 }
 

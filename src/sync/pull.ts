@@ -1,5 +1,5 @@
 import type {PullReply} from '@core/protocol';
-import {anyOf, writeRecords, type Store, type Tx} from '@/store';
+import {admitArrivals, anyOf, keepArrivals, writeRecords, type Store, type Tx} from '@/store';
 import {acceptEpoch, isSendingAgain} from './epoch';
 import type {Exchange} from './exchange';
 import {readPlace, writePlace, type Place} from './place';
@@ -11,29 +11,38 @@ export type PullOutcome = 'nothingNew' | 'arrived' | 'pushFirst';
 
 const sizeOf = (page: PullReply) => page.changes.length + page.history.length;
 
-function progressAfter({download}: Place, page: PullReply) {
+function progressAfter({download, ready}: Place, page: PullReply) {
   const done = (download?.done ?? 0) + sizeOf(page);
   const total = page.remaining === undefined ? (download?.total ?? 0) : done + page.remaining;
-  return page.more ? {done, total: Math.max(total, done + 1)} : null;
+  if (page.more) {
+    return {done, total: Math.max(total, done + 1)};
+  }
+  return ready ? null : {done, total: done};
 }
 
 /** A page and its cursor are one transaction, so a cut download goes on from the last whole page. */
-async function applyPage(tx: Tx, page: PullReply) {
+async function applyPage(tx: Tx, place: Place, page: PullReply) {
   const versions = [...page.history, ...page.changes];
+  if (place.since === null) {
+    await tx.deleteFrom('arrivals').execute();
+  }
   if (versions.length > 0) {
-    await writeRecords(tx, versions, 'server');
+    await (place.ready ? writeRecords(tx, versions, 'server') : keepArrivals(tx, versions));
     // An action that comes back is on the server, whatever became of the reply to its push.
     const actionIds = new Set(versions.map(version => version.actionId));
     await tx.deleteFrom('outbox').where('actionId', 'in', anyOf(actionIds)).execute();
   }
-  const place = await readPlace(tx);
   await writePlace(tx, {
     ...place,
     since: page.since,
     download: progressAfter(place, page),
-    ready: place.ready || !page.more,
     syncedAt: page.more ? place.syncedAt : Date.parse(page.serverTime),
   });
+}
+
+async function finishDownload(tx: Tx) {
+  await admitArrivals(tx);
+  await writePlace(tx, {...(await readPlace(tx)), ready: true, download: null});
 }
 
 interface PullOptions {
@@ -49,7 +58,7 @@ export async function pull(
   exchange: Exchange,
   {waitSeconds, signal, onArrival}: PullOptions,
 ): Promise<PullOutcome> {
-  const {since, holdsStrays} = await readPlace(store.db);
+  const {since, ready, holdsStrays} = await readPlace(store.db);
   if (since === null && (await isSendingAgain(store.db))) {
     return 'pushFirst';
   }
@@ -62,9 +71,11 @@ export async function pull(
     coming = page.more ? exchange.pull(page.since, {signal}) : null;
     coming?.catch(() => {});
     const applied = await store.transact(async tx => {
-      const follows = (await acceptEpoch(tx, identity, page.epoch)) && (await readPlace(tx)).since === from;
+      const sameEpoch = await acceptEpoch(tx, identity, page.epoch);
+      const place = await readPlace(tx);
+      const follows = sameEpoch && place.since === from;
       if (follows) {
-        await applyPage(tx, page);
+        await applyPage(tx, place, page);
       }
       return follows;
     });
@@ -76,6 +87,9 @@ export async function pull(
       outcome = 'arrived';
       onArrival();
     }
+  }
+  if (!ready) {
+    await store.transact(finishDownload);
   }
   if (holdsStrays) {
     await store.transact(dropStrays);

@@ -17,15 +17,13 @@ interface Queued {
   changes: string;
 }
 
-const changesOf = (row: Pick<Queued, 'changes'>): Change[] => JSON.parse(row.changes);
-
 function refuse(tx: Tx, actionId: string, {code = 'malformed', reason = ''}: Partial<ActionResult> = {}) {
   const refusal = {refusalCode: code, refusalReason: reason};
   return tx.updateTable('outbox').set(refusal).where('actionId', '=', actionId).execute();
 }
 
 /** Gives the count of actions that the server took. */
-async function settle(tx: Tx, batch: Queued[], reply: PushReply) {
+async function settle(tx: Tx, batch: Queued[], sent: Change[], reply: PushReply) {
   const results = new Map(reply.results.map(result => [result.actionId, result]));
   const taken: string[] = [];
   for (const {actionId} of batch) {
@@ -37,8 +35,9 @@ async function settle(tx: Tx, batch: Queued[], reply: PushReply) {
     }
   }
   // A pull may have brought these actions back first, and what it brought is no older than this reply.
-  const cleared = await tx.deleteFrom('outbox').where('actionId', 'in', anyOf(taken)).returning('changes').execute();
-  const ids = new Set(cleared.flatMap(changesOf).map(change => change.id));
+  const cleared = await tx.deleteFrom('outbox').where('actionId', 'in', anyOf(taken)).returning('actionId').execute();
+  const actionIds = new Set(cleared.map(row => row.actionId));
+  const ids = new Set(sent.filter(change => actionIds.has(change.actionId)).map(change => change.id));
   const confirmed = reply.records.filter(record => ids.has(record.id));
   await writeRecords(tx, confirmed, 'server');
   return taken.length;
@@ -70,9 +69,10 @@ export function pusher(store: Store, identity: Identity, exchange: Exchange) {
 
   /** False means that nothing was settled, and the batch must be picked afresh. */
   async function send(batch: Queued[]) {
+    const sent = batch.flatMap((row): Change[] => JSON.parse(row.changes));
     let reply: PushReply;
     try {
-      reply = await exchange.push(batch.flatMap(changesOf));
+      reply = await exchange.push(sent);
     } catch (error) {
       // Halving gets through a slow line, and singles out an action for which a whole request is turned away.
       batchCharacters = batch.reduce((total, row) => total + row.changes.length, 0) / 2;
@@ -88,7 +88,7 @@ export function pusher(store: Store, identity: Identity, exchange: Exchange) {
     batchCharacters = Math.min(Math.max(4 * batchCharacters, 50_000), LARGEST_BATCH_CHARACTERS);
     return store.transact(async tx => {
       const sameEpoch = await acceptEpoch(tx, identity, reply.epoch);
-      if (sameEpoch && (await settle(tx, batch, reply)) > 0) {
+      if (sameEpoch && (await settle(tx, batch, sent, reply)) > 0) {
         serverHasMore = true;
       }
       return sameEpoch;

@@ -3,7 +3,9 @@ import fc from 'fast-check';
 import {sql} from 'kysely';
 import {perform} from '@/session';
 import {
+  admitArrivals,
   dayBalance,
+  keepArrivals,
   loansByNumber,
   NewerFormatError,
   openStore,
@@ -83,14 +85,15 @@ test('summaries equal a rebuild from the records', async () => {
   expect(await contents(made.db)).toEqual(written);
 });
 
+async function versionsIn(db: Db) {
+  return (await db.selectFrom('records').selectAll().unionAll(db.selectFrom('history').selectAll()).execute()).map(
+    toChange,
+  );
+}
+
 test('the order and grouping in which versions arrive change nothing', async () => {
   const {made} = await busyShop();
-  const rows = await made.db
-    .selectFrom('records')
-    .selectAll()
-    .unionAll(made.db.selectFrom('history').selectAll())
-    .execute();
-  const versions = rows.map(toChange);
+  const versions = await versionsIn(made.db);
   const expected = await contents(made.db);
   const orders = fc.shuffledSubarray(versions, {minLength: versions.length});
   await fc.assert(
@@ -99,6 +102,26 @@ test('the order and grouping in which versions arrive change nothing', async () 
       for (let at = 0; at < order.length; at += size) {
         await store.transact(tx => writeRecords(tx, order.slice(at, at + size), 'server'));
       }
+      expect(await contents(store.db)).toEqual(expected);
+      await store.close();
+    }),
+    {seed: 7, numRuns: 25},
+  );
+});
+
+test('a first download ends the same, whatever the phone already held of it', async () => {
+  const {made} = await busyShop();
+  const versions = await versionsIn(made.db);
+  const expected = await contents(made.db);
+  const unnumbered = versions.map(one => (one.type === 'loan' ? {...one, fields: {...one.fields, loanNo: null}} : one));
+  const orders = fc.shuffledSubarray(versions, {minLength: versions.length});
+  await fc.assert(
+    fc.asyncProperty(fc.subarray(unnumbered), fc.subarray(unnumbered), orders, async (held, earlier, order) => {
+      const store = await openStore(await nodeServices().databases.open('other'));
+      await store.transact(tx => writeRecords(tx, held, 'local'));
+      await store.transact(tx => keepArrivals(tx, earlier));
+      await store.transact(tx => keepArrivals(tx, order));
+      await store.transact(admitArrivals);
       expect(await contents(store.db)).toEqual(expected);
       await store.close();
     }),

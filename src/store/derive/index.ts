@@ -2,7 +2,7 @@
 import {isRecordType, type Change} from '@core/records';
 import {importedLoans, undoneImports} from '../queries/imports';
 import type {Tx} from '../tables';
-import {loanIdOf, toChange} from '../versions';
+import {loanIdOf} from '../versions';
 import {deriveCash} from './cash';
 import {deriveCustomers} from './customers';
 import {deriveLoans} from './loans';
@@ -35,19 +35,4 @@ export async function derive(tx: Tx, {before, after}: {before: Change[]; after: 
   await followUndoneImports(tx, [...before, ...after]);
   await deriveCash(tx, before, after);
   await deriveNumbers(tx, before, after);
-}
-
-const REBUILD_PAGE = 2000;
-
-/** Works every derived row out again from the records. */
-export async function rebuildDerived(tx: Tx) {
-  for (const table of ['loans', 'movements', 'dayTotals', 'dueSpells', 'customers', 'numbers'] as const) {
-    await tx.deleteFrom(table).execute();
-  }
-  const records = tx.selectFrom('records').selectAll().orderBy('id').limit(REBUILD_PAGE);
-  let page = await records.execute();
-  for (let last = page.at(-1); last; last = page.at(-1)) {
-    await derive(tx, {before: [], after: page.map(toChange)});
-    page = await records.where('id', '>', last.id).execute();
-  }
 }

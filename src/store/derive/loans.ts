@@ -1,8 +1,6 @@
 import {ACCRUAL_FIELDS, replayLoan} from '@core/loans';
-import {countOf} from '@core/numbers';
 import {isFromNewerRelease} from '@core/records';
 import {anyOf, putRows} from '../bulk';
-import {raiseCounters} from '../counters';
 import {loanFiles, type LoanFile} from '../queries/loans';
 import type {LoanRow, MovementRow, Tables, Tx} from '../tables';
 import {replaceMovements} from './movements';
@@ -47,30 +45,17 @@ function summarise(file: LoanFile, holderId: string): Derived {
     },
     spells: dueSpells
       .filter(({since, until, dueDate}) => until > since && until > dueDate)
-      .map(spell => ({...spell, loanId: loan.id, branchId})),
+      .map(spell => ({loanId: loan.id, branchId, ...spell})),
     moved: movements.map(movement => {
       const {actionId, staffId, updatedAt} = byId.get(movement.recordId) ?? loan;
       const voided = isVoided(movement.recordId) ? 1 : 0;
-      return {...movement, voided, sourceId: loan.id, loanId: loan.id, branchId, actionId, staffId, madeAt: updatedAt};
+      return {voided, sourceId: loan.id, loanId: loan.id, branchId, actionId, staffId, madeAt: updatedAt, ...movement};
     }),
   };
 }
 
-function confirmedCounts({loan, events}: LoanFile): Tables['counters'][] {
-  const {branchId, loanNo} = loan.fields;
-  const receipts = events.map(({fields}) => ('receiptNo' in fields ? countOf(fields.receiptNo ?? '') : 0));
-  return [
-    {branchId, series: 'loanNo', count: countOf(loanNo ?? '')},
-    {branchId, series: 'receiptNo', count: receipts.reduce((a, b) => Math.max(a, b), 0)},
-  ];
-}
-
-/** Replays each loan, and stores where it stands and what it moved. */
-export async function deriveLoans(tx: Tx, loanIds: string[]) {
-  if (loanIds.length === 0) {
-    return;
-  }
-  const files = await loanFiles(tx, loanIds);
+/** Replays each loan, and stores where it stands and what it moved, in place of what was stored for `loanIds`. */
+export async function storeReplays(tx: Tx, files: LoanFile[], loanIds: string[] = []) {
   const merged = await tx
     .selectFrom('customers')
     .select(['id', 'holderId'])
@@ -92,5 +77,10 @@ export async function deriveLoans(tx: Tx, loanIds: string[]) {
   await tx.deleteFrom('dueSpells').where('loanId', 'in', anyOf(loanIds)).execute();
   await putRows(tx, 'dueSpells', spells);
   await replaceMovements(tx, loanIds, moved);
-  await raiseCounters(tx, files.flatMap(confirmedCounts));
+}
+
+export async function deriveLoans(tx: Tx, loanIds: string[]) {
+  if (loanIds.length > 0) {
+    await storeReplays(tx, await loanFiles(tx, loanIds), loanIds);
+  }
 }

@@ -1,28 +1,60 @@
 import {sql} from 'kysely';
-import {countOf} from '@core/numbers';
+import {countOf, type Series} from '@core/numbers';
 import type {Change} from '@core/records';
-import {putRows} from '../bulk';
+import {anyOf, putRows} from '../bulk';
+import {raiseCounters} from '../counters';
 import {compact, numberKey} from '../searchKeys';
 import type {NumberRow, Tx} from '../tables';
+import {loanIdOf} from '../versions';
 
-function numbersOn({id: recordId, type, fields}: Change): NumberRow[] {
-  const texts = (...names: string[]) => names.flatMap(name => (fields[name] ? [`${fields[name]}`] : []));
-  const rows = (kind: NumberRow['kind'], keys: string[]) => keys.filter(Boolean).map(key => ({key, kind, recordId}));
-  switch (type) {
-    case 'loan':
-      return rows('loan', [
-        ...texts('loanNo', 'provisionalNo', 'formerNo', 'oldNo').map(numberKey),
-        // At the counter people ask for "42", without the branch's code.
-        ...texts('loanNo', 'provisionalNo', 'formerNo').map(number => `${countOf(number) || ''}`),
-        ...texts('oldNo').map(number => numberKey(/\d+$/.exec(number)?.[0] ?? '')),
-      ]);
-    case 'item':
-      return rows('serial', texts('serial').map(compact));
-    case 'packet':
-      return rows('packet', texts('packetNo').map(numberKey));
-    default:
-      return rows('receipt', texts('receiptNo', 'provisionalNo', 'formerNo').map(numberKey));
+type Keying = [kind: NumberRow['kind'], fields: string[], keyOf: (number: string) => string];
+
+const KEYINGS = new Map<string, Keying[]>([
+  [
+    'loan',
+    [
+      ['loan', ['loanNo', 'provisionalNo', 'formerNo', 'oldNo'], numberKey],
+      // At the counter people ask for "42", without the branch's code.
+      ['loan', ['loanNo', 'provisionalNo', 'formerNo'], number => `${countOf(number) || ''}`],
+      ['loan', ['oldNo'], number => numberKey(/\d+$/.exec(number)?.[0] ?? '')],
+    ],
+  ],
+  ['item', [['serial', ['serial'], compact]]],
+  ['packet', [['packet', ['packetNo'], numberKey]]],
+]);
+const ON_RECEIPTS: Keying[] = [['receipt', ['receiptNo', 'provisionalNo', 'formerNo'], numberKey]];
+
+function numbersOn({id: recordId, type, fields}: Change) {
+  const rows: NumberRow[] = [];
+  for (const [kind, names, keyOf] of KEYINGS.get(type) ?? ON_RECEIPTS) {
+    for (const name of names) {
+      const key = fields[name] ? keyOf(`${fields[name]}`) : '';
+      if (key) {
+        rows.push({key, kind, recordId});
+      }
+    }
   }
+  return rows;
+}
+
+/** So that this device's next provisional number follows the last confirmed one. */
+async function countConfirmed(tx: Tx, records: Change[]) {
+  const confirmed = records.flatMap(record => {
+    const series: Series = record.type === 'loan' ? 'loanNo' : 'receiptNo';
+    const number = record.fields[series];
+    return number ? {loanId: loanIdOf(record) ?? '', series, count: countOf(`${number}`)} : [];
+  });
+  if (confirmed.length === 0) {
+    return;
+  }
+  const loanIds = anyOf(new Set(confirmed.map(({loanId}) => loanId)));
+  const loans = await tx.selectFrom('loans').select(['id', 'branchId']).where('id', 'in', loanIds).execute();
+  const branchIds = new Map(loans.map(({id, branchId}) => [id, branchId]));
+  const counts = confirmed.flatMap(({loanId, series, count}) => {
+    const branchId = branchIds.get(loanId);
+    return branchId ? {branchId, series, count} : [];
+  });
+  await raiseCounters(tx, counts);
 }
 
 /** Indexes every number that may be on a piece of paper, a packet or the goods. */
@@ -35,4 +67,5 @@ export async function deriveNumbers(tx: Tx, before: Change[], after: Change[]) {
     );
   }
   await putRows(tx, 'numbers', after.flatMap(numbersOn));
+  await countConfirmed(tx, after);
 }

@@ -2,11 +2,11 @@ import {sql, type RawBuilder} from 'kysely';
 import {addDays, type Day} from '@core/dates';
 import {ACCRUAL_FIELDS, interestDueOn, type Accrual, type LoanState} from '@core/loans';
 import {isEventType, isNewer, type LoanEvent, type ShopRecord} from '@core/records';
-import {anyOf, groupBy} from '../bulk';
+import {anyOf} from '../bulk';
 import {storeQuery} from '../query';
 import {compact, numberKey} from '../searchKeys';
 import type {Db, LoanRow} from '../tables';
-import {toRecord} from '../versions';
+import {toRecords, versionsAsJson} from '../versions';
 import {undoneImports} from './imports';
 
 /** Everything on record about one loan. It can be handed to `replayLoan` as it is. */
@@ -28,17 +28,23 @@ function toFile(records: ShopRecord[]): LoanFile[] {
   return loan ? [{loan, items, events, packet, records}] : [];
 }
 
+/** A list for each loan. It comes as one JSON text, which is far quicker to read than a row for each record. */
+export async function recordsOfLoans(db: Db, loanIds: Iterable<string>) {
+  const {rows} = await sql<{own: string}>`select (select ${versionsAsJson} from records where loanId = value) as own
+    from ${anyOf(new Set(loanIds))}`.execute(db);
+  return rows.map(({own}) => toRecords(own));
+}
+
 /** A loan of an import that was undone has no file, and so no derived rows. */
-export async function loanFiles(db: Db, loanIds: Iterable<string>) {
-  const rows = await db.selectFrom('records').selectAll().where('loanId', 'in', anyOf(loanIds)).execute();
-  const files = [...groupBy(rows, row => row.loanId ?? '').values()].flatMap(own =>
-    toFile(own.map(row => toRecord(row))),
-  );
+export async function filesOf(db: Db, recordsByLoan: ShopRecord[][]) {
+  const files = recordsByLoan.flatMap(toFile);
   // What another phone did to a loan before it heard of the undo is real, so a loan with an event stays.
   const batchOf = ({loan, events}: LoanFile) => (events.length === 0 ? loan.fields.importBatchId : null);
   const undone = await undoneImports(db, new Set(files.flatMap(file => batchOf(file) ?? [])));
   return files.filter(file => !undone.has(batchOf(file) ?? ''));
 }
+
+export const loanFiles = async (db: Db, loanIds: Iterable<string>) => filesOf(db, await recordsOfLoans(db, loanIds));
 
 export const loanFile = storeQuery(
   'loanFile',

@@ -20,7 +20,9 @@ export function DownloadScreen() {
         <>
           <Meter label={t('auth.download.title')} part={download.done} whole={download.total} />
           <Text align="center" tabular>
-            {t('auth.download.progress', {done: format.count(download.done), total: format.count(download.total)})}
+            {download.done < download.total
+              ? t('auth.download.progress', {done: format.count(download.done), total: format.count(download.total)})
+              : t('auth.download.workingOut')}
           </Text>
         </>
       )}
