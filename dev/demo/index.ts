@@ -53,7 +53,8 @@ export async function openDemoShop({server, clock, photograph}: DemoSetting) {
   const isNew = business?.fields.name === '' && Date.parse(business.updatedAt) <= diary.now();
   if (isNew) {
     await trade(device.shop, diary, photograph);
-    await device.sync();
+    // On a slow machine the server drops the connection that lay idle meanwhile, which costs the first try.
+    await device.sync().catch(() => device.sync());
   }
   return {device, isNew};
 }

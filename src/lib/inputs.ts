@@ -12,6 +12,8 @@ import {
 } from '@core/money';
 import {field} from '@core/records';
 
+const GRAM_SIGN = /(\S)\s*(?:grams?|gms?|g|ग्राम)\.?\s*$/i;
+
 type Rule = z.ZodType<number, number>;
 
 const typed = (parse: (text: string) => Parsed, rule: Rule) =>
@@ -38,7 +40,7 @@ export const orBlank = <Value>(input: z.ZodType<Value, string>) =>
 export const amountInput = (rule: Rule = field.positiveMoney) => typed(parseAmount, rule);
 export const decimalInput = (decimals: number, rule: Rule) => typed(text => parseDecimal(text, decimals), rule);
 export const rateInput = () => decimalInput(4, field.ratePct);
-export const weightInput = () => decimalInput(3, field.weightG);
+export const weightInput = () => typed(text => parseDecimal(text.replace(GRAM_SIGN, '$1'), 3), field.weightG);
 /** Reads decimals too, so that 2.5 is told that it is not whole. */
 export const wholeInput = (rule: Rule) => decimalInput(2, rule);
 

@@ -109,7 +109,7 @@ test('500 against 200 of interest leaves 9,800 of 10,100, by two methods too', a
   await expect(phone.text(/^Payment receipt$/i)).toBeVisible();
 });
 
-test('interest, a renewal and a release each take four taps from Home', async ({shop, world, openPhone}) => {
+test('a clerk takes interest, renews and releases offline', async ({shop, world, openPhone}) => {
   const loanId = await shop.loan();
   await world.passDays(30);
   const phone = await openPhone({as: await shop.hire()});

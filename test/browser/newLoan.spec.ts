@@ -49,7 +49,7 @@ test('a loan made in airplane mode is saved, and reaches a second device', async
   await expect(second.text('Anklets')).toBeVisible();
 });
 
-test('a pledge takes three taps for a known customer, and four for a new one', async ({shop, openPhone}) => {
+test('Enter leads through a pledge, and the field in use stays above the keyboard', async ({shop, openPhone}) => {
   await shop.loan();
   // The height that a small phone has left above its keyboard.
   const phone = await openPhone({viewport: {width: 360, height: 420}});
@@ -152,6 +152,7 @@ test('an old loan of 90 days, released at once, settles three months of interest
   await phone.field('Release now').click();
   await phone.tap('Save and settle');
   await expect(line(phone, 'Settlement')).toContainText('₹10,600.00');
+  await expect(phone.text('3 months (90 days) at 2% a month')).toBeVisible();
   await phone.tap('Take ₹10,600.00 and release');
   await loansOf(shop).toMatchObject([{standing: 'released'}]);
   await phone.tap('Back');

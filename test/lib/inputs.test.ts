@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {field} from '@core/records';
 import {createFormat} from '@/lib/format';
-import {amountInput, amountText, editAmount, orBlank, rateInput, wholeInput} from '@/lib/inputs';
+import {amountInput, amountText, editAmount, orBlank, rateInput, weightInput, wholeInput} from '@/lib/inputs';
 
 const keyByKey = (keys: string, grouping: 'indian' | 'western' = 'indian') =>
   [...keys].reduce((shown, key) => editAmount(shown, key === '⌫' ? shown.slice(0, -1) : shown + key, grouping), '');
@@ -51,10 +51,16 @@ test.each([
   [amountInput(), '', 'required'],
   [amountInput(), '0', 'notPositive'],
   [orBlank(amountInput()), '5k', 'notANumber'],
+  [weightInput(), '2 kg', 'notANumber'],
+  [weightInput(), '200 mg', 'notANumber'],
   [rateInput(), '101', 'tooLarge'],
   [wholeInput(field.termMonths), '2.5', 'notWhole'],
 ])('bad input names its cause (%#)', (input, text, problem) => {
   expect(input.safeParse(text).error?.issues.map(issue => issue.message)).toEqual([problem]);
+});
+
+test.each(['12.5 g', '12,5gm', '12.500 Gms.', '12.5 grams', '१२.५ ग्राम'])('a weight may carry its unit: %s', text => {
+  expect(weightInput().parse(text)).toBe(12.5);
 });
 
 test('an optional field may stay blank', () => {

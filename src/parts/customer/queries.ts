@@ -1,4 +1,9 @@
+import {sql} from 'kysely';
 import {anyOf, findRecords, groupBy, searchCustomers, storeQuery, type Db, type Page} from '@/store';
+
+/** The index lacks these columns, so only an open loan's row is read for them. */
+const ifOpen = <Column extends 'id' | 'firstItem'>(column: Column) =>
+  sql<string>`iif(standing in ('open', 'paid'), ${sql.ref(column)}, '')`.as(column);
 
 /** Customers as a list shows them: each with their loans in these branches, soonest due first. */
 export async function cardsOf(db: Db, ids: string[], branchIds: string[]) {
@@ -7,6 +12,7 @@ export async function cardsOf(db: Db, ids: string[], branchIds: string[]) {
     db
       .selectFrom('loans')
       .select(['customerId', 'branchId', 'number', 'principal', 'standing', 'dueDate', 'needsUpdate'])
+      .select([ifOpen('id'), ifOpen('firstItem')])
       .where('customerId', 'in', anyOf(ids))
       .orderBy('dueDate')
       .execute(),

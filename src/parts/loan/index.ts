@@ -1,5 +1,7 @@
 export {BillBreakdown} from './BillBreakdown';
+export {canBeVoided} from './canBeVoided';
 export {tellStep} from './eventWords';
+export {tellInterestDue, tellSpan} from './interestWords';
 export {ItemRow} from './ItemRow';
 export {LoanRow} from './LoanRow';
 export {LoanWarnings} from './LoanWarnings';

@@ -34,7 +34,11 @@ export function CustomersScreen({navigation}: ScreenProps<'Customers'>) {
         scrollKey={typed}
         keyOf={customer => customer.id}
         renderRow={customer => (
-          <CustomerRow customer={customer} onPress={() => navigation.navigate('Customer', {customerId: customer.id})} />
+          <CustomerRow
+            customer={customer}
+            onPress={() => navigation.navigate('Customer', {customerId: customer.id})}
+            onOpenLoan={loanId => navigation.navigate('Loan', {loanId})}
+          />
         )}
         empty={
           typed

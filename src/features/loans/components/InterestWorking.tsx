@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {interestWorking, spanOf, type Charge} from '@core/loans';
+import {interestWorking, type Charge} from '@core/loans';
 import {schemeInWords} from '@/documents/schemeWords';
 import {useFormat} from '@/lib/useFormat';
-import type {LoanView} from '@/parts/loan';
+import {tellSpan, type LoanView} from '@/parts/loan';
 import {Breakdown, Card, Row, RowGroup, Section, Text} from '@/ui';
+
+const isMinimum = ({kind, from, to}: Charge) => kind === 'period' && from === to;
 
 /** The interest, period by period, so that a customer can check it with a pocket calculator. */
 export function InterestWorking({loan}: {loan: LoanView}) {
@@ -12,13 +14,11 @@ export function InterestWorking({loan}: {loan: LoanView}) {
   const {state, file} = loan;
   const {charges, charged, paid, waived, due} = interestWorking(loan, loan.day);
 
-  function sumOf({principal, ratePct: rate, ticks}: Charge) {
-    const counted = spanOf(ticks, state.counting);
-    const months = t('loans.months', {count: counted.months});
-    const days = t('loans.days', {count: counted.days});
-    const either = counted.months > 0 ? months : days;
-    const span = counted.months > 0 && counted.days > 0 ? t('loans.working.monthsAndDays', {months, days}) : either;
-    return t('loans.working.sum', {principal, rate, span});
+  function sumOf(charge: Charge, before?: Charge) {
+    const {principal, ratePct: rate} = charge;
+    const span = tellSpan(t, charge, state);
+    const overlaps = before && isMinimum(before) && charge.kind === 'period' && before.from === charge.from;
+    return t('loans.working.sum', {principal, rate, span: overlaps ? t('loans.working.beyondMinimum', {span}) : span});
   }
 
   return (
@@ -33,8 +33,8 @@ export function InterestWorking({loan}: {loan: LoanView}) {
           return (
             <Row
               key={index}
-              title={t(`loans.working.${kind === 'period' && from === to ? 'opening' : kind}`, {from, to})}
-              subtitle={charge.ticks > 0 ? sumOf(charge) : undefined}
+              title={t(`loans.working.${isMinimum(charge) ? 'opening' : kind}`, {from, to})}
+              subtitle={charge.ticks > 0 ? sumOf(charge, charges[index - 1]) : undefined}
               value={money(charge.interest)}
             />
           );

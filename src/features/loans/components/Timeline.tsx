@@ -1,14 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {dayAt} from '@core/dates';
 import type {LoanStep} from '@core/loans';
 import type {EventType, Provenance} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
-import {tellStep, type LoanView} from '@/parts/loan';
-import {useCounter} from '@/session/hooks';
+import {canBeVoided, tellStep, type LoanView} from '@/parts/loan';
+import {useCounter, useStoreQuery} from '@/session/hooks';
 import type {Tone} from '@/theme';
 import {ActionMenu, Card, IconButton, Inline, Pill, present, Trail, type TrailEntry} from '@/ui';
-import {canBeVoided} from '../canBeVoided';
+import {goodsEdits, tellGoodsEdit} from '../goodsEdits';
 
 const TONES: Partial<Record<EventType, Tone>> = {
   payment: 'success',
@@ -25,10 +26,11 @@ const TONES: Partial<Record<EventType, Tone>> = {
 export function Timeline({loan}: {loan: LoanView}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {nameOf} = useCounter();
+  const {nameOf, branch} = useCounter();
   const routes = useRoutes();
   const {file, state, steps} = loan;
   const [chosen, setChosen] = useState<LoanStep | null>(null);
+  const edits = useStoreQuery(goodsEdits, file.loan.id, file.loan.actionId).data ?? [];
 
   const voidMark = (voided: boolean) => ({
     struck: voided,
@@ -88,9 +90,18 @@ export function Timeline({loan}: {loan: LoanView}) {
     onPress: openReceipt(file.loan),
     ...voidMark(state.standing === 'void'),
   };
+  const entries = steps.map(step => ({...entryOf(step), madeAt: step.event.updatedAt}));
+  for (const edit of edits) {
+    const {id, actionId, updatedAt: madeAt} = edit.after;
+    const {title, facts} = tellGoodsEdit(t, edit);
+    const lines = [...facts, whenAndWho(dayAt(Date.parse(madeAt), branch.fields.timeZone), edit.after)];
+    // Events keep the order of their replay, and an edit goes in among them.
+    const place = entries.filter(entry => entry.madeAt <= madeAt).length;
+    entries.splice(place, 0, {id: id + actionId, title, detail: present(lines).join('\n'), tone: 'muted', madeAt});
+  }
   return (
     <Card>
-      <Trail entries={[made, ...steps.map(entryOf)].reverse()} />
+      <Trail entries={[made, ...entries].reverse()} />
       {chosen && (
         <ActionMenu
           title={tellStep(t, chosen, loan).title}

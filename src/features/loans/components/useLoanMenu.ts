@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {goodsAreInShop, itemsHeld} from '@core/loans';
 import {useRoutes} from '@/navigation/routes';
-import {tellStep, type LoanView} from '@/parts/loan';
+import {canBeVoided, tellStep, type LoanView} from '@/parts/loan';
 import {useCounter} from '@/session/hooks';
 import type {MenuItem, Optional} from '@/ui';
-import {canBeVoided} from '../canBeVoided';
 
 /** A loan's rarer actions, under ⋯. Each opens a route, so one from another feature is a line here. */
 export function useLoanMenu(loan: LoanView): Optional<MenuItem>[] {

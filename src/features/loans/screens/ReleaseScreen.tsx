@@ -15,6 +15,7 @@ import {
   loanCaption,
   LoanWarnings,
   PacketTiles,
+  tellInterestDue,
   TenderFields,
   tenderInputs,
   tenderOf,
@@ -78,7 +79,7 @@ function ReleaseForm({loan, method = 'cash'}: {loan: LoanView; method?: Method})
       action={{label, busy: save.busy, onPress: submit}}>
       <LoanWarnings loan={loan} />
       <Card>
-        <BillBreakdown bill={bill} totalLabel={t('loans.release.settlement')} />
+        <BillBreakdown bill={bill} totalLabel={t('loans.release.settlement')} interestNote={tellInterestDue(t, loan)} />
       </Card>
       {waiving && (
         <>

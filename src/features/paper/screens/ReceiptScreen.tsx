@@ -11,6 +11,7 @@ import {PaperSizeRows} from '../components/PaperSizeRows';
 import {dealingDocument, dealingMessage, isForCustomer, ticketPhotoKeys} from '../documents/dealing';
 import {dealingOf} from '../queries';
 import {useCopies} from '../useCopies';
+import {useVoidItem} from '../useVoidItem';
 
 export function ReceiptScreen({route, navigation}: ScreenProps<'Receipt'>) {
   const {t} = useTranslation();
@@ -33,6 +34,7 @@ export function ReceiptScreen({route, navigation}: ScreenProps<'Receipt'>) {
     [known, dealing, paper, duplicate],
   );
 
+  const voidItem = useVoidItem(dealing);
   const loanId = dealing?.files.length === 1 && dealing.files[0]?.loan.id;
   const phone = dealing && isForCustomer(dealing) && (customer?.phone || customer?.contactPhone);
   return (
@@ -74,6 +76,7 @@ export function ReceiptScreen({route, navigation}: ScreenProps<'Receipt'>) {
             icon: 'printer-pos-outline',
             onPress: () => navigation.navigate('Printer'),
           },
+          voidItem,
         ]}
       />
       <Sheet open={choosingSize} title={t('paper.size.title')} onClose={() => setChoosingSize(false)}>

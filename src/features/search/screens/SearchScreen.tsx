@@ -38,7 +38,13 @@ function FindingRow({finding, onOpen}: {finding: Finding; onOpen(visit: Visit): 
   const routes = useRoutes();
   if (finding.kind === 'customer') {
     const {customer} = finding;
-    return <CustomerRow customer={customer} onPress={() => onOpen({kind: 'customer', id: customer.id})} />;
+    return (
+      <CustomerRow
+        customer={customer}
+        onPress={() => onOpen({kind: 'customer', id: customer.id})}
+        onOpenLoan={id => onOpen({kind: 'loan', id})}
+      />
+    );
   }
   const {kind, loan, actionId} = finding;
   const open = () =>
