@@ -6,6 +6,7 @@ import {PageFoot} from '../layout/pageFoot';
 import {Section} from '../layout/Section';
 import {Empty, LoadFailure, type EmptyProps} from './Empty';
 import {LATE_ROWS} from './Loaded';
+import {ListCell} from './ListCell';
 
 interface Props<Item> {
   /** A React Query result: pages of rows, or one list. */
@@ -98,6 +99,7 @@ export function PagedList<Item>({
           data={items}
           keyExtractor={keyOf}
           renderItem={renderItem}
+          CellRendererComponent={ListCell}
           drawDistance={settledKey === scrollKey ? DRAWN_AHEAD : 0}
           initialScrollIndex={resumeAt > 0 && resumeAt < items.length ? resumeAt : undefined}
           onScroll={() => {
