@@ -5,6 +5,7 @@
 export type Day = string;
 
 const DAY_MS = 86_400_000;
+const MINUTE_MS = 60_000;
 const HOUR_MS = 3_600_000;
 
 const twoDigitsAt = (day: Day, at: number) => (day.charCodeAt(at) - 48) * 10 + day.charCodeAt(at + 1) - 48;
@@ -77,6 +78,10 @@ export const dayAt = (ms: number, timeZone: string): Day => dayInUtc(wallClock(m
 
 /** 'HH:MM' in a time zone at an instant. */
 export const timeAt = (ms: number, timeZone: string) => new Date(wallClock(ms, timeZone)).toISOString().slice(11, 16);
+
+/** How many minutes a zone's clocks are ahead of UTC at an instant. */
+export const minutesAheadAt = (ms: number, timeZone: string) =>
+  wallClock(ms, timeZone) / MINUTE_MS - Math.floor(ms / MINUTE_MS);
 
 /** The instant, in milliseconds, at which a zone's clocks show this hour. An hour that they skip gives the next. */
 export function instantAt(day: Day, hour: number, timeZone: string): number {

@@ -1,8 +1,7 @@
-import {tz} from '@date-fns/tz';
 import {format as formatDate} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {hi} from 'date-fns/locale/hi';
-import type {Day} from '@core/dates';
+import {dayAt, timeAt, type Day} from '@core/dates';
 import {amountInWords, formatMoney, type Money} from '@core/money';
 import type {Language} from '@core/records';
 
@@ -41,10 +40,18 @@ export function createFormat({currency, grouping, language, timeZone}: FormatSet
   const month = language === 'hi' ? 'MMMM' : 'MMM';
   // Noon by the phone's own clock is the same calendar day in every time zone.
   const onDay = (pattern: string) => (day: Day) => formatDate(new Date(`${day}T12:00:00`), pattern, {locale});
-  const atInstant =
-    (pattern: string) =>
-    (instant: Instant, zone = timeZone) =>
-      formatDate(new Date(instant), pattern, {locale, in: zone ? tz(zone) : undefined});
+  const fullDay = onDay(`d ${month} yyyy`);
+  function time(instant: Instant, zone = timeZone) {
+    const date = new Date(instant);
+    // The zone's time is put on a day when no clocks changed, so that the phone's own zone cannot shift it.
+    const shown = zone ? new Date(`2001-01-10T${timeAt(date.getTime(), zone)}:00`) : date;
+    return formatDate(shown, 'h:mm\u00a0a', {locale});
+  }
+  function dayAndTime(instant: Instant, zone = timeZone) {
+    const date = new Date(instant);
+    const day = zone ? dayAt(date.getTime(), zone) : formatDate(date, 'yyyy-MM-dd');
+    return `${fullDay(day)}, ${time(instant, zone)}`;
+  }
   const money = (amount: Money) => formatMoney(amount, {currency, grouping});
   const trimmed = (amount: Money) => money(amount).replace(/\.?0{1,2}$/, '');
 
@@ -63,7 +70,7 @@ export function createFormat({currency, grouping, language, timeZone}: FormatSet
     },
     words: (amount: Money) => amountInWords(amount, {currency, grouping, language}),
     /** 2 Feb 2026 */
-    day: onDay(`d ${month} yyyy`),
+    day: fullDay,
     /** 2 Feb */
     shortDay: onDay(`d ${month}`),
     /** Mon, 2 Feb 2026 */
@@ -71,9 +78,9 @@ export function createFormat({currency, grouping, language, timeZone}: FormatSet
     /** Feb 2026, from any day of that month. */
     month: onDay(`${month} yyyy`),
     /** 4:05 PM */
-    time: atInstant('h:mm\u00a0a'),
+    time,
     /** 2 Feb 2026, 4:05 PM */
-    dayAndTime: atInstant(`d ${month} yyyy, h:mm\u00a0a`),
+    dayAndTime,
     /** 12.5 g */
     weight: (grams: number) => `${Number(grams.toFixed(3))} ${language === 'hi' ? 'ग्राम' : 'g'}`,
     /** 2.5% */

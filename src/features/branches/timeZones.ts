@@ -1,4 +1,4 @@
-import {tzOffset} from '@date-fns/tz';
+import {minutesAheadAt} from '@core/dates';
 import {field} from '@core/records';
 
 // Hermes cannot list its zones. These cover the countries in Settings, and every other whole-hour offset.
@@ -21,7 +21,7 @@ const ZONES = Object.entries(CITIES).flatMap(([region, cities]) => cities.split(
 const twoDigits = (count: number) => String(count).padStart(2, '0');
 
 function zoneLabel(zone: string, now: number) {
-  const minutes = tzOffset(zone, new Date(now));
+  const minutes = minutesAheadAt(now, zone);
   const offset = `${twoDigits(Math.floor(Math.abs(minutes) / 60))}:${twoDigits(Math.abs(minutes) % 60)}`;
   return `${zone.replace(/.*\//, '').replace(/_/g, ' ')} (UTC${minutes < 0 ? '−' : '+'}${offset})`;
 }
