@@ -1,7 +1,6 @@
 import {sql} from 'kysely';
 import {asSeenFrom, hasPrivatePart} from '@core/sync';
 import type {Visit} from '../auth/visit';
-import {prepared} from '../db/statements';
 import type {Tables} from '../db/tables';
 import type {Limits} from '../limits';
 import {cursorOf} from './cursor';
@@ -25,7 +24,8 @@ const visibleAfter = ({businessId, business, device: {branchId}}: Visit, after: 
 
 async function fetchRows(visit: Visit, after: number, {pageVersions, pageBytes}: Limits) {
   // An action's versions share a stamp, so ties and window peers keep it whole.
-  const {rows} = await sql<Row>`${prepared}
+  // Not prepared: a plan made without the cursor may sort all that is left for each page.
+  const {rows} = await sql<Row>`
     select id, type, current, stamp, body from (
       select *, sum(octet_length(body)) over (order by stamp range between unbounded preceding and 1 preceding) as before
       from (select * ${visibleAfter(visit, after)} order by stamp fetch first ${sql.lit(pageVersions)} rows with ties) page

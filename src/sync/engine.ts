@@ -45,6 +45,8 @@ export async function syncEngine({services, identity, store, clock, exchange, ph
     outbox.noteArrivals();
     workers.push.wake();
     workers.photos.wake();
+    // The status must be read before the long transaction that ends a first download.
+    return board.fresh();
   }
 
   async function pullAll(hold?: AbortSignal) {

@@ -48,7 +48,7 @@ async function finishDownload(tx: Tx) {
 interface PullOptions {
   waitSeconds?: number;
   signal?: AbortSignal;
-  onArrival(): void;
+  onArrival(): Promise<void>;
 }
 
 /** Pulls until this phone has all that the server has. */
@@ -85,7 +85,7 @@ export async function pull(
     from = page.since;
     if (sizeOf(page) > 0) {
       outcome = 'arrived';
-      onArrival();
+      await onArrival();
     }
   }
   if (!ready) {

@@ -20,7 +20,10 @@ test('a first download shows its progress, and goes on from where it was cut', a
   expect(phone.shop.sync.status()).toMatchObject({ready: false, download: {done: 20, total: 50}, lastSyncedAt: null});
 
   line.meddle = null;
+  const shown = [];
+  phone.shop.sync.subscribe(() => shown.push(phone.shop.sync.status().download));
   await phone.sync();
+  expect(shown).toContainEqual({done: 50, total: 50});
   expect(line.requests.filter(config => isPull(config) && !config.params.since)).toHaveLength(1);
   expect(phone.shop.sync.status()).toMatchObject({ready: true, download: null});
   expect(await phone.shop.store.db.selectFrom('customers').select('id').execute()).toHaveLength(47);
