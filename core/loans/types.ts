@@ -81,7 +81,7 @@ export interface LoanState extends Pick<SchemeTerms, 'counting' | 'blockDays' | 
   lastReminderOn: Day | null;
   /** A renewal clears it, since a notice speaks of one due date. */
   lastNoticeOn: Day | null;
-  /** The day until which that notice let the customer pay. */
+  /** The latest day to pay that any notice of this term has named. */
   noticeLastDay: Day | null;
   /** The start, until there is an event. */
   lastEventOn: Day;
