@@ -1,10 +1,14 @@
 // Cases that strain a layout, added to the demo shop.
 import {randomUUID} from 'node:crypto';
 import {addMonths, type Day} from '@core/dates';
-import {billFor, itemReleaseBill, renewedDueDate, settlementBill} from '@core/loans';
+import {sellGoods} from '@/features/auctions/actions';
 import {saveCustomer} from '@/features/customers/actions';
+import {paySeveralLoans, releaseItem, topUpLoan, waiveInterest} from '@/features/events/actions/money';
+import {forfeitLoan, releaseLoan, renewLoan, takePayment} from '@/features/loans/actions';
 import {createLoan} from '@/features/pledge/actions';
-import {perform, workOnLoan, type LoanWork, type Shift} from '@/session';
+import {refundCredit} from '@/features/sync/actions';
+import {perform, type Shift} from '@/session';
+import {loanFile, loanSummary} from '@/store';
 
 const LONG_NAMED = {
   name: 'Venkatanarasimha Rajuvaripeta Subrahmanyam Chandrasekharan Iyer',
@@ -24,6 +28,7 @@ const CASH = {method: 'cash'} as const;
 
 /** Gives the id of each action, by the name of its sample. */
 export async function addAwkwardCases(owner: Shift, today: Day): Promise<Record<string, string>> {
+  const {db} = owner.shop.store;
   await perform(owner, randomUUID(), work => work.editSettings({noticeDays: 0}));
   const [long, hindi] = [
     await saveCustomer(owner, randomUUID(), LONG_NAMED),
@@ -42,50 +47,46 @@ export async function addAwkwardCases(owner: Shift, today: Day): Promise<Record<
     const terms = {id, customerId, items, principal: 50_000_00 * count, startDate: addMonths(today, -5), termMonths: 3};
     return {id, actionId: await createLoan(owner, randomUUID(), terms)};
   }
-  const deal = (loans: {id: string}[], step: (loan: LoanWork) => Promise<unknown>) =>
-    perform(owner, randomUUID(), async work => {
-      for (const {id} of loans) {
-        await step(await workOnLoan(work, id));
-      }
+
+  async function refund(loanId: string) {
+    const credit = (await loanSummary(db, loanId))?.state.credits[0];
+    return refundCredit(owner, randomUUID(), {
+      ...CASH,
+      loanId,
+      targetId: credit?.recordId ?? '',
+      agreed: credit?.amount ?? 0,
     });
+  }
 
   const many = await lend(long, 'Temple necklace with red stones, "Lakshmi" pendant & a <bent> clasp', 30);
   const [lapsed, single] = [await lend(long, 'Bangle', 2), await lend(long, 'Ring', 1)];
   const inHindi = await lend(hindi, 'सोने का मंगलसूत्र', 1);
-  await deal([lapsed], loan => loan.add('forfeit', {}));
+  await forfeitLoan(owner, randomUUID(), {loanId: lapsed.id});
+  const itemId = (await loanFile(db, many.id))?.items[0]?.id ?? '';
+  const onSingle = {...CASH, loanId: single.id};
 
   return {
     'ticket-30-items': many.actionId,
     'ticket-hindi': inHindi.actionId,
-    'payment-hindi': await deal([inHindi], loan => loan.take(1_000_00, CASH)),
-    'payment-two-loans': await deal([single, many], loan =>
-      loan.take(2_000_00, {...CASH, second: {method: 'bank', amount: 500_00}}),
-    ),
-    waiver: await deal([single], loan => loan.add('waiver', {amount: 250_00, reason: 'Old customer'})),
-    renewal: await deal([single], async loan => {
-      await loan.settle(billFor(loan.state, loan.day), CASH);
-      await loan.add('renewal', {dueDate: renewedDueDate(loan.state, loan.day)});
+    'payment-hindi': await takePayment(owner, randomUUID(), {...CASH, loanId: inHindi.id, amount: 1_000_00}),
+    'payment-two-loans': await paySeveralLoans(owner, randomUUID(), {
+      ...CASH,
+      second: {method: 'bank', amount: 1_000_00},
+      customerId: long,
+      parts: [single, many].map(({id}) => ({loanId: id, amount: 2_000_00})),
     }),
-    'top-up': await deal([single], loan => loan.add('topUp', {amount: 5_000_00})),
-    release: await deal([single], async loan => {
-      await loan.settle(settlementBill(loan.state, loan.day), CASH);
-      await loan.add('release', {collectedBy: LONG_NAMED.relativeName});
+    waiver: await waiveInterest(owner, randomUUID(), {loanId: single.id, amount: 250_00, reason: 'Old customer'}),
+    renewal: await renewLoan(owner, randomUUID(), {...onSingle, interest: 'pay'}),
+    'top-up': await topUpLoan(owner, randomUUID(), {...onSingle, amount: 5_000_00}),
+    release: await releaseLoan(owner, randomUUID(), {...onSingle, collectedBy: LONG_NAMED.relativeName}),
+    'item-release': await releaseItem(owner, randomUUID(), {...CASH, loanId: many.id, itemId}),
+    sale: await sellGoods(owner, randomUUID(), {
+      ...CASH,
+      loanId: lapsed.id,
+      amount: 150_000_00,
+      costs: 500_00,
+      buyer: 'Anil Traders',
     }),
-    'item-release': await deal([many], async loan => {
-      const itemId = loan.history.items[0]?.id ?? '';
-      await loan.settle(itemReleaseBill(loan.history, loan.state, loan.day, itemId), CASH);
-      await loan.add('itemRelease', {itemId});
-    }),
-    sale: await deal([lapsed], loan =>
-      loan.add('sale', {
-        targetId: loan.state.closing?.recordId ?? '',
-        amount: 150_000_00,
-        costs: 500_00,
-        buyer: 'Anil Traders',
-      }),
-    ),
-    refund: await deal([lapsed], loan =>
-      loan.add('refund', {targetId: loan.state.sale?.recordId ?? '', amount: loan.state.owedToCustomer}),
-    ),
+    refund: await refund(lapsed.id),
   };
 }
