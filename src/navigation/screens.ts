@@ -73,7 +73,7 @@ import {RefundSheet} from '@/features/sync/screens/RefundSheet';
 import {SyncScreen} from '@/features/sync/screens/SyncScreen';
 import type {RouteName, ScreenProps} from './routes';
 
-type Screens = {[Name in RouteName]?: ComponentType<ScreenProps<Name>>};
+type Screens = {[Name in RouteName]: ComponentType<ScreenProps<Name>>};
 
 export const pages = {
   Home: HomeScreen,
@@ -144,9 +144,9 @@ export const pages = {
   Book: BookScreen,
   SafeAudit: SafeAuditScreen,
   SafeAuditReport: SafeAuditReportScreen,
-} satisfies Screens;
+} satisfies Partial<Screens>;
 
-/** These slide over the page that opened them. */
+/** Every other route. These slide over the page that opened them. */
 export const sheets = {
   Remind: RemindSheet,
   TakePayment: TakePaymentSheet,
@@ -162,4 +162,4 @@ export const sheets = {
   RecordNotice: RecordNoticeSheet,
   SendCash: SendCashSheet,
   Refund: RefundSheet,
-} satisfies Screens;
+} satisfies Omit<Screens, keyof typeof pages>;
