@@ -12,7 +12,7 @@ const twoDigitsAt = (day: Day, at: number) => (day.charCodeAt(at) - 48) * 10 + d
 export const yearOf = (day: Day) => twoDigitsAt(day, 0) * 100 + twoDigitsAt(day, 2);
 /** 1 to 12. */
 export const monthOf = (day: Day) => twoDigitsAt(day, 5);
-export const dayOfMonth = (day: Day) => twoDigitsAt(day, 8);
+const dayOfMonth = (day: Day) => twoDigitsAt(day, 8);
 
 const padded = (part: number) => (part < 10 ? `0${part}` : part);
 export const dayFrom = (year: number, month: number, date: number): Day => `${year}-${padded(month)}-${padded(date)}`;

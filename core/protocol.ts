@@ -97,7 +97,7 @@ export const REFUSAL_CODES = [
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
-export const actionResult = z.object({
+const actionResult = z.object({
   actionId: z.string(),
   status: z.enum(['accepted', 'superseded', 'refused']),
   /** A sentence for people; `code` is for programs. */

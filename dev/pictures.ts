@@ -1,6 +1,6 @@
 // Pictures drawn in code, for the pretend camera and the demo shop.
 
-export const PICTURE_SIZE = {width: 400, height: 300};
+const PICTURE_SIZE = {width: 400, height: 300};
 
 const METALS = {gold: ['#fbe9a0', '#d4a017', '#8a6508'], silver: ['#ffffff', '#c3c9d1', '#767f8b']};
 const metal = 'url(#metal)';

@@ -17,7 +17,7 @@ export function divideRounded(dividend: bigint, divisor: bigint): number {
 }
 
 /** amount × part / whole, all whole numbers. */
-export const proportion = (amount: Money, part: number, whole: number): Money =>
+const proportion = (amount: Money, part: number, whole: number): Money =>
   divideRounded(BigInt(amount) * BigInt(part), BigInt(whole));
 
 export const percentOf = (amount: Money, pct: number): Money => proportion(amount, rateUnits(pct), WHOLE_RATE);

@@ -12,7 +12,7 @@ const happened = {
 const event = {...happened, madeAt: field.instant};
 
 /** The figures that the receipt showed, which later arrivals from other phones must not alter on a reprint. */
-export const printedFigures = z.object({
+const printedFigures = z.object({
   interestPart: z.int(),
   principalPart: z.int(),
   principal: z.int(),

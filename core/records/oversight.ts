@@ -3,7 +3,7 @@ import {z} from 'zod';
 import * as field from './fields';
 import {itsBranch, recordRule} from './rule';
 
-export const INCIDENTS = [
+const INCIDENTS = [
   'unlock',
   'pinLockout',
   'idRevealed',

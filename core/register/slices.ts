@@ -1,3 +1,5 @@
+import {pause} from '../pause';
+
 const SLICE_MS = 24;
 
 export type InSlices = <Item>(items: readonly Item[], visit: (item: Item, index: number) => void) => Promise<void>;
@@ -11,7 +13,7 @@ export function slicer(passes: number, onProgress?: (done: number) => void): InS
       visit(item, index);
       if (index % 50 === 0 && Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
         onProgress?.((pass + index / items.length) / passes);
-        await new Promise(resolve => setTimeout(resolve, 0));
+        await pause();
         sliceStart = Date.now();
       }
     }

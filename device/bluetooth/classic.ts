@@ -1,8 +1,9 @@
 import {fromByteArray} from 'base64-js';
 import {PermissionsAndroid, Platform} from 'react-native';
 import Bluetooth from 'react-native-bluetooth-classic';
+import {pause} from '@core/pause';
 import type {PrinterTrouble, ThermalPrinters} from '@/services';
-import {inTime, pause, piecesOf} from './pacing';
+import {inTime, piecesOf} from './pacing';
 
 const ANDROID_12 = 31;
 const BETWEEN_PIECES_MS = 20;

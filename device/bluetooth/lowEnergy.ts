@@ -1,6 +1,7 @@
 import Ble, {BleState, type Characteristic} from 'react-native-ble-manager';
+import {pause} from '@core/pause';
 import type {PrinterTrouble, ThermalPrinters} from '@/services';
-import {inTime, pause, piecesOf} from './pacing';
+import {inTime, piecesOf} from './pacing';
 
 const SCAN_MS = 4000;
 const STATE_POLL_MS = 100;

@@ -1,8 +1,6 @@
 const PIECE_BYTES = 1024;
 const PATIENCE_MS = 15_000;
 
-export const pause = (ms: number) => new Promise<void>(resolve => setTimeout(resolve, ms));
-
 /** A cheap printer holds a few kilobytes, and a receipt drawn as an image is far larger. */
 export function* piecesOf(bytes: Uint8Array): Generator<Uint8Array> {
   for (let start = 0; start < bytes.length; start += PIECE_BYTES) {

@@ -6,6 +6,10 @@ import {METHODS} from '@core/records';
 import type {Translate} from '@/i18n';
 import type {Format} from '@/lib/format';
 
+/** Branches, people or schemes, each under its name. */
+export const namedOptions = (records: readonly {id: string; fields: {name: string}}[]) =>
+  records.map(({id, fields}) => ({value: id, label: fields.name}));
+
 export const countryOptions = (t: Translate) =>
   COUNTRY_CODES.map(value => ({value, label: t(`auth.country.${value}`)}));
 

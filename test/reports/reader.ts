@@ -6,7 +6,7 @@ import {shopDirectory} from '@/store';
 
 export const act = (action, shift, input?) => action(shift, randomUUID(), input);
 
-export const paperOf = async db => stationeryFor({...(await shopDirectory(db)), branchId: null, language: 'en'});
+const paperOf = async db => stationeryFor({...(await shopDirectory(db)), branchId: null, language: 'en'});
 
 const plain = cell => (cell && typeof cell === 'object' ? cell.value : cell);
 

@@ -14,7 +14,7 @@ import {
   type VersionRow,
 } from '@/store';
 
-export const TOPICS = {
+const TOPICS = {
   corrections: ['void', 'waiver', 'refund', 'holdLift'],
   cash: ['ledgerEntry', 'dayClose', 'transfer', 'transferAcceptance'],
   customers: ['customer'],

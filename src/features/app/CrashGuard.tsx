@@ -1,7 +1,6 @@
 import {Component, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {withoutUserData} from '@core/crashReport';
-import {useServices} from '@/lib/useServices';
+import {useCrashReport} from '@/lib/useCrashReport';
 import {Empty, GlowPage} from '@/ui';
 
 function Crashed({onRestart}: {onRestart(): void}) {
@@ -35,6 +34,6 @@ class Boundary extends Component<{report(error: unknown): void; children: ReactN
 }
 
 export function CrashGuard({children}: {children: ReactNode}) {
-  const {crashes} = useServices();
-  return <Boundary report={error => crashes.record(withoutUserData(error))}>{children}</Boundary>;
+  const report = useCrashReport();
+  return <Boundary report={report}>{children}</Boundary>;
 }

@@ -1,8 +1,7 @@
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useKeptForm} from '@/lib/useKeptForm';
 import {useRoutes} from '@/navigation/routes';
-import {useCounter} from '@/session/hooks';
+import {useKeptForm} from '@/parts/useKeptForm';
 import {toast} from '@/ui';
 
 /** Keeps what is typed on a settings page until `finish` closes it. */
@@ -12,8 +11,7 @@ export function useSettingsDraft<Values extends FieldValues>(
 ) {
   const {t} = useTranslation();
   const routes = useRoutes();
-  const {shop, staffId} = useCounter().shift;
-  const draft = useKeptForm(form, {businessId: shop.identity.businessId, staffId, form: name});
+  const draft = useKeptForm(form, name);
 
   function finish() {
     draft.forget();

@@ -1,8 +1,9 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {withoutUserData} from '@core/crashReport';
+import {pause} from '@core/pause';
 import {pdfFile, workbookFile, type PaperDocument, type PaperSize} from '@/documents';
 import {useThermalPress} from '@/documents/view';
+import {useCrashReport} from '@/lib/useCrashReport';
 import {useServices} from '@/lib/useServices';
 import type {FileContent, PairedPrinter, PrinterTrouble} from '@/services';
 import {Sheet, toast} from '@/ui';
@@ -21,7 +22,8 @@ export interface OutputOptions {
 /** Saves, shares and prints documents, one job at a time. Put `overlay` anywhere in the screen. */
 export function useDocumentOutput({size, onIssued}: OutputOptions) {
   const {t} = useTranslation();
-  const {pdf, files, sharing, systemPrinter, thermalPrinters, crashes} = useServices();
+  const {pdf, files, sharing, systemPrinter, thermalPrinters} = useServices();
+  const report = useCrashReport();
   const {setup} = usePaperSetup();
   const {press, bed} = useThermalPress();
   const [busy, setBusy] = useState<Outlet | null>(null);
@@ -66,12 +68,12 @@ export function useDocumentOutput({size, onIssued}: OutputOptions) {
     setStuck(null);
     try {
       // A long document holds up the screen while it is laid out, so the progress mark is drawn first.
-      await new Promise(drawn => setTimeout(drawn, 0));
+      await pause();
       if (await ways[outlet]()) {
         await onIssued?.(outlet);
       }
     } catch (error) {
-      crashes.record(withoutUserData(error));
+      report(error);
       toast.error(t(`paper.output.failed.${outlet}`));
     } finally {
       running.current = false;

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {withoutUserData} from '@core/crashReport';
+import {useCrashReport} from '@/lib/useCrashReport';
 import {useServices} from '@/lib/useServices';
 import type {PhotoRequest} from '@/services';
 import {useShop} from '@/session/hooks';
@@ -32,10 +32,11 @@ interface Props {
   onChange(photoKeys: string[]): void;
 }
 
-export function PhotoBox({kind = 'ordinary', max = 1, value, onChange, ...labels}: Props) {
+function PhotoBox({kind = 'ordinary', max = 1, value, onChange, ...labels}: Props) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const {photos, otherApps, crashes} = useServices();
+  const {photos, otherApps} = useServices();
+  const report = useCrashReport();
   const shop = useShop();
   const [busy, setBusy] = useState(false);
   const [trouble, setTrouble] = useState<Trouble | null>(null);
@@ -51,7 +52,7 @@ export function PhotoBox({kind = 'ordinary', max = 1, value, onChange, ...labels
         setTrouble(`${outcome.status}.${source}`);
       }
     } catch (error) {
-      crashes.record(withoutUserData(error));
+      report(error);
       setTrouble('notKept');
     } finally {
       setBusy(false);

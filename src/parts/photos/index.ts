@@ -1,3 +1,3 @@
 export {Photo, Portrait} from './Photo';
-export {FormPhoto, PhotoBox} from './PhotoBox';
+export {FormPhoto} from './PhotoBox';
 export {usePhoto} from './usePhoto';

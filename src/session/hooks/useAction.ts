@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
-import {withoutUserData} from '@core/crashReport';
 import {t} from '@/i18n';
+import {useCrashReport} from '@/lib/useCrashReport';
 import {useServices} from '@/lib/useServices';
 import {ServerError} from '@/sync';
 import {toast} from '@/ui';
@@ -33,7 +33,8 @@ export function useAttempt<Input, Result>(
   attempt: (actionId: string, input: Input) => Promise<Result>,
   {form, onDone, onFailure = toast.error}: Options<Result, Input> = {},
 ) {
-  const {crypto, crashes, clock} = useServices();
+  const {crypto, clock} = useServices();
+  const report = useCrashReport();
   const [busy, setBusy] = useState(false);
   const last = useRef({running: false, input: '', doneAt: -Infinity});
 
@@ -47,7 +48,7 @@ export function useAttempt<Input, Result>(
     } else if (error instanceof ServerError) {
       onFailure(serverErrorText(error));
     } else if (!(error instanceof NotApproved)) {
-      crashes.record(withoutUserData(error));
+      report(error);
       onFailure(t('session.nothingSaved'));
     }
   }

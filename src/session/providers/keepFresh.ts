@@ -1,4 +1,5 @@
 import type {Query, QueryClient} from '@tanstack/react-query';
+import {pause} from '@core/pause';
 import type {Store} from '@/store';
 
 /** Has each query of the store read again after a commit that changed what it reads. */
@@ -19,7 +20,7 @@ export function keepFresh(client: QueryClient, store: Store) {
     } else {
       query.invalidate();
       // By then a screen that saved has made way for its receipt, and need not read again.
-      await new Promise(later => setTimeout(later, 0));
+      await pause();
       await client.refetchQueries(
         {predicate: other => other === query && query.state.isInvalidated},
         {cancelRefetch: false},

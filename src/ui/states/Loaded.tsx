@@ -7,7 +7,7 @@ import {Inline, Stack} from '../layout/Stack';
 import {Empty, LoadFailure, type EmptyProps} from './Empty';
 import {IfSlow} from './IfSlow';
 
-export function LoadingRows({count = 4}: {count?: number}) {
+function LoadingRows({count = 4}: {count?: number}) {
   const styles = useStyles();
   const {t} = useTranslation();
   return (

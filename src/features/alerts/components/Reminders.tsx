@@ -1,7 +1,7 @@
-import {useCallback, useEffect, useMemo, useState, type ReactNode} from 'react';
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
-import {withoutUserData} from '@core/crashReport';
+import {useCrashReport} from '@/lib/useCrashReport';
 import {useServices} from '@/lib/useServices';
 import {RemindersProvider} from '@/parts/alerts';
 import type {NotifierPermission} from '@/services';
@@ -13,12 +13,12 @@ const SETTLE_MS = 1000;
 
 /** Keeps the phone's alerts in step with the loans, whether or not anyone has unlocked it. */
 export function Reminders({children}: {children: ReactNode}) {
-  const {notifier, crashes} = useServices();
+  const {notifier} = useServices();
+  const report = useCrashReport();
   const {language} = useTranslation().i18n;
   const {shop, access} = useAccess();
   const [permission, setPermission] = useState<NotifierPermission | null>(null);
   const [tapped, setTapped] = useState(false);
-  const report = useCallback((error: unknown) => crashes.record(withoutUserData(error)), [crashes]);
 
   useEffect(() => notifier.onTap(() => setTapped(true)), [notifier]);
 

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {withoutUserData} from '@core/crashReport';
+import {useCrashReport} from '@/lib/useCrashReport';
 import {useFormat} from '@/lib/useFormat';
 import {useServices} from '@/lib/useServices';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
@@ -47,7 +47,8 @@ function AlertRow({alert}: {alert: Alert}) {
 
 export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
   const {t} = useTranslation();
-  const {otherApps, crashes} = useServices();
+  const {otherApps} = useServices();
+  const report = useCrashReport();
   const {shift} = useCounter();
   const {permission} = useReminders();
   const {recent, attention, longUnsent} = useAlerts();
@@ -56,11 +57,9 @@ export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
   useEffect(() => {
     if (listed) {
       const ids = listed.map(({id}) => id);
-      shift.shop.store
-        .transact(tx => writeFact(tx, seenAlertsFact(shift.staffId), ids))
-        .catch((error: unknown) => crashes.record(withoutUserData(error)));
+      shift.shop.store.transact(tx => writeFact(tx, seenAlertsFact(shift.staffId), ids)).catch(report);
     }
-  }, [crashes, listed, shift]);
+  }, [listed, report, shift]);
 
   const quiet = attention + longUnsent === 0;
   const header = (

@@ -6,8 +6,8 @@ import {z} from 'zod';
 import {field, recordRules} from '@core/records';
 import {changedFields} from '@/lib/changedFields';
 import {amountInput, amountText, orBlank} from '@/lib/inputs';
-import {useKeptForm} from '@/lib/useKeptForm';
 import type {ScreenProps} from '@/navigation/routes';
+import {useKeptForm} from '@/parts/useKeptForm';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
 import {DraftNotice, FormAmount, FormPicker, FormText, Page, toast} from '@/ui';
 import {saveBranch} from '../actions';
@@ -30,7 +30,7 @@ export function BranchFormScreen({route, navigation}: ScreenProps<'BranchForm'>)
     branch: current,
     settings,
     today,
-    shift: {shop, staffId},
+    shift: {shop},
   } = useCounter();
   const [stored] = useState(branches.find(({id}) => id === route.params?.branchId));
   const codeUsed = useStoreQuery(isCodeUsed, stored?.id ?? '').data;
@@ -53,11 +53,7 @@ export function BranchFormScreen({route, navigation}: ScreenProps<'BranchForm'>)
     },
   });
   const {control} = form;
-  const draft = useKeptForm(form, {
-    businessId: shop.identity.businessId,
-    staffId,
-    form: `branch.${stored?.id ?? 'new'}`,
-  });
+  const draft = useKeptForm(form, `branch.${stored?.id ?? 'new'}`);
   const save = useAction(saveBranch, {
     form,
     onDone() {

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {denominationsOf} from '@core/denominations';
 import {dayName, differenceOf} from '@/lib/cashWords';
 import {useFormat} from '@/lib/useFormat';
-import {useKeptForm} from '@/lib/useKeptForm';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {PastDayNotice} from '@/parts/cash';
+import {useKeptForm} from '@/parts/useKeptForm';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
 import {ledgerDay, type LedgerDay} from '@/store';
 import {Breakdown, Card, DraftNotice, FormAmount, FormText, LoadedPage, Page, Section, Stack, toast} from '@/ui';
@@ -24,11 +24,7 @@ function CountForm({figures: {day, closing, close}}: {figures: LedgerDay}) {
     defaultValues: startingCount(denominationsOf(settings), format.grouping, close?.fields),
   });
   const {control} = form;
-  const draft = useKeptForm(form, {
-    businessId: shift.shop.identity.businessId,
-    staffId: shift.staffId,
-    form: `dayClose.${shift.branchId}${day}`,
-  });
+  const draft = useKeptForm(form, `dayClose.${shift.branchId}${day}`);
   const save = useAction(closeDay, {
     form,
     onDone() {

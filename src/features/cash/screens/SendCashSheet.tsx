@@ -7,6 +7,7 @@ import {field, LIMITS} from '@core/records';
 import {amountInput} from '@/lib/inputs';
 import type {ScreenProps} from '@/navigation/routes';
 import {DrawerWarning} from '@/parts/cash';
+import {namedOptions} from '@/parts/shopChoices';
 import {useAction, useCounter} from '@/session/hooks';
 import {FormAmount, FormPicker, FormText, SheetPage, toast} from '@/ui';
 import {sendCash} from '../actions';
@@ -20,7 +21,7 @@ const sendingForm = z.object({
 export function SendCashSheet({navigation}: ScreenProps<'SendCash'>) {
   const {t} = useTranslation();
   const {branch, branches, today} = useCounter();
-  const others = branches.filter(({id}) => id !== branch.id).map(({id, fields}) => ({value: id, label: fields.name}));
+  const others = namedOptions(branches.filter(({id}) => id !== branch.id));
   const form = useForm({
     resolver: zodResolver(sendingForm),
     defaultValues: {toBranchId: others[0] && others.length === 1 ? others[0].value : '', amount: '', note: ''},

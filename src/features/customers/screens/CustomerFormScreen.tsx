@@ -3,10 +3,10 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES, LIMITS, type ShopRecord} from '@core/records';
-import {useKeptForm} from '@/lib/useKeptForm';
 import {useServices} from '@/lib/useServices';
 import type {ScreenProps} from '@/navigation/routes';
 import {FormPhoto} from '@/parts/photos';
+import {useKeptForm} from '@/parts/useKeptForm';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
 import {findCustomer} from '@/store';
 import {DraftNotice, FormChoice, FormPicker, FormText, Loaded, Page, Pair, Section, toast} from '@/ui';
@@ -21,7 +21,7 @@ type Props = ScreenProps<'CustomerForm'>;
 function CustomerForm({route, navigation, stored}: Props & {stored?: ShopRecord<'customer'>}) {
   const {t} = useTranslation();
   const {crypto} = useServices();
-  const {settings, isOn, shift} = useCounter();
+  const {settings, isOn} = useCounter();
   const {thenLend, typed} = route.params ?? {};
   // As they stood when the form opened: a sync must not move what is being typed.
   const [customer] = useState(stored);
@@ -32,11 +32,7 @@ function CustomerForm({route, navigation, stored}: Props & {stored?: ShopRecord<
     defaultValues: startingValues(customer?.fields, typed),
   });
   const {control} = form;
-  const draft = useKeptForm(form, {
-    businessId: shift.shop.identity.businessId,
-    staffId: shift.staffId,
-    form: customer ? `customer.${id}.${customer.actionId}` : 'customer',
-  });
+  const draft = useKeptForm(form, customer ? `customer.${id}.${customer.actionId}` : 'customer');
   const save = useAction(saveCustomer, {
     form,
     onDone(customerId) {

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {namedOptions} from '@/parts/shopChoices';
 import {useAction, useCounter} from '@/session/hooks';
 import {Notice, Page, PickerBox} from '@/ui';
 import {startPairing, type OpenPairing} from '../actions';
@@ -25,7 +26,7 @@ export function PairDeviceScreen() {
       <PickerBox
         label={t('staff.branch')}
         hint={t('devices.pair.branchHint')}
-        options={branches.map(({id, fields}) => ({value: id, label: fields.name}))}
+        options={namedOptions(branches)}
         value={branchId}
         onChange={setBranchId}
       />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/navigation/routes';
+import {namedOptions} from '@/parts/shopChoices';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
 import {FilterChips, Page, PagedList} from '@/ui';
 import {DueRow} from '../components/DueRow';
@@ -20,9 +21,7 @@ export function DueScreen({navigation}: ScreenProps<'Due'>) {
     label: t(`home.due.filter.${value}`),
     count: counts?.[value],
   }));
-  const places = branches
-    .filter(({id}) => visibleBranchIds.includes(id))
-    .map(({id, fields}) => ({value: id, label: fields.name}));
+  const places = namedOptions(branches.filter(({id}) => visibleBranchIds.includes(id)));
   return (
     <Page
       title={t('home.due.title')}

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
-import {useRemembered} from '@/lib/useRemembered';
+import {useKeptChoice} from '@/lib/useKeptChoice';
 import type {ScreenProps} from '@/navigation/routes';
 import {ReminderInvitation, useAlerts, useReminders} from '@/parts/alerts';
 import {useCounter, useStoreQuery} from '@/session/hooks';
@@ -17,7 +17,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const {settings, branch, today} = useCounter();
-  const [figures, setFigures] = useRemembered('home.figures', FIGURES);
+  const [figures, setFigures] = useKeptChoice('home.figures', FIGURES);
   const hidden = figures === 'hidden';
   const due = useStoreQuery(dueLoans, branch.id, dueSpans(today, settings).all, FIRST_FEW);
   const {newCount} = useAlerts();

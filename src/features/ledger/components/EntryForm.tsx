@@ -10,9 +10,9 @@ import {dayName} from '@/lib/cashWords';
 import {expenseHeadsOf} from '@/lib/expenseHeads';
 import {amountInput, amountText} from '@/lib/inputs';
 import {useFormat} from '@/lib/useFormat';
-import {useKeptForm} from '@/lib/useKeptForm';
 import {useRoutes} from '@/navigation/routes';
 import {DrawerWarning, PastDayNotice} from '@/parts/cash';
+import {useKeptForm} from '@/parts/useKeptForm';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
 import {
   ChoiceBox,
@@ -49,7 +49,7 @@ export function EntryForm({day: date, entry, menu, children}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const routes = useRoutes();
-  const {shift, branch, settings, today, isOn} = useCounter();
+  const {branch, settings, today, isOn} = useCounter();
   const day = date ?? today;
   const stored = entry?.fields;
   const form = useForm({
@@ -57,11 +57,7 @@ export function EntryForm({day: date, entry, menu, children}: Props) {
     defaultValues: {...(stored ?? BLANK), amount: amountText(stored?.amount ?? null, format.grouping)},
   });
   const {control, formState} = form;
-  const draft = useKeptForm(form, {
-    businessId: shift.shop.identity.businessId,
-    staffId: shift.staffId,
-    form: `entry.${entry?.actionId ?? branch.id + day}`,
-  });
+  const draft = useKeptForm(form, `entry.${entry?.actionId ?? branch.id + day}`);
   const save = useAction(
     (acting, actionId, input: EntryInput) =>
       entry

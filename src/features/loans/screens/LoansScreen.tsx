@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRemembered} from '@/lib/useRemembered';
+import {useKeptChoice} from '@/lib/useKeptChoice';
 import type {LoanFilter, ScreenProps} from '@/navigation/routes';
 import {LoanRow} from '@/parts/loan';
 import {useMayManage} from '@/parts/ownerDevice';
@@ -14,8 +14,8 @@ const RARE: LoanFilter[] = ['paid', 'void'];
 export function LoansScreen({route, navigation}: ScreenProps<'Loans'>) {
   const {t} = useTranslation();
   const {branch, today, settings} = useCounter();
-  const [lastFilter, rememberFilter] = useRemembered('loanFilter', LOAN_FILTERS);
-  const [order, setOrder] = useRemembered('loanOrder', LOAN_ORDERS);
+  const [lastFilter, rememberFilter] = useKeptChoice('loanFilter', LOAN_FILTERS);
+  const [order, setOrder] = useKeptChoice('loanOrder', LOAN_ORDERS);
   const [sorting, setSorting] = useState(false);
   const filter = route.params?.filter ?? lastFilter;
   const scope = {branchId: branch.id, today, graceDays: settings.graceDays};

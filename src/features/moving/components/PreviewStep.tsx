@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {sum} from '@core/money';
 import {useFormat} from '@/lib/useFormat';
+import {namedOptions} from '@/parts/shopChoices';
 import {useCounter, useStoreQuery} from '@/session/hooks';
 import {Breakdown, Card, Notice, Page, PickerBox, present, Section, Text} from '@/ui';
 import {cutOffImport} from '../queries';
@@ -57,7 +58,7 @@ export function PreviewStep({frame, flow, stage: {file, layout, plan}}: StepProp
               value={id}
               options={present([
                 opening && {value: opening.id, label: t('moving.preview.newBranch', opening)},
-                ...branches.map(one => ({value: one.id, label: one.fields.name})),
+                ...namedOptions(branches),
               ])}
               onChange={chosen => flow.placeBranch.run({name, id: chosen})}
             />

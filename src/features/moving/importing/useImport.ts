@@ -1,6 +1,7 @@
 // The way from a picked file to a finished import. Each stage holds all that the ones before it settled.
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {pause} from '@core/pause';
 import {
   FILE_LIMITS,
   guessLayout,
@@ -34,7 +35,7 @@ export type Stage =
   | ({at: 'running' | 'stopped' | 'finished'} & Planned);
 
 // Opening a workbook is one long call, so the screen first gets to say that it is busy.
-const afterDrawing = () => new Promise(resolve => setTimeout(resolve, 50));
+const afterDrawing = () => pause(50);
 
 // The reader reports far more often than is worth drawing.
 const coarse = (done: number) => Math.floor(done * 10) / 10;

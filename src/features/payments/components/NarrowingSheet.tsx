@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {METHODS} from '@core/records';
+import {namedOptions} from '@/parts/shopChoices';
 import {useCounter} from '@/session/hooks';
 import {ChoiceBox, PickerBox, Sheet} from '@/ui';
 import type {PaymentFilter} from '../queries';
@@ -27,7 +28,7 @@ export function NarrowingSheet({value, onChange, onClose}: Props) {
       />
       <PickerBox
         label={t('payments.takenBy')}
-        options={[all, ...staff.map(({id, fields}) => ({value: id, label: fields.name}))]}
+        options={[all, ...namedOptions(staff)]}
         value={value.staffId ?? all.value}
         onChange={staffId => onChange({...value, staffId: staffId === all.value ? undefined : staffId})}
       />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {addDays, earlierOf, laterOf, startOfMonth} from '@core/dates';
 import {dayName} from '@/lib/cashWords';
 import {useFormat} from '@/lib/useFormat';
-import {useRemembered} from '@/lib/useRemembered';
+import {useKeptChoice} from '@/lib/useKeptChoice';
 import type {ScreenProps} from '@/navigation/routes';
 import {useCounter, usePagedQuery} from '@/session/hooks';
 import {EARLIEST_DAY} from '@/store';
@@ -19,7 +19,7 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const {branch, branches, today, nameOf} = useCounter();
-  const [period, setPeriod] = useRemembered('paymentPeriod', ['week', ...PERIODS]);
+  const [period, setPeriod] = useKeptChoice('paymentPeriod', ['week', ...PERIODS]);
   const [dates, setDates] = useState({from: today, to: today});
   const [narrowing, narrow] = useState<Narrowing>({});
   const [choosing, setChoosing] = useState(false);

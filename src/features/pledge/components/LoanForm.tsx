@@ -1,10 +1,10 @@
 import equal from 'fast-deep-equal';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useKeptForm} from '@/lib/useKeptForm';
 import {useServices} from '@/lib/useServices';
 import {useRoutes} from '@/navigation/routes';
-import {useAction, useCounter, useShop, useStoreQuery} from '@/session/hooks';
+import {useKeptForm} from '@/parts/useKeptForm';
+import {useAction, useStoreQuery} from '@/session/hooks';
 import {findCustomer} from '@/store';
 import {DraftNotice, Notice, StepBar, toast, type PageProps} from '@/ui';
 import {createLoan} from '../actions';
@@ -33,11 +33,9 @@ export function LoanForm({title, route, basis, start, draftName, handedCustomerI
   const {t} = useTranslation();
   const navigation = useRoutes();
   const {crypto} = useServices();
-  const {businessId} = useShop().identity;
-  const {person} = useCounter();
   const entry = useLoanEntry(basis, start);
   const {form, set, shown} = entry;
-  const draft = useKeptForm(form, {businessId, staffId: person.id, form: draftName});
+  const draft = useKeptForm(form, draftName);
   const customer = useStoreQuery(findCustomer, shown.customerId).data;
   const step = STEPS.indexOf(shown.step);
   const goTo = (index: number) => set('step', STEPS[index] ?? 'customer');

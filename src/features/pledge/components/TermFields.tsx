@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {namedOptions} from '@/parts/shopChoices';
 import {ChoiceBox, Pair, TextBox} from '@/ui';
 import {useFollowing, type LoanEntry} from '../form/useLoanEntry';
 
@@ -10,10 +11,7 @@ export function SchemeChoice({entry}: {entry: LoanEntry}) {
     offer.schemes.length > 0 && (
       <ChoiceBox
         label={t('pledge.terms.scheme')}
-        options={[
-          {value: '', label: t('pledge.terms.noScheme')},
-          ...offer.schemes.map(({id, fields}) => ({value: id, label: fields.name})),
-        ]}
+        options={[{value: '', label: t('pledge.terms.noScheme')}, ...namedOptions(offer.schemes)]}
         value={value}
         error={error}
         onChange={schemeId => {

@@ -1,5 +1,6 @@
 // What a book is, and how one of any length is read without holding up the screen.
 import type {Day} from '@core/dates';
+import {pause} from '@core/pause';
 import type {Extra, Permission} from '@core/records';
 import type {Block, Stationery} from '@/documents';
 import type {Db, ShopDirectory} from '@/store';
@@ -48,7 +49,7 @@ export async function inSlices<Key, Row>(
   for (let done = 0; done < keys.length; done += size) {
     onProgress?.(done, keys.length);
     if (done > 0) {
-      await new Promise(drawn => setTimeout(drawn, 0));
+      await pause();
     }
     slices.push(await read(keys.slice(done, done + size)));
   }

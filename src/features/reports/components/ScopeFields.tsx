@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {addMonths, earlierOf, laterOf} from '@core/dates';
+import {namedOptions} from '@/parts/shopChoices';
 import {useCounter} from '@/session/hooks';
 import {DayBox, FilterChips, Pair} from '@/ui';
 import {financialYear, financialYearName, presetPeriod, PRESETS} from '../periods';
@@ -77,9 +78,7 @@ export function YearChips({scope, setWhen}: ScopeChoice) {
 export function BranchChips({place, setPlace}: ScopeChoice) {
   const {t} = useTranslation();
   const {branches, visibleBranchIds} = useCounter();
-  const own = branches
-    .filter(({id}) => visibleBranchIds.includes(id))
-    .map(({id, fields}) => ({value: id, label: fields.name}));
+  const own = namedOptions(branches.filter(({id}) => visibleBranchIds.includes(id)));
   if (own.length < 2) {
     return null;
   }

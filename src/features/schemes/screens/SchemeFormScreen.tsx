@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {HUNDREDTHS} from '@core/money';
 import {COUNTINGS, type ShopRecord} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
-import {useKeptForm} from '@/lib/useKeptForm';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
-import {useAction, useCounter, useShop, useStoreQuery} from '@/session/hooks';
+import {useKeptForm} from '@/parts/useKeptForm';
+import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
 import {allSchemes} from '@/store';
 import {
   DraftNotice,
@@ -32,12 +32,11 @@ function SchemeForm({title, scheme}: {title: string; scheme?: ShopRecord<'scheme
   const {t} = useTranslation();
   const {shortMoney} = useFormat();
   const navigation = useRoutes();
-  const {businessId} = useShop().identity;
-  const {settings, person} = useCounter();
+  const {settings} = useCounter();
   const form = useForm({resolver: zodResolver(schemeForm), defaultValues: schemeValues(scheme?.fields, settings)});
   const {control} = form;
   const counting = useWatch({control, name: 'terms.counting'});
-  const draft = useKeptForm(form, {businessId, staffId: person.id, form: `scheme.${scheme?.id ?? 'new'}`});
+  const draft = useKeptForm(form, `scheme.${scheme?.id ?? 'new'}`);
   const save = useAction(saveScheme, {
     form,
     onDone() {

@@ -6,9 +6,10 @@ import {z} from 'zod';
 import {field, GRANTABLE, recordRules} from '@core/records';
 import {changedFields} from '@/lib/changedFields';
 import {amountInput, amountText, orBlank} from '@/lib/inputs';
-import {useKeptForm} from '@/lib/useKeptForm';
 import type {ScreenProps} from '@/navigation/routes';
 import {NewPinFields, newPinInputs} from '@/parts/NewPinFields';
+import {namedOptions} from '@/parts/shopChoices';
+import {useKeptForm} from '@/parts/useKeptForm';
 import {useAction, useCounter} from '@/session/hooks';
 import {
   DraftNotice,
@@ -37,7 +38,7 @@ const inputs = z.object({
 
 export function StaffFormScreen({route, navigation}: ScreenProps<'StaffForm'>) {
   const {t} = useTranslation();
-  const {people, branches, branch, settings, shift} = useCounter();
+  const {people, branches, branch, settings} = useCounter();
   const [stored] = useState(people.find(({id}) => id === route.params?.staffId));
   const form = useForm({
     resolver: zodResolver(inputs),
@@ -53,11 +54,7 @@ export function StaffFormScreen({route, navigation}: ScreenProps<'StaffForm'>) {
   const pinForm = useForm({resolver: zodResolver(newPinInputs), defaultValues: {pin: '', pinAgain: ''}});
   const {control} = form;
   const isOwner = useWatch({control, name: 'role'}) === 'owner';
-  const draft = useKeptForm(form, {
-    businessId: shift.shop.identity.businessId,
-    staffId: shift.staffId,
-    form: `staff.${stored?.id ?? 'new'}`,
-  });
+  const draft = useKeptForm(form, `staff.${stored?.id ?? 'new'}`);
   const save = useAction(saveStaff, {
     form,
     onDone() {
@@ -99,7 +96,7 @@ export function StaffFormScreen({route, navigation}: ScreenProps<'StaffForm'>) {
             name="branchId"
             label={t('staff.branch')}
             hint={t('staff.branchHint')}
-            options={branches.map(({id, fields}) => ({value: id, label: fields.name}))}
+            options={namedOptions(branches)}
           />
           <FormAmount
             control={control}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useRemembered} from '@/lib/useRemembered';
+import {useKeptChoice} from '@/lib/useKeptChoice';
 import type {ScreenProps} from '@/navigation/routes';
 import {OwnerDeviceNotice, useMayManage} from '@/parts/ownerDevice';
 import {useCounter} from '@/session/hooks';
@@ -14,7 +14,7 @@ export function StaffScreen({navigation}: ScreenProps<'Staff'>) {
   const {people} = useCounter();
   const mayManage = useMayManage('manageStaff');
   const postingOf = usePosting();
-  const [filter, setFilter] = useRemembered('staff', FILTERS);
+  const [filter, setFilter] = useKeptChoice('staff', FILTERS);
   const lists = {
     all: people,
     active: people.filter(({fields}) => fields.active),

@@ -5,7 +5,7 @@ import {useServices} from './useServices';
 const known = new Map<string, string>();
 
 /** A filter or a sort order that this phone remembers. The first of `allowed` is the default. */
-export function useRemembered<Value extends string>(name: string, allowed: readonly [Value, ...Value[]]) {
+export function useKeptChoice<Value extends string>(name: string, allowed: readonly [Value, ...Value[]]) {
   const {preferences} = useServices();
   const [chosen, setChosen] = useState(known.get(name));
   useEffect(() => {

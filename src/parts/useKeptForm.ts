@@ -1,16 +1,19 @@
 import {useEffect, useRef, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
-import {readDraft, writeDraft, type DraftKey} from './drafts';
-import {useServices} from './useServices';
+import {readDraft, writeDraft} from '@/lib/drafts';
+import {useServices} from '@/lib/useServices';
+import {useCounter} from '@/session/hooks';
 
 const PAUSE_MS = 300;
 
-/** Keeps what was typed through the lock, the back button and a restart. Call `forget` once the form is saved. */
+/** Keeps what this person typed through the lock, the back button and a restart. Call `forget` once it is saved. */
 export function useKeptForm<Values extends FieldValues>(
   {reset, subscribe}: Pick<UseFormReturn<Values>, 'reset' | 'subscribe'>,
-  {businessId, staffId, form}: DraftKey,
+  form: string,
 ) {
   const services = useServices();
+  const {shop, staffId} = useCounter().shift;
+  const {businessId} = shop.identity;
   const [restored, setRestored] = useState(false);
   const unwritten = useRef<Values | null>(null);
 
