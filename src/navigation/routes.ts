@@ -29,7 +29,7 @@ export type Routes = {
   /** `thenLend` goes on to a loan form after saving. `typed` is a search that found nobody. */
   CustomerForm: {customerId?: string; thenLend?: true | 'OldLoan'; typed?: string} | undefined;
 
-  Loans: {filter?: LoanFilter} | undefined;
+  Loans: {filter?: LoanFilter; withInterest?: boolean} | undefined;
   Loan: OfLoan;
   TakePayment: OfLoan;
   Release: OfLoan & {method?: Method};

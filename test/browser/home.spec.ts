@@ -84,3 +84,13 @@ test('with notifications denied, Home shows the due list alone', async ({shop, o
   await phone.tap('Take payment from Ravi Menon');
   await expect(phone.field('Amount')).toHaveValue('180');
 });
+
+test("Home's interest due opens the loans that it adds up from", async ({shop, world, openPhone}) => {
+  await shop.loan();
+  await shop.loan({principal: 3_000_00});
+  await world.passDays(30);
+  const phone = await openPhone();
+  await phone.tap('Interest due ₹260.00');
+  await expect(phone.row('MAIN-00001')).toContainText('Interest ₹200.00');
+  await expect(phone.row('MAIN-00002')).toContainText('Interest ₹60.00');
+});

@@ -1,5 +1,6 @@
 import {dayBalance, recordsOfType} from '@/store';
 import {expect, FIRST_DAY, test, type SeededShop} from '../support/browser';
+import {expectTexts, fromMenu, openTab} from '../support/browser/counter';
 import {choose, fillItem, line, reachTerms} from '../support/browser/loanForm';
 
 /** As another device has them. */
@@ -9,7 +10,11 @@ const synced = (shop: SeededShop, type: 'loan' | 'item' | 'packet') =>
     return (await recordsOfType(shop.db, type)).map(record => record.fields);
   });
 
-test('the owner shapes a scheme beside its example, and a loan takes it with one tap', async ({shop, openPhone}) => {
+test('the owner shapes a scheme beside its example, and a loan takes it with one tap', async ({
+  shop,
+  world,
+  openPhone,
+}) => {
   await shop.customer();
   await shop.settings({extras: ['schemes']});
   const phone = await openPhone();
@@ -50,6 +55,11 @@ test('the owner shapes a scheme beside its example, and a loan takes it with one
   await phone.tap('Lend ₹10,000.00');
   await synced(shop, 'loan').toMatchObject([{ratePct: 2, fee: 50_00, scheme: {counting: 'startedMonths'}}]);
   expect((await dayBalance(shop.db, shop.branchId, FIRST_DAY)).closing).toBe(90_250_00);
+
+  await world.goTo('2027-03-01');
+  await fromMenu(phone, 'Open the loan');
+  await openTab(phone, 'Interest');
+  await expectTexts(phone, 'Minimum, from 1 Jan 2027', '₹10,000.00 at 2% a month for 1 month beyond the minimum');
 });
 
 test("gold is valued at today's rate, and a serial that is already in pledge warns", async ({shop, openPhone}) => {

@@ -18,3 +18,10 @@ test('a time zone is offered with its offset on that day', () => {
     expect.arrayContaining(['Kathmandu (UTC+05:45)', 'St Johns (UTC−02:30)', 'London (UTC+01:00)', 'UTC (UTC+00:00)']),
   );
 });
+
+test('a zone that the phone calls by its former name is listed once, by its present one', () => {
+  const options = timeZoneOptions(['Asia/Calcutta'], Date.parse('2027-01-01'));
+  expect(options.filter(({label}) => /Kolkata|Calcutta/.test(label))).toEqual([
+    {value: 'Asia/Calcutta', label: 'Kolkata (UTC+05:30)'},
+  ]);
+});

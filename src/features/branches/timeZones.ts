@@ -18,17 +18,25 @@ const CITIES = {
 };
 const ZONES = Object.entries(CITIES).flatMap(([region, cities]) => cities.split(' ').map(city => `${region}/${city}`));
 
+// Some phones still report these zones by their former names.
+const RENAMED: Partial<Record<string, string>> = {
+  'Asia/Calcutta': 'Asia/Kolkata',
+  'Asia/Katmandu': 'Asia/Kathmandu',
+  'Asia/Rangoon': 'Asia/Yangon',
+  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
+};
+
 const twoDigits = (count: number) => String(count).padStart(2, '0');
 
 function zoneLabel(zone: string, now: number) {
   const minutes = minutesAheadAt(now, zone);
   const offset = `${twoDigits(Math.floor(Math.abs(minutes) / 60))}:${twoDigits(Math.abs(minutes) % 60)}`;
-  return `${zone.replace(/.*\//, '').replace(/_/g, ' ')} (UTC${minutes < 0 ? '−' : '+'}${offset})`;
+  return `${(RENAMED[zone] ?? zone).replace(/.*\//, '').replace(/_/g, ' ')} (UTC${minutes < 0 ? '−' : '+'}${offset})`;
 }
 
 /** By city, with the zones that the shop or the phone already uses. One that this phone does not know is left out. */
 export const timeZoneOptions = (inUse: string[], now: number) =>
-  [...new Set([...inUse, ...ZONES, 'UTC'])]
+  [...new Set([...inUse, ...ZONES.filter(zone => !inUse.some(used => RENAMED[used] === zone)), 'UTC'])]
     .filter(zone => field.timeZone.safeParse(zone).success)
     .map(value => ({value, label: zoneLabel(value, now)}))
     .sort((one, other) => (one.label < other.label ? -1 : 1));

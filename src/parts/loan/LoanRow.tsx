@@ -2,13 +2,15 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
 import type {LoanSummary} from '@/store';
-import {Avatar, Row, useRoom} from '@/ui';
+import {Avatar, present, Row, useRoom} from '@/ui';
 import {StatusPill} from './StatusPill';
 
 interface Props {
   loan: LoanSummary;
   /** Leads with the goods, where the customer is already named above. */
   byItem?: boolean;
+  /** A further line, under the due date. */
+  note?: string;
   actions?: ReactNode;
   onPress(): unknown;
 }
@@ -16,7 +18,7 @@ interface Props {
 const ROOM_FOR_AVATAR = 350;
 
 /** Shows the principal still out, or for a closed loan what was lent. */
-export function LoanRow({loan, byItem, actions, onPress}: Props) {
+export function LoanRow({loan, byItem, note, actions, onPress}: Props) {
   const {t} = useTranslation();
   const {money} = useFormat();
   const cramped = useRoom() < ROOM_FOR_AVATAR;
@@ -28,7 +30,7 @@ export function LoanRow({loan, byItem, actions, onPress}: Props) {
     <Row
       leading={byItem || cramped ? undefined : <Avatar name={loan.customerName} />}
       title={byItem ? goods : loan.customerName}
-      subtitle={`${number}\n${loan.standing === 'paid' ? t('loans.filter.paid') : when}`}
+      subtitle={present([number, loan.standing === 'paid' ? t('loans.filter.paid') : when, note]).join('\n')}
       value={loan.needsUpdate ? t('loans.row.needsUpdate') : money(closedOn ? loan.lent : loan.principal)}
       trailing={<StatusPill brief loan={loan} />}
       actions={actions}

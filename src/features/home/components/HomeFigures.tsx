@@ -11,7 +11,10 @@ export function HomeFigures({hidden, onToggleHidden}: {hidden: boolean; onToggle
   const routes = useRoutes();
   const {branch, today, settings} = useCounter();
   const figures = useStoreQuery(homeFigures, branch.id, today, settings.graceDays);
-  const list = (filter: LoanFilter) => () => routes.navigate('Loans', {filter});
+  const list =
+    (filter: LoanFilter, withInterest = false) =>
+    () =>
+      routes.navigate('Loans', {filter, withInterest});
   const ledger = () => routes.navigate('Ledger', {day: today});
   const cash = (amount: number) => (hidden ? HIDDEN_FIGURE : format.money(amount));
   return (
@@ -28,7 +31,7 @@ export function HomeFigures({hidden, onToggleHidden}: {hidden: boolean; onToggle
               hidden={hidden}
               onToggleHidden={onToggleHidden}
               figures={[
-                {label: t('home.interestDue'), value: format.money(loans.interestDue), onPress: list('open')},
+                {label: t('home.interestDue'), value: format.money(loans.interestDue), onPress: list('open', true)},
                 {label: t('home.activeLoans'), value: format.count(loans.active), onPress: list('open')},
                 {
                   label: t('home.customers'),

@@ -1,10 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {interestDueOn} from '@core/loans';
 import {useKeptChoice} from '@/lib/useKeptChoice';
 import type {LoanFilter, ScreenProps} from '@/navigation/routes';
 import {LoanRow} from '@/parts/loan';
 import {useMayManage} from '@/parts/ownerDevice';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
+import type {LoanSummary} from '@/store';
 import {CheckRow, FilterChips, Page, PagedList, RowGroup, Sheet} from '@/ui';
 import {LOAN_FILTERS, LOAN_ORDERS, loanCounts, loansPage} from '../queries';
 
@@ -26,6 +28,11 @@ export function LoansScreen({route, navigation}: ScreenProps<'Loans'>) {
     rememberFilter(chosen);
     navigation.setParams({filter: undefined});
   }
+
+  const interestOf = ({standing, needsUpdate, state}: LoanSummary) =>
+    route.params?.withInterest && standing === 'open' && !needsUpdate
+      ? t('home.due.interest', {amount: interestDueOn(state, today)})
+      : undefined;
 
   const chips = LOAN_FILTERS.filter(value => !RARE.includes(value) || value === filter || counts?.get(value)).map(
     value => ({value, label: t(`loans.filter.${value}`), count: counts?.get(value)}),
@@ -52,7 +59,9 @@ export function LoansScreen({route, navigation}: ScreenProps<'Loans'>) {
         scrollKey={filter + order}
         query={loans}
         keyOf={loan => loan.id}
-        renderRow={loan => <LoanRow loan={loan} onPress={() => navigation.navigate('Loan', {loanId: loan.id})} />}
+        renderRow={loan => (
+          <LoanRow loan={loan} note={interestOf(loan)} onPress={() => navigation.navigate('Loan', {loanId: loan.id})} />
+        )}
         empty={
           noneYet
             ? {
