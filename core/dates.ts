@@ -4,7 +4,7 @@
 /** 'YYYY-MM-DD'. Days compare as text. */
 export type Day = string;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 const MINUTE_MS = 60_000;
 const HOUR_MS = 3_600_000;
 

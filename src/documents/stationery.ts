@@ -1,7 +1,7 @@
 import type {Language} from '@core/records';
 import {translator} from '@/i18n';
 import {createFormat} from '@/lib/format';
-import {present} from '@/lib/present';
+import {dotted, present} from '@/lib/present';
 import type {ShopDirectory} from '@/store';
 import {type Letterhead, type Picture} from './model';
 
@@ -25,7 +25,7 @@ export function stationeryFor({settings, branches, people, branchId, language, p
     logo: pictures[settings.logoKey ?? ''],
     lines: present([
       settings.receiptHeader.trim(),
-      present([branches.length > 1 && branch?.name, branch?.address.trim()]).join(' · '),
+      dotted([branches.length > 1 && branch?.name, branch?.address.trim()]),
       settings.licenceNo && t('paper.licence', {number: settings.licenceNo}),
     ]),
   };

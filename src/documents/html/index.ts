@@ -1,6 +1,6 @@
 import {createFormat, type Format} from '@/lib/format';
 import {qrShape} from '@/lib/qr';
-import {present} from '@/lib/present';
+import {dotted, present} from '@/lib/present';
 import type {PageSize} from '@/services';
 import {pictureUri, type Letterhead, type PaperDocument, type Picture, type Section} from '../model';
 import {sectionLengthMm} from '../rollLength';
@@ -49,7 +49,7 @@ function sectionMarkup(
 <header>${letterhead && letterheadMarkup(letterhead, logos)}${subject}${code && codeMarkup(code)}</header>
 ${stamp && markup`<div class="stamp">${stamp}</div>`}
 ${blocksMarkup(blocks, setting)}
-${footer && markup`<footer>${present([number, footer]).join(' · ')}</footer>`}
+${footer && markup`<footer>${dotted([number, footer])}</footer>`}
 </article>`;
 }
 

@@ -1,6 +1,7 @@
 import {dayAt, instantAt} from '@core/dates';
 import type {Digest} from '@core/reminders';
 import {t} from '@/i18n';
+import {dotted} from '@/lib/present';
 import type {Notifier} from '@/services';
 import {chosenBranchId, holdsBranch} from '@/session';
 import {readFact, REMINDER_HOUR, reminderDigests, shopDirectory, writeFact} from '@/store';
@@ -14,7 +15,7 @@ export function digestText({upcoming, overdue}: Digest) {
     upcoming > 0 && t('alerts.upcoming', {count: upcoming}),
     overdue > 0 && t('alerts.overdue', {count: overdue}),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return dotted(parts);
 }
 
 /** Makes the phone's pending alerts match the loans. They show on its lock screen, so they hold only counts. */

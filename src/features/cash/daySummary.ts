@@ -2,18 +2,19 @@ import type {ShopRecord} from '@core/records';
 import {money, present, rows, type PaperDocument, type Stationery} from '@/documents';
 import {differenceOf} from '@/lib/cashWords';
 import {amountText} from '@/lib/inputs';
+import {dotted} from '@/lib/present';
 import type {LedgerDay} from '@/store';
 import {countedIn} from './actions';
 
 /** On one line, so that thirty kinds of note and coin still leave the summary on one page. */
 function piecesText({t, format}: Stationery, {pieces, counted}: ShopRecord<'dayClose'>['fields']) {
   const loose = counted - countedIn({pieces});
-  return present([
+  return dotted([
     ...pieces.map(
       ({value, count}) => `${format.currency}${amountText(value, format.grouping)}\u00a0×\u00a0${format.count(count)}`,
     ),
     loose > 0 && `${t('cash.close.loose')} ${format.money(loose)}`,
-  ]).join(' · ');
+  ]);
 }
 
 /** A closed day on one page. Null until the drawer has been counted. */
@@ -26,7 +27,7 @@ export function daySummaryDocument(paper: Stationery, figures: LedgerDay): Paper
   const {counted, expected, reason, pieces} = close.fields;
   const title = t('cash.summary.title');
   const inAndOut = [{title: t('cash.summary.in')}, {title: t('cash.summary.out')}];
-  const countedBy = present([staffName(close.staffId), format.dayAndTime(close.updatedAt)]).join(' · ');
+  const countedBy = dotted([staffName(close.staffId), format.dayAndTime(close.updatedAt)]);
   const changed = expected === closing ? undefined : t('cash.summary.whenCounted', {expected});
   const side = (heading: string, way: 'cameIn' | 'wentOut', total: number) =>
     rows(heading, [

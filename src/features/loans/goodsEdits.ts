@@ -1,7 +1,7 @@
 // Corrections of items and moves of the packet are edits, not events, so they are read from the records' versions.
 import {isNewer, type Provenance, type ShopRecord} from '@core/records';
 import type {Translate} from '@/i18n';
-import {present} from '@/lib/present';
+import {dotted} from '@/lib/present';
 import {anyOf, groupBy, storeQuery, toRecord, type Db} from '@/store';
 
 type Goods = ShopRecord<'item'> | ShopRecord<'packet'>;
@@ -42,7 +42,7 @@ export const goodsEdits = storeQuery(
 
 export function tellGoodsEdit(t: Translate, {before, after}: GoodsEdit) {
   const summed = ({type, fields}: Goods) =>
-    type === 'item' ? fields.description : present([fields.packetNo, fields.place]).join(' · ') || t('common.none');
+    type === 'item' ? fields.description : dotted([fields.packetNo, fields.place]) || t('common.none');
   const [from, to] = [before && summed(before), summed(after)];
   const newPhoto = after.type === 'item' && before?.type === 'item' && after.fields.photoKey !== before.fields.photoKey;
   return {

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Fields} from '@core/records';
+import {dotted} from '@/lib/present';
 import {useCounter} from '@/session/hooks';
 
 /** Words a person's role, and where they work. */
@@ -8,6 +9,6 @@ export function usePosting() {
   const {branches} = useCounter();
   return ({role, branchId}: Fields<'staff'>) => {
     const place = role === 'owner' ? t('staff.allBranches') : branches.find(({id}) => id === branchId)?.fields.name;
-    return [t(`auth.role.${role}`), place].filter(Boolean).join(' · ');
+    return dotted([t(`auth.role.${role}`), place]);
   };
 }

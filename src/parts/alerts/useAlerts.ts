@@ -1,7 +1,6 @@
+import {DAY_MS} from '@core/dates';
 import {useCounter, useShop, useStoreQuery, useSyncFact} from '@/session/hooks';
 import {attentionCount, recentAlerts, seenAlerts} from '@/store';
-
-const DAY_MS = 86_400_000;
 
 /** All that the bell counts: what is still unsettled, and what this person has not yet seen. */
 export function useAlerts() {

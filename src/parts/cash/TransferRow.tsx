@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {dotted} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useCounter} from '@/session/hooks';
 import type {Transfer} from '@/store';
-import {Pill, present, Row} from '@/ui';
+import {Pill, Row} from '@/ui';
 
 const TONES = {inTransit: 'warning', accepted: 'success', takenBack: 'muted'} as const;
 
@@ -28,7 +29,7 @@ export function TransferRow({transfer, onPress}: {transfer: Transfer; onPress?()
     <Row
       icon={incoming ? 'arrow-bottom-left' : 'arrow-top-right'}
       title={t(incoming ? 'cash.transfer.from' : 'cash.transfer.to', {branch: other})}
-      subtitle={`${format.dayAndTime(updatedAt)}\n${present([nameOf(staffId), note]).join(' · ')}`}
+      subtitle={`${format.dayAndTime(updatedAt)}\n${dotted([nameOf(staffId), note])}`}
       value={format.money(amount)}
       trailing={<Pill label={t(`cash.transfer.${stage}`)} tone={TONES[stage]} />}
       onPress={onPress}

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {dotted} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useCounter} from '@/session/hooks';
 import {themedStyles} from '@/theme';
-import {Icon, Inline, Pill, present, Tap, Text} from '@/ui';
+import {Icon, Inline, Pill, Tap, Text} from '@/ui';
 import {StatusPill} from '../loan/StatusPill';
 import {Portrait} from '../photos';
 import type {CustomerCard} from './queries';
@@ -42,11 +43,11 @@ export function CustomerRow({customer, onPress, onOpenLoan}: Props) {
   const detailed = useCounter().isOn('customerDetails');
   const {fields, open, closedCount} = customer;
   const phone = fields.phone || fields.contactPhone;
-  const namesakeHint = detailed ? present([fields.relativeName, fields.place]).join(' · ') : '';
-  const others = present([
+  const namesakeHint = detailed ? dotted([fields.relativeName, fields.place]) : '';
+  const others = dotted([
     open.length > LOANS_SHOWN && t('customers.moreOpen', {count: open.length - LOANS_SHOWN}),
     closedCount > 0 && t('customers.closed', {count: closedCount}),
-  ]).join(' · ');
+  ]);
   const person = (
     <Inline gap="md">
       <Portrait name={fields.name} photoKey={detailed ? fields.photoKey : null} />

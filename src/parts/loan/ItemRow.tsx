@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {ShopRecord} from '@core/records';
+import {dotted} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {Row, type RowProps} from '@/ui';
 import {Photo} from '../photos';
@@ -16,7 +17,7 @@ export function ItemRow({item: {fields}, ...row}: {item: ShopRecord<'item'>} & P
     `${fields.brand} ${fields.model}`.trim(),
     fields.serial,
   ];
-  const lines = [marks.filter(Boolean).join(' · '), t('loans.items.value', {amount: fields.appraisedValue})];
+  const lines = [dotted(marks), t('loans.items.value', {amount: fields.appraisedValue})];
   return (
     <Row
       icon="tag-outline"

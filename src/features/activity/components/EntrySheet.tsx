@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {dotted} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {Breakdown, Card, Notice, Sheet, Stack, Text, type ButtonProps, type Optional} from '@/ui';
 import {headingOf, wasOverwritten} from '../describe';
@@ -23,11 +24,7 @@ export function EntrySheet({action: {main, steps, name, loan}, words, link, onCl
   const flags = new Set(steps.flatMap(step => step.version.flags ?? []));
 
   return (
-    <Sheet
-      title={headingOf(main, t)}
-      subtitle={[name, loan?.number].filter(Boolean).join(' · ')}
-      action={link}
-      onClose={onClose}>
+    <Sheet title={headingOf(main, t)} subtitle={dotted([name, loan?.number])} action={link} onClose={onClose}>
       <Breakdown
         lines={[
           {label: t('activity.who'), value: words.nameOf(staffId)},

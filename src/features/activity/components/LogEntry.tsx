@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {dotted, present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import type {Tone} from '@/theme';
 import {Text, TrailStop} from '@/ui';
@@ -8,8 +9,6 @@ import type {LogWords} from '../useLogWords';
 import {DifferenceLine} from './DifferenceLine';
 
 const MOST_LINES = 4;
-
-const joined = (parts: unknown[], by = ' · ') => parts.filter(Boolean).join(by);
 
 function toneOf({version: {type, fields, deleted}, before}: Step): Tone {
   if (deleted || type === 'void' || type === 'hold' || fields.kind === 'pinLockout') {
@@ -44,14 +43,11 @@ export function LogEntry({
     loan?.number,
     otherLoans > 0 && t('activity.more', {total: otherLoans}),
   ];
-  const summary = joined(
-    [
-      action.type !== 'business' && joined(subject),
-      words.about(main),
-      loan && joined([reference, buyer, reason, note]),
-    ],
-    '\n',
-  );
+  const summary = present([
+    action.type !== 'business' && dotted(subject),
+    words.about(main),
+    loan && dotted([reference, buyer, reason, note]),
+  ]).join('\n');
   const origin = [
     words.nameOf(staffId),
     approvedBy && t('activity.approvedByName', {name: words.nameOf(approvedBy)}),
@@ -83,7 +79,7 @@ export function LogEntry({
             </Text>
           )}
           <Text variant="caption" color="muted">
-            {joined(origin)}
+            {dotted(origin)}
           </Text>
         </>
       }

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {dotted} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import type {ScreenProps} from '@/navigation/routes';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
@@ -21,7 +22,7 @@ export function StockScreen({navigation}: ScreenProps<'Stock'>) {
       t(`loans.history.${sale.surplus < 0 ? 'shortfall' : 'surplus'}`, {amount: Math.abs(sale.surplus)});
     const lines = sale
       ? [t('auctions.stock.soldOn', {day: sale.on}), result || null]
-      : [t('auctions.stock.forfeitedOn', {day: closedOn}), present([packetNo, place]).join(' · ')];
+      : [t('auctions.stock.forfeitedOn', {day: closedOn}), dotted([packetNo, place])];
     return (
       <Row
         title={items.length > 2 ? t('loans.row.moreItems', {item: items[0], more: items.length - 1}) : items.join(', ')}

@@ -8,8 +8,9 @@ import {changedFields} from '@/lib/changedFields';
 import {amountInput, amountText, orBlank} from '@/lib/inputs';
 import type {ScreenProps} from '@/navigation/routes';
 import {useKeptForm} from '@/parts/useKeptForm';
+import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
-import {DraftNotice, FormAmount, FormPicker, FormText, Page, toast} from '@/ui';
+import {DraftNotice, FormAmount, FormPicker, FormText, Page} from '@/ui';
 import {saveBranch} from '../actions';
 import {isCodeUsed} from '../queries';
 import {timeZoneOptions} from '../timeZones';
@@ -23,7 +24,7 @@ const inputs = z.object({
   openingCashFirstDay: orBlank(amountInput(field.money)).transform(amount => amount ?? 0),
 });
 
-export function BranchFormScreen({route, navigation}: ScreenProps<'BranchForm'>) {
+export function BranchFormScreen({route}: ScreenProps<'BranchForm'>) {
   const {t} = useTranslation();
   const {
     branches,
@@ -54,14 +55,7 @@ export function BranchFormScreen({route, navigation}: ScreenProps<'BranchForm'>)
   });
   const {control} = form;
   const draft = useKeptForm(form, `branch.${stored?.id ?? 'new'}`);
-  const save = useAction(saveBranch, {
-    form,
-    onDone() {
-      draft.forget();
-      toast.success(t('common.saved'));
-      navigation.goBack();
-    },
-  });
+  const save = useAction(saveBranch, {form, onDone: useSaved('common.saved', draft)});
   const submit = form.handleSubmit(values =>
     save.run(stored ? {...changedFields(stored.fields, values), id: stored.id} : values),
   );

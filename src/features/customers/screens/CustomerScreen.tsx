@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
+import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
-import {Breakdown, Card, Confirmation, Loaded, Notice, Page, Row, RowGroup, Section, toast} from '@/ui';
+import {Breakdown, Card, Confirmation, Loaded, Notice, Page, Row, RowGroup, Section} from '@/ui';
 import {deleteCustomer} from '../actions';
 import {IdProof} from '../components/IdProof';
 import {LoanHistory, RedeemingRecord} from '../components/LoanHistory';
@@ -81,12 +82,7 @@ export function CustomerScreen({route, navigation}: ScreenProps<'Customer'>) {
   const customer = profile.data?.customer;
   const customerId = customer?.id ?? route.params.customerId;
   const [asking, setAsking] = useState(false);
-  const removal = useAction(deleteCustomer, {
-    onDone() {
-      toast.success(t('customers.deleted'));
-      navigation.goBack();
-    },
-  });
+  const removal = useAction(deleteCustomer, {onDone: useSaved('customers.deleted')});
   const edit = () => navigation.navigate('CustomerForm', {customerId});
   return (
     <Page

@@ -13,19 +13,9 @@ import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
 import {DrawerWarning, PastDayNotice} from '@/parts/cash';
 import {useKeptForm} from '@/parts/useKeptForm';
+import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
-import {
-  ChoiceBox,
-  DraftNotice,
-  FormAmount,
-  FormChoice,
-  FormPicker,
-  FormText,
-  Notice,
-  Page,
-  toast,
-  type PageProps,
-} from '@/ui';
+import {ChoiceBox, DraftNotice, FormAmount, FormChoice, FormPicker, FormText, Notice, Page, type PageProps} from '@/ui';
 import {addEntry, correctEntry, type EntryInput} from '../actions';
 import {firstCloseFrom} from '../queries';
 
@@ -63,14 +53,7 @@ export function EntryForm({day: date, entry, menu, children}: Props) {
       entry
         ? correctEntry(acting, actionId, {...input, entryId: entry.id})
         : addEntry(acting, actionId, {...input, date}),
-    {
-      form,
-      onDone() {
-        draft.forget();
-        toast.success(t('ledger.entry.saved'));
-        routes.goBack();
-      },
-    },
+    {form, onDone: useSaved('ledger.entry.saved', draft)},
   );
   const unchanged = entry && !formState.isDirty && !draft.restored;
   const submit = form.handleSubmit(values => (unchanged ? routes.goBack() : save.run(values)));

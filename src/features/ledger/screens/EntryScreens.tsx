@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/navigation/routes';
+import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
-import {Confirmation, LoadedPage, Page, toast} from '@/ui';
+import {Confirmation, LoadedPage, Page} from '@/ui';
 import {removeEntry} from '../actions';
 import {EntryForm} from '../components/EntryForm';
 import {EntryVersions} from '../components/EntryVersions';
@@ -12,18 +13,13 @@ export function NewEntryScreen({route}: ScreenProps<'NewEntry'>) {
   return <EntryForm day={route.params?.day} />;
 }
 
-export function LedgerEntryScreen({route, navigation}: ScreenProps<'LedgerEntry'>) {
+export function LedgerEntryScreen({route}: ScreenProps<'LedgerEntry'>) {
   const {t} = useTranslation();
   const {branch} = useCounter();
   const {entryId} = route.params;
   const history = useStoreQuery(entryHistory, entryId, branch.id);
   const [removing, setRemoving] = useState(false);
-  const remove = useAction(removeEntry, {
-    onDone() {
-      toast.success(t('ledger.entry.removed'));
-      navigation.goBack();
-    },
-  });
+  const remove = useAction(removeEntry, {onDone: useSaved('ledger.entry.removed')});
   const title = t('ledger.entry.title');
   const removal = t('ledger.entry.remove');
   return (

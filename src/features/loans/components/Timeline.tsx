@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {dayAt} from '@core/dates';
 import type {LoanStep} from '@core/loans';
 import type {EventType, Provenance} from '@core/records';
+import {dotted} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
 import {canBeVoided, tellStep, type LoanView} from '@/parts/loan';
@@ -45,11 +46,7 @@ export function Timeline({loan}: {loan: LoanView}) {
     () =>
       routes.navigate('Receipt', {actionId});
   const whenAndWho = (day: string, {staffId, approvedBy}: Provenance) =>
-    present([
-      format.day(day),
-      nameOf(staffId),
-      approvedBy && t('loans.history.approvedBy', {name: nameOf(approvedBy)}),
-    ]).join(' · ');
+    dotted([format.day(day), nameOf(staffId), approvedBy && t('loans.history.approvedBy', {name: nameOf(approvedBy)})]);
 
   function entryOf(step: LoanStep): TrailEntry {
     const {event} = step;
@@ -57,7 +54,7 @@ export function Timeline({loan}: {loan: LoanView}) {
     const {title, facts = []} = tellStep(t, step, loan);
     const item = 'itemId' in fields && file.items.find(one => one.id === fields.itemId)?.fields.description;
     const receiptNo = 'receiptNo' in fields && (fields.receiptNo ?? fields.provisionalNo);
-    const paper = present([receiptNo, 'method' in fields && t(`common.method.${fields.method}`)]).join(' · ');
+    const paper = dotted([receiptNo, 'method' in fields && t(`common.method.${fields.method}`)]);
     const repeated = state.anomalies.some(
       ({kind, recordId}) => recordId === id && (kind === 'secondClose' || kind === 'secondSettlement'),
     );

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Layout, Register} from '@core/register';
-import {Notice, present, Row, RowGroup, Section} from '@/ui';
+import {dotted} from '@/lib/present';
+import {Notice, Row, RowGroup, Section} from '@/ui';
 import {problemWorkbook} from '../importing/files';
 import {problemSentence} from '../wording';
 import {useCounted} from './useCounted';
@@ -36,7 +37,7 @@ export function ProblemList({problems}: Pick<Register, 'problems'>) {
           {problems.slice(0, shown).map((problem, place) => (
             <Row
               key={place}
-              title={present([t('moving.held.row', {row: problem.row}), problem.column]).join(' · ')}
+              title={dotted([t('moving.held.row', {row: problem.row}), problem.column])}
               subtitle={problemSentence(problem)}
             />
           ))}

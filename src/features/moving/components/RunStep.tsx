@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {dotted} from '@/lib/present';
 import {useRoutes} from '@/navigation/routes';
-import {Empty, Notice, Page, present} from '@/ui';
+import {Empty, Notice, Page} from '@/ui';
 import {PlanFigures} from './PlanFigures';
 import {HeldBack} from './Problems';
 import type {StepProps} from './step';
@@ -12,10 +13,10 @@ export function RunStep({frame, flow, stage: {at, layout, plan}}: StepProps<'run
   const navigation = useRoutes();
   const counted = useCounted();
   const {loans, customers} = plan;
-  const what = present([
+  const what = dotted([
     loans.length > 0 && counted('loans', loans.length),
     customers.length > 0 && counted('customers', customers.length),
-  ]).join(' · ');
+  ]);
   const pastImports = {label: t('moving.import.all'), onPress: () => flow.goTo({at: 'file'})};
 
   if (at === 'running') {

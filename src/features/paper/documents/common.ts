@@ -4,6 +4,7 @@ import type {Provenance, ShopRecord} from '@core/records';
 import {netWeightG} from '@core/valuation';
 import {money, present, rows, type Block, type Stationery} from '@/documents';
 import {maskId} from '@/lib/maskId';
+import {dotted} from '@/lib/present';
 import type {Customer} from '../queries';
 
 type Item = ShopRecord<'item'>;
@@ -33,7 +34,7 @@ export function customerRows({t}: Stationery, customer: Customer | null): Block 
 
 function itemDetail({t, format}: Stationery, {fields}: Item) {
   const {category, purity, weightG, stoneWeightG, brand, model, serial} = fields;
-  return present([
+  return dotted([
     category,
     purity,
     weightG !== null && format.weight(weightG),
@@ -42,14 +43,14 @@ function itemDetail({t, format}: Stationery, {fields}: Item) {
       t('paper.net', {weight: format.weight(netWeightG(weightG, stoneWeightG))}),
     `${brand} ${model}`.trim(),
     serial && t('paper.serial', {serial}),
-  ]).join(' · ');
+  ]);
 }
 
 export function goods(paper: Stationery, title: string, items: Item[]): Block | null {
   const {t, format, pictures} = paper;
   const weight = totalWeightG(items);
   const total = {
-    label: present([t('paper.itemCount', {count: items.length}), weight > 0 && format.weight(weight)]).join(' · '),
+    label: dotted([t('paper.itemCount', {count: items.length}), weight > 0 && format.weight(weight)]),
     value: money(sum(items.map(item => item.fields.appraisedValue))),
   };
   const entries = items.map(item => ({

@@ -1,5 +1,6 @@
 import {cellText, present, type PaperDocument, type Section, type Stationery} from '@/documents';
 import {fillWording, wordingOf} from '@/documents/wording';
+import {dotted} from '@/lib/present';
 import type {Dealing} from '../queries';
 import {loanPart} from './lines';
 import {receiptSection} from './receipt';
@@ -34,7 +35,7 @@ function sectionsOf(paper: Stationery, dealing: Dealing): Section[] {
 export function dealingDocument(paper: Stationery, dealing: Dealing, duplicate: boolean): PaperDocument {
   const sections = sectionsOf(paper, dealing).map(section => ({
     ...section,
-    stamp: present([section.stamp, duplicate && paper.t('paper.duplicate')]).join(' · ') || undefined,
+    stamp: dotted([section.stamp, duplicate && paper.t('paper.duplicate')]) || undefined,
   }));
   return {name: present([sections[0]?.title, sections[0]?.number]).join(' '), style: paper.style, sections};
 }

@@ -1,4 +1,5 @@
 import {present, type PaperDocument, type Stationery} from '@/documents';
+import {dotted} from '@/lib/present';
 import type {LoanFile} from '@/store';
 import {loanNumber, totalWeightG} from './common';
 
@@ -12,14 +13,14 @@ export function labelDocument(
   const {principal, startDate, provisionalNo, loanNo} = loan.fields;
   const weight = totalWeightG(items);
   const section = {
-    title: present([packetNo && `${t('paper.packet')} ${packetNo}`, place]).join(' · ') || t('paper.loan'),
+    title: dotted([packetNo && `${t('paper.packet')} ${packetNo}`, place]) || t('paper.loan'),
     number: loanNumber(loan),
     code: provisionalNo,
     lines: present([
       customerName,
       format.money(principal),
       format.day(startDate),
-      present([t('paper.itemCount', {count: items.length}), weight > 0 && format.weight(weight)]).join(' · '),
+      dotted([t('paper.itemCount', {count: items.length}), weight > 0 && format.weight(weight)]),
       loanNo && provisionalNo,
     ]),
     blocks: [],

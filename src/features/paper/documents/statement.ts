@@ -2,6 +2,7 @@ import type {Day} from '@core/dates';
 import {figuresOn, quote, replayLoan, type LoanStep} from '@core/loans';
 import {sum, type Money} from '@core/money';
 import {day, money, present, rows, type Block, type PaperDocument, type Stationery} from '@/documents';
+import {dotted} from '@/lib/present';
 import type {LoanFile} from '@/store';
 import type {CustomerAccount} from '../queries';
 import {customerRows, loanNumber} from './common';
@@ -13,7 +14,7 @@ type Line = {entry: string; date: Day; principal: Money} & Partial<Record<(typeo
 function lineOf({t, format}: Stationery, {event, day: date, figures, excess, waived}: LoanStep): Line | null {
   const line = (name: string, detail?: string | false) => {
     const number = 'receiptNo' in event.fields && (event.fields.receiptNo ?? event.fields.provisionalNo);
-    return {entry: present([name, detail || number]).join(' · '), date, principal: figures.principal};
+    return {entry: dotted([name, detail || number]), date, principal: figures.principal};
   };
   switch (event.type) {
     case 'payment': {

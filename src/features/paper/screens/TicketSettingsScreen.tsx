@@ -2,10 +2,11 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FormPhoto} from '@/parts/photos';
+import {useKeptForm} from '@/parts/useKeptForm';
+import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter} from '@/session/hooks';
 import {Button, Card, DraftNotice, FormSwitch, FormText, Page, RowGroup, Text} from '@/ui';
 import {saveTicketSettings, ticketSettings} from '../actions';
-import {useSettingsDraft} from '../useSettingsDraft';
 
 export function TicketSettingsScreen() {
   const {t} = useTranslation();
@@ -15,7 +16,8 @@ export function TicketSettingsScreen() {
     defaultValues: {logoKey, licenceNo, ticketTerms, usDisclosure},
   });
   const {control} = form;
-  const {draft, finish} = useSettingsDraft(form, 'ticketSettings');
+  const draft = useKeptForm(form, 'ticketSettings');
+  const finish = useSaved('common.saved', draft);
   const save = useAction(saveTicketSettings, {form, onDone: finish});
 
   return (

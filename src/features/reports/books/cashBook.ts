@@ -3,6 +3,7 @@ import {sum, type Money} from '@core/money';
 import type {Method, ShopRecord} from '@core/records';
 import {day, money, present, type Block} from '@/documents';
 import {lineWords} from '@/documents/ledgerWords';
+import {dotted} from '@/lib/present';
 import {anyOf, dayBalance, readLedgerLines, selectLedgerLines, type LedgerLine} from '@/store';
 import {splitInto} from '../periods';
 import {amount, cellsOf, column, tableOfCells, type Layout} from '../table';
@@ -25,7 +26,7 @@ function fromLedger({t, branches}: Reading, line: LedgerLine, firstDay: Day): En
   const {fields} = line.record;
   return {
     day: laterOf(line.date, firstDay),
-    particulars: present([title, about, line.voided === 1 && t('loans.status.void')]).join(' · '),
+    particulars: dotted([title, about, line.voided === 1 && t('loans.status.void')]),
     receiptNo: 'receiptNo' in fields ? (fields.receiptNo ?? fields.provisionalNo) : null,
     method: line.method,
     amount: line.amount,
@@ -34,10 +35,10 @@ function fromLedger({t, branches}: Reading, line: LedgerLine, firstDay: Day): En
 
 const fromCount = ({t}: Reading, count: CountDifference): Entry => ({
   day: count.day,
-  particulars: present([
+  particulars: dotted([
     t(count.difference < 0 ? 'books.countedShort' : 'books.countedOver'),
     count.close.fields.reason,
-  ]).join(' · '),
+  ]),
   receiptNo: null,
   method: 'cash',
   amount: count.difference,

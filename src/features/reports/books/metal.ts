@@ -2,7 +2,7 @@
 import {figuresOn} from '@core/loans';
 import {sum} from '@core/money';
 import type {Fields} from '@core/records';
-import {metalValue, netWeightG, parsePurity, purityName} from '@core/valuation';
+import {metalValue, netWeightG, parsePurity, PURE, purityName} from '@core/valuation';
 import {day, grams, percent} from '@/documents';
 import {groupBy, latestMetalRates, loanFiles} from '@/store';
 import {loansInSafe} from '../queries';
@@ -11,7 +11,6 @@ import {idsByStart, summariesOf} from './loansAsOn';
 import {footnote, inSlices, type Book, type Reading} from './reading';
 
 const NEAR_PCT = 85;
-const PURE = 10_000;
 
 function assay(item: Fields<'item'>, rates: Fields<'metalRate'> | undefined) {
   const {metal, weightG, stoneWeightG} = item;

@@ -5,6 +5,7 @@ import {sum} from '@core/money';
 import type {ShopRecord} from '@core/records';
 import {day, grams, percent, present} from '@/documents';
 import {maskId} from '@/lib/maskId';
+import {dotted} from '@/lib/present';
 import {findRecords, loanFiles} from '@/store';
 import {loansMadeIn, loansStartedIn} from '../queries';
 import {amount, column, summed, withTotalsAbove} from '../table';
@@ -60,7 +61,7 @@ function outcome({t, to, settings}: Reading, {state, steps}: Pledge) {
   const status = state.sale
     ? t('books.soldFor', {amount: state.sale.amount, day: state.sale.on})
     : t(`loans.status.${statusOn(state, to, settings.graceDays)}`);
-  return present([status, taker]).join(' · ');
+  return dotted([status, taker]);
 }
 
 export const pledgeRegister: Book = {

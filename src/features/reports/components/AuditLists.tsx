@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {dotted} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
-import {CheckRow, PagedList, Pill, present, Row} from '@/ui';
+import {CheckRow, PagedList, Pill, Row} from '@/ui';
 import {markPacket} from '../safe/actions';
 import {isPacketFound, packetsToCheck, pastAudits} from '../safe/queries';
 import {useNotSaved} from '../safe/useNotSaved';
@@ -14,8 +15,8 @@ function PacketRow({loan}: {loan: Awaited<ReturnType<typeof packetsToCheck>>[num
   const notSaved = useNotSaved();
   return (
     <CheckRow
-      title={present([loan.packetNo && t('books.safe.packet', {number: loan.packetNo}), loan.number]).join(' · ')}
-      subtitle={present([loan.place, loan.customerName, loan.firstItem]).join(' · ')}
+      title={dotted([loan.packetNo && t('books.safe.packet', {number: loan.packetNo}), loan.number])}
+      subtitle={dotted([loan.place, loan.customerName, loan.firstItem])}
       checked={useStoreQuery(isPacketFound, shift.branchId, loan.id).data ?? false}
       onChange={checked => markPacket(shift, loan.id, checked ? 'found' : null).catch(notSaved)}
     />

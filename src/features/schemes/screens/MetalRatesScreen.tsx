@@ -8,9 +8,10 @@ import {metalValue, purityName} from '@core/valuation';
 import {amountInput, amountText, decimalInput, orBlank} from '@/lib/inputs';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
+import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
 import {latestMetalRates} from '@/store';
-import {FormAmount, FormDecimal, LoadedPage, Page, Row, RowGroup, Section, toast} from '@/ui';
+import {FormAmount, FormDecimal, LoadedPage, Page, Row, RowGroup, Section} from '@/ui';
 import {setMetalRates} from '../actions';
 
 const RATES_SHOWN = 10;
@@ -42,13 +43,7 @@ function RatesForm({rates}: {rates: ShopRecord<'metalRate'>[]}) {
     },
   });
   const typed = form.watch();
-  const save = useAction(setMetalRates, {
-    form,
-    onDone() {
-      toast.success(t('schemes.metal.saved'));
-      navigation.goBack();
-    },
-  });
+  const save = useAction(setMetalRates, {form, onDone: useSaved('schemes.metal.saved')});
   return (
     <Page
       title={t('schemes.metal.title')}

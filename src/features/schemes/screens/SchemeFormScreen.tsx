@@ -6,6 +6,7 @@ import {COUNTINGS, type ShopRecord} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {useKeptForm} from '@/parts/useKeptForm';
+import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
 import {allSchemes} from '@/store';
 import {
@@ -21,7 +22,6 @@ import {
   PickerBox,
   RowGroup,
   Section,
-  toast,
 } from '@/ui';
 import {saveScheme} from '../actions';
 import {RateLists} from '../components/RateLists';
@@ -37,14 +37,7 @@ function SchemeForm({title, scheme}: {title: string; scheme?: ShopRecord<'scheme
   const {control} = form;
   const counting = useWatch({control, name: 'terms.counting'});
   const draft = useKeptForm(form, `scheme.${scheme?.id ?? 'new'}`);
-  const save = useAction(saveScheme, {
-    form,
-    onDone() {
-      draft.forget();
-      toast.success(t('schemes.saved'));
-      navigation.goBack();
-    },
-  });
+  const save = useAction(saveScheme, {form, onDone: useSaved('schemes.saved', draft)});
   const submit = form.handleSubmit(details => save.run({...details, id: scheme?.id}));
 
   return (

@@ -10,6 +10,7 @@ import type {ScreenProps} from '@/navigation/routes';
 import {NewPinFields, newPinInputs} from '@/parts/NewPinFields';
 import {namedOptions} from '@/parts/shopChoices';
 import {useKeptForm} from '@/parts/useKeptForm';
+import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter} from '@/session/hooks';
 import {
   DraftNotice,
@@ -23,7 +24,6 @@ import {
   RowGroup,
   Section,
   Text,
-  toast,
 } from '@/ui';
 import {saveStaff} from '../actions';
 
@@ -36,7 +36,7 @@ const inputs = z.object({
   lendingLimit: orBlank(amountInput(field.money)),
 });
 
-export function StaffFormScreen({route, navigation}: ScreenProps<'StaffForm'>) {
+export function StaffFormScreen({route}: ScreenProps<'StaffForm'>) {
   const {t} = useTranslation();
   const {people, branches, branch, settings} = useCounter();
   const [stored] = useState(people.find(({id}) => id === route.params?.staffId));
@@ -55,14 +55,7 @@ export function StaffFormScreen({route, navigation}: ScreenProps<'StaffForm'>) {
   const {control} = form;
   const isOwner = useWatch({control, name: 'role'}) === 'owner';
   const draft = useKeptForm(form, `staff.${stored?.id ?? 'new'}`);
-  const save = useAction(saveStaff, {
-    form,
-    onDone() {
-      draft.forget();
-      toast.success(t('common.saved'));
-      navigation.goBack();
-    },
-  });
+  const save = useAction(saveStaff, {form, onDone: useSaved('common.saved', draft)});
 
   const submit = form.handleSubmit(values =>
     stored
