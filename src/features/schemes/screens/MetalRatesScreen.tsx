@@ -7,7 +7,6 @@ import {field, type ShopRecord} from '@core/records';
 import {metalValue, purityName} from '@core/valuation';
 import {amountInput, amountText, decimalInput, orBlank} from '@/lib/inputs';
 import {useFormat} from '@/lib/useFormat';
-import {useRoutes} from '@/navigation/routes';
 import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
 import {latestMetalRates} from '@/store';
@@ -31,7 +30,6 @@ const ratesForm = z.object({
 function RatesForm({rates}: {rates: ShopRecord<'metalRate'>[]}) {
   const {t} = useTranslation();
   const {dayAndTime} = useFormat();
-  const navigation = useRoutes();
   const {grouping, loanToValuePct} = useCounter().settings;
   const current = rates[0]?.fields;
   const form = useForm({

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {HUNDREDTHS} from '@core/money';
 import {COUNTINGS, type ShopRecord} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
-import {useRoutes, type ScreenProps} from '@/navigation/routes';
+import {type ScreenProps} from '@/navigation/routes';
 import {useKeptForm} from '@/parts/useKeptForm';
 import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
@@ -31,7 +31,6 @@ import {ROUNDINGS, schemeForm, schemeValues} from '../schemeForm';
 function SchemeForm({title, scheme}: {title: string; scheme?: ShopRecord<'scheme'>}) {
   const {t} = useTranslation();
   const {shortMoney} = useFormat();
-  const navigation = useRoutes();
   const {settings} = useCounter();
   const form = useForm({resolver: zodResolver(schemeForm), defaultValues: schemeValues(scheme?.fields, settings)});
   const {control} = form;
