@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {devProcess} from '../browser/devProcess';
 import {TIME_ZONE} from '../demo/diary';
+import {LOGINS} from '../demo/logins';
 import {DatePanel} from './DatePanel';
 import {DemoLogins} from './DemoLogins';
 import {Panel, Switch} from './parts';
@@ -39,6 +40,12 @@ export function DevPage() {
   return (
     <div className={`desk phones-${titles.length}`}>
       <main>
+        <p className="pointer">
+          {shop === 'demo'
+            ? `${LOGINS.owner.name}’s PIN is ${LOGINS.owner.pin}`
+            : `Sign-in code: ${latest?.code ?? 'none yet'}`}
+          <a href="#controls">Controls</a>
+        </p>
         {titles.map((title, index) => (
           <Phone
             key={`${state.dataId}-${shop}-${index}`}
@@ -50,7 +57,7 @@ export function DevPage() {
         ))}
       </main>
 
-      <div className="controls">
+      <div id="controls" className="controls">
         <aside className="shop" aria-label="Shop">
           <header>
             <h1>

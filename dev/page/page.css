@@ -205,18 +205,32 @@ iframe {
     flex-direction: column;
   }
 }
-/* On a narrow window the phone fills it, and the controls follow below. */
+.pointer {
+  display: none;
+}
+/* On a narrow window the phone fills it, under a line that says how to get in. The controls follow below. */
 @media (max-width: 780px) {
+  .pointer {
+    display: flex;
+    justify-content: space-between;
+    margin: 0;
+    padding: 0 16px;
+    line-height: 36px;
+  }
+  .pointer a {
+    color: inherit;
+  }
   .desk {
     display: block;
     padding: 0;
   }
   main {
+    display: block;
     position: static;
   }
   iframe {
     width: 100%;
-    height: 100dvh;
+    height: calc(100dvh - 36px);
     border: 0;
     border-radius: 0;
     box-shadow: none;

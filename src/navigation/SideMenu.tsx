@@ -61,8 +61,8 @@ function Places({navigation}: Props) {
           <Text weight="semibold" numberOfLines={1}>
             {person.fields.name}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {`${t(`auth.role.${person.fields.role}`)} · ${branch.fields.name}`}
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {`${branch.fields.name} · ${t(`auth.role.${person.fields.role}`)}`}
           </Text>
         </View>
         <Button variant="tonal" icon="lock-outline" label={t('navigation.lock')} onPress={closeAndLock} />

@@ -23,6 +23,20 @@ test('no Hindi sentence is left in English', () => {
   expect(flatten(hi).filter(([, text]) => isEnglish(text))).toEqual([]);
 });
 
+test.each([
+  ['ऋण', /लोन/],
+  ['एंट्री', /प्रविष्टि/],
+  ['कर्मचारी', /स्टाफ/],
+  ['तारीख', /तिथि|तारीख\u093c/],
+  ['कीमत', /मूल्य(?!ां)/],
+  ['नकद', /नकदी/],
+  ['साझा', /शेयर/],
+  ['पहचान पत्र', /पहचान-पत्र/],
+  ['मियाद पार', /मियाद निकल/],
+])('Hindi says %s everywhere, and never %s', (_, otherWord) => {
+  expect(flatten(hi).filter(([, text]) => otherWord.test(text))).toEqual([]);
+});
+
 test.each(['<b>Ravi</b> & "Sons"', '{{name}} {{count}}', '$t(common.save) $& $1', 'முருகன் 💍'])(
   '%s stays as typed',
   name => {

@@ -21,7 +21,7 @@ export function HeadView({section, onLogoDrawn}: {section: Section; onLogoDrawn?
         <View style={band}>
           {letterhead.logo && (
             <Image
-              alt=""
+              accessibilityLabel=""
               source={pictureUri(letterhead.logo)}
               style={styles.logo}
               contentFit="contain"

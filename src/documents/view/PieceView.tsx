@@ -1,6 +1,6 @@
 import {Image} from 'expo-image';
 import {memo} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {isBlank, pictureUri, type Row} from '../model';
 import type {Piece} from '../pieces';
 import {HeadView} from './HeadView';
@@ -9,11 +9,14 @@ import {usePen, Words} from './Words';
 type Of<Kind> = Extract<Piece, {kind: Kind}>;
 
 function Boxes({figures}: {figures: (Row & {note?: string})[]}) {
-  const {styles} = usePen();
+  const {styles, text, thermal} = usePen();
+  const {width, fontScale} = useWindowDimensions();
+  const wouldBreak = (value: Row['value']) =>
+    !thermal && typeof value !== 'string' && text(value).length > width / fontScale / 21;
   return (
     <View style={styles.grid}>
       {figures.map(({label, value, note, strong}, at) => (
-        <View key={at} style={styles.box}>
+        <View key={at} style={[styles.box, wouldBreak(value) && styles.wideBox]}>
           <Words cell={label} style={styles.small} />
           <Words cell={value} style={strong ? styles.strong : styles.value} />
           <Words cell={note} style={styles.small} />
@@ -28,7 +31,7 @@ function EntryView({entry, place}: Of<'entry'>) {
   return (
     <View style={styles.entry}>
       {entry.photo && !thermal && (
-        <Image alt="" source={pictureUri(entry.photo)} style={styles.photo} cachePolicy="none" />
+        <Image accessibilityLabel="" source={pictureUri(entry.photo)} style={styles.photo} cachePolicy="none" />
       )}
       <View style={styles.entryWords}>
         <Words cell={thermal ? `${place}. ${entry.name}` : entry.name} style={styles.value} />

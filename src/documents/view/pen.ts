@@ -46,7 +46,7 @@ function stylesFor(ink: Ink, scale: number, thermal: boolean) {
     row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: at(12), paddingVertical: at(thermal ? 1 : 4)},
     rowValue: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
     // Words wrap beside their label. A figure moves to the next line whole.
-    rowWords: {flexBasis: '55%'},
+    rowWords: {flexBasis: '45%'},
     entry: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -60,6 +60,7 @@ function stylesFor(ink: Ink, scale: number, thermal: boolean) {
     lineAbove: {...rule, borderTopWidth: 1},
     card: {paddingVertical: at(8)},
     grid: {flexDirection: 'row', flexWrap: 'wrap', columnGap: at(12)},
+    wideBox: {flexBasis: '100%'},
     box: {flexBasis: '45%', flexGrow: 1, flexShrink: 1, paddingVertical: at(4)},
     paragraph: {paddingVertical: at(4)},
     signature: {borderTopWidth: at(1), borderColor: ink.text, marginTop: at(44), paddingTop: at(2)},

@@ -4,6 +4,7 @@ import {themedStyles} from '@/theme';
 import {Icon} from '../basics/Icon';
 import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
+import {useRoom} from '../layout/room';
 import {Inline} from '../layout/Stack';
 
 interface Props {
@@ -14,14 +15,19 @@ interface Props {
   onGoTo?(step: number): void;
 }
 
+const ROOM_FOR_NAME = 96;
+
 export function StepBar({steps, current, onGoTo}: Props) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const allNamed = useRoom() / steps.length >= ROOM_FOR_NAME;
   return (
     <Inline gap="xs" align="stretch">
       {steps.map((label, index) => {
         const reached = index <= current;
-        const look = [styles.step, reached && styles.reachedStep];
+        const named = allNamed || index === current;
+        const look = [styles.step, named && styles.named, reached && styles.reachedStep];
+        const spoken = t('common.step', {number: index + 1, total: steps.length, label});
         const content = (
           <>
             <View style={[styles.number, reached && styles.reachedNumber]}>
@@ -37,26 +43,24 @@ export function StepBar({steps, current, onGoTo}: Props) {
                 </Text>
               )}
             </View>
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={reached ? 'text' : 'muted'}
-              maxFontSizeMultiplier={1.3}
-              style={styles.label}>
-              {label}
-            </Text>
+            {named && (
+              <Text
+                variant="caption"
+                weight="semibold"
+                color={reached ? 'text' : 'muted'}
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}>
+                {label}
+              </Text>
+            )}
           </>
         );
         return onGoTo && index < current ? (
-          <Tap
-            key={label}
-            aria-label={t('common.step', {number: index + 1, total: steps.length, label})}
-            onPress={() => onGoTo(index)}
-            style={look}>
+          <Tap key={label} aria-label={spoken} onPress={() => onGoTo(index)} style={look}>
             {content}
           </Tap>
         ) : (
-          <View key={label} accessible style={look}>
+          <View key={label} accessible role="group" aria-label={named ? undefined : spoken} style={look}>
             {content}
           </View>
         );
@@ -67,7 +71,7 @@ export function StepBar({steps, current, onGoTo}: Props) {
 
 const useStyles = themedStyles(({colors, size, radius}) => ({
   step: {
-    flex: 1,
+    minWidth: size.target,
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
@@ -75,6 +79,7 @@ const useStyles = themedStyles(({colors, size, radius}) => ({
     borderTopWidth: 3,
     borderColor: colors.border,
   },
+  named: {flex: 1},
   reachedStep: {borderColor: colors.accent},
   number: {
     width: 22,

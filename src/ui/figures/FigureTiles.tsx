@@ -14,7 +14,7 @@ export interface Figure extends Line {
 
 export function FigureTiles({figures}: {figures: Optional<Figure>[]}) {
   const mostLetters = useRoom() / 25;
-  const variant = present(figures).some(({value}) => value.length > 10) ? 'large' : 'figure';
+  const variant = present(figures).some(({value}) => value.length > mostLetters * 0.7) ? 'large' : 'figure';
   return (
     <Inline wrap gap="md" align="stretch">
       {present(figures).map(({label, value, note, color, onPress}) => (

@@ -98,6 +98,6 @@ const useStyles = themedStyles(({colors, space, size, radius, dark}) => ({
   },
   figure: {flexGrow: 1, minHeight: size.target, justifyContent: 'center'},
   mainLabel: {marginRight: space.xxl},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs},
   eye: {position: 'absolute', top: 2, right: space.xs},
 }));

@@ -70,6 +70,7 @@ export const useBoxStyles = themedStyles(({colors, radius, size, space, fonts}) 
   },
   multiline: {minHeight: 76, paddingVertical: space.md, textAlignVertical: 'top'},
   large: {minHeight: 60, fontFamily: fonts.bold, fontSize: 24},
+  long: {fontSize: 18},
   opener: {
     flex: 1,
     minHeight: size.target,

@@ -6,6 +6,7 @@ import {Icon, type IconName} from '../basics/Icon';
 import {IconButton} from '../basics/IconButton';
 import {Text} from '../basics/Text';
 import {TypingIn} from '../layout/PageScroll';
+import {useRoom} from '../layout/room';
 import {Labelled, useBoxStyles, type LabelProps} from './Labelled';
 
 interface InputProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
@@ -37,6 +38,7 @@ export function BareBox({
   const {colors, dark, space} = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useRef<View>(null);
+  const tooLongForLarge = input.value.length > useRoom() / 19;
   const setTypingIn = useContext(TypingIn);
   useEffect(() => {
     if (focused && setTypingIn) {
@@ -69,7 +71,12 @@ export function BareBox({
           setFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, input.multiline && styles.multiline, large && styles.large]}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          large && styles.large,
+          large && tooLongForLarge && styles.long,
+        ]}
         {...input}
       />
       {suffix ? (

@@ -15,6 +15,7 @@ const asPattern = (text: string) => text.replace(/[.+?^$()|[\]\\]/g, '\\$&').rep
 /** Moves through the app as a person would, in the language whose `words` are given. */
 export function tourOn(page: Page, words: object = en) {
   const translated = new Map(sentences(words));
+  const menu = page.getByRole('navigation');
   const front = page.locator('[role="dialog"], body').last();
 
   function named(english: string) {
@@ -35,6 +36,7 @@ export function tourOn(page: Page, words: object = en) {
       const box = front.getByLabel(named(move[0])).and(page.locator('input:visible, textarea:visible'));
       await box.first().fill(move[1]);
     }
+    await (move === 'Open menu' ? expect(menu).toBeInViewport({ratio: 0.99}) : expect(menu).toBeHidden());
     await loaded();
   }
 
@@ -43,6 +45,17 @@ export function tourOn(page: Page, words: object = en) {
       await page.getByRole('button', {name}).click({timeout: 90_000});
       await make(['PIN', pin]);
       await page.getByRole('button', {name: named('Open menu')}).waitFor();
+    },
+    async goHome() {
+      while ((await page.title()) !== 'Home' || (await menu.isVisible())) {
+        if (await page.getByRole('dialog').isVisible()) {
+          await make('Close');
+        } else if (await menu.isVisible()) {
+          await make('Home');
+        } else {
+          await make((await page.getByRole('button', {name: named('Open menu')}).isVisible()) ? 'Open menu' : 'Back');
+        }
+      }
     },
     /** In a browser, React Navigation makes the route's name the page's title. */
     async reach([route, ...moves]: Stop) {

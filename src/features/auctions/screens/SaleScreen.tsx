@@ -11,7 +11,7 @@ import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {ItemRow, loanCaption, PacketTiles, WithLoan, type LoanView} from '@/parts/loan';
 import {methodOptions} from '@/parts/shopChoices';
 import {useAction, useCounter} from '@/session/hooks';
-import {Breakdown, Card, FormAmount, FormChoice, FormText, Page, RowGroup, Section} from '@/ui';
+import {Breakdown, Card, FormAmount, FormPicker, FormText, Page, RowGroup, Section} from '@/ui';
 import {sellGoods} from '../actions';
 
 const saleForm = z.object({
@@ -70,7 +70,7 @@ function SaleForm({loan}: {loan: LoanView}) {
           />
         </Card>
       )}
-      <FormChoice control={control} name="method" label={t('loans.tender.method')} options={methodOptions(t)} />
+      <FormPicker control={control} name="method" label={t('loans.tender.method')} options={methodOptions(t)} />
       <FormText control={control} name="buyer" optional autoCapitalize="words" label={t('paper.buyer')} />
       <Section title={t('loans.items.title')}>
         <PacketTiles {...summary} />

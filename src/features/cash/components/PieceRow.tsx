@@ -24,7 +24,7 @@ export function PieceRow({control, index, value, count, onNext}: Props) {
   return (
     <View>
       <Inline>
-        <Text variant="large" weight="semibold" align="right" tabular style={styles.piece}>
+        <Text variant="large" weight="semibold" align="right" tabular maxFontSizeMultiplier={1.3} style={styles.piece}>
           {`${piece} ×`}
         </Text>
         <View style={styles.count}>
@@ -53,4 +53,4 @@ export function PieceRow({control, index, value, count, onNext}: Props) {
   );
 }
 
-const styles = StyleSheet.create({piece: {flex: 3}, count: {flex: 4}, sum: {flex: 5}});
+const styles = StyleSheet.create({piece: {flex: 4}, count: {flex: 3.4}, sum: {flex: 6}});

@@ -26,7 +26,7 @@ export function ProfileCard({customer: {fields}, totals}: CustomerProfile) {
           <Avatar name={fields.name} size={64} />
         )}
         <Stack grow gap="xs">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={fields.name.length > 40 ? 'label' : 'title'}>
             {fields.name}
           </Text>
           {fields.createdOn && (

@@ -13,7 +13,7 @@ import {DrawerWarning} from '@/parts/cash';
 import {loanCaption, LoanWarnings, WithLoan, type LoanView} from '@/parts/loan';
 import {methodOptions} from '@/parts/shopChoices';
 import {useAction, useCounter} from '@/session/hooks';
-import {Breakdown, Card, FormAmount, FormChoice, FormSwitch, Notice, present, RowGroup, SheetPage} from '@/ui';
+import {Breakdown, Card, FormAmount, FormPicker, FormSwitch, Notice, present, RowGroup, SheetPage} from '@/ui';
 import {topUpLoan} from '../actions';
 
 const topUpForm = z.object({amount: amountInput(), method: field.method, netInterest: z.boolean()});
@@ -86,7 +86,7 @@ function TopUpForm({loan}: {loan: LoanView}) {
           />
         </Card>
       )}
-      <FormChoice control={control} name="method" label={t('loans.tender.method')} options={methodOptions(t)} />
+      <FormPicker control={control} name="method" label={t('loans.tender.method')} options={methodOptions(t)} />
       {warnings.length > 0 && <Notice tone="warning" message={warnings.join('\n')} />}
       <DrawerWarning branchId={summary.branchId} day={day} leaving={inCash} />
     </SheetPage>

@@ -19,8 +19,8 @@ export function DueRow({loan}: {loan: LoanSummary}) {
   return (
     <>
       <LoanRow loan={loan} onPress={() => routes.navigate('Loan', {loanId})} />
-      <Inline gap="xs" style={styles.foot}>
-        <Stack grow gap="xs">
+      <Inline wrap gap="xs" justify="flex-end" style={styles.foot}>
+        <Stack gap="xs" style={styles.figures}>
           {!loan.needsUpdate && (
             <Text variant="label" tabular>
               {t('home.due.interest', {amount: billFor(state, today).total})}
@@ -32,23 +32,28 @@ export function DueRow({loan}: {loan: LoanSummary}) {
             </Text>
           )}
         </Stack>
-        {customerPhone !== '' && <IconButton icon="phone-outline" label={t('home.due.call', {name})} onPress={call} />}
-        <IconButton
-          icon="message-text-outline"
-          label={t('home.due.remind', {name})}
-          onPress={() => routes.navigate('Remind', {loanId})}
-        />
-        <IconButton
-          icon="cash-plus"
-          variant="tonal"
-          label={t('home.due.take', {name})}
-          onPress={() => routes.navigate('TakePayment', {loanId})}
-        />
+        <Inline gap="xs">
+          {customerPhone !== '' && (
+            <IconButton icon="phone-outline" label={t('home.due.call', {name})} onPress={call} />
+          )}
+          <IconButton
+            icon="message-text-outline"
+            label={t('home.due.remind', {name})}
+            onPress={() => routes.navigate('Remind', {loanId})}
+          />
+          <IconButton
+            icon="cash-plus"
+            variant="tonal"
+            label={t('home.due.take', {name})}
+            onPress={() => routes.navigate('TakePayment', {loanId})}
+          />
+        </Inline>
       </Inline>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  figures: {flexGrow: 1},
   foot: {marginTop: -space.sm, paddingLeft: space.lg, paddingRight: space.md, paddingBottom: space.sm},
 });

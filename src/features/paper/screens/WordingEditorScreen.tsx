@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {addDays, type Day} from '@core/dates';
 import type {Stationery} from '@/documents';
 import {fillWording, standardWording, WORDING_BLANKS, wordingKey, wordingOf, type Blank} from '@/documents/wording';
@@ -73,7 +74,7 @@ export function WordingEditorScreen({route}: ScreenProps<'WordingEditor'>) {
         }}
       />
       <Section title={t('paper.wording.insert')}>
-        <Inline wrap gap="xs">
+        <Inline wrap style={styles.blanks}>
           {WORDING_BLANKS[kind].map(blank => (
             <Chip key={blank} icon="plus" label={t(`paper.blank.${blank}`)} onPress={() => insert(blank)} />
           ))}
@@ -87,3 +88,5 @@ export function WordingEditorScreen({route}: ScreenProps<'WordingEditor'>) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({blanks: {rowGap: 0}});

@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDocumentOutput, useStationery, type Outlet} from '@/parts/paper';
 import {useCounter, useStoreQuery} from '@/session/hooks';
-import {Empty, Loaded, Page, Segments} from '@/ui';
+import {Empty, Loaded, Page, Segments, Stack} from '@/ui';
 import {BookList} from '../components/BookList';
 import {BranchChips, RangeFields} from '../components/ScopeFields';
 import {SummaryView} from '../components/SummaryView';
@@ -34,8 +34,10 @@ function SummaryPage({top, choice}: {top: ReactNode; choice: ScopeChoice}) {
       ]}
       action={{label: t('reports.pdf'), icon: 'tray-arrow-down', ...outlet('pdf')}}
       secondAction={{label: t('reports.excel'), icon: 'table-large', ...outlet('excel')}}>
-      <BranchChips {...choice} />
-      <RangeFields {...choice} />
+      <Stack gap="xs">
+        <BranchChips {...choice} />
+        <RangeFields {...choice} />
+      </Stack>
       <Loaded query={report}>{summary => <SummaryView summary={summary} />}</Loaded>
       {overlay}
     </Page>

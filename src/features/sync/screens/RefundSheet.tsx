@@ -6,7 +6,7 @@ import type {ScreenProps} from '@/navigation/routes';
 import {loanCaption, WithLoan} from '@/parts/loan';
 import {methodOptions} from '@/parts/shopChoices';
 import {useAction} from '@/session/hooks';
-import {BigFigure, Card, ChoiceBox, Notice, SheetPage, Text, toast} from '@/ui';
+import {BigFigure, Card, Notice, PickerBox, SheetPage, Text, toast} from '@/ui';
 import {refundCredit} from '../actions';
 
 export function RefundSheet({route, navigation}: ScreenProps<'Refund'>) {
@@ -40,7 +40,7 @@ export function RefundSheet({route, navigation}: ScreenProps<'Refund'>) {
                   </Text>
                   <BigFigure>{format.money(amount)}</BigFigure>
                 </Card>
-                <ChoiceBox
+                <PickerBox
                   label={t('sync.refund.method')}
                   options={methodOptions(t)}
                   value={method}
