@@ -10,6 +10,11 @@ body,
   flex-direction: column;
 }
 
+/* Chromium scrolls a hidden overflow to a field focused in a sliding sheet, and then leaves its ground unpainted. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* A phone draws no scroll bars beside its content, and no ring inside a text field. */
 * {
   scrollbar-width: none;

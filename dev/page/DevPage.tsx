@@ -11,7 +11,8 @@ import {Phone} from './Phone';
 const SHOPS = {demo: 'Demo shop', empty: 'Empty business'};
 const BACKENDS = {
   server: 'Running on the real server and PostgreSQL.',
-  'stand-ins': 'Running on stand-ins, which forget everything when stopped. Set DATABASE_URL to run the real server.',
+  'stand-ins':
+    'Running on stand-ins, which forget everything when stopped. Pairing, the device list and deleting a business need the real server: set DATABASE_URL.',
 };
 
 /** A choice that is kept in the page's address, so that it survives a reload. */
