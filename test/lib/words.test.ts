@@ -2,7 +2,7 @@ import {translator} from '@/i18n';
 import {en} from '@/i18n/en';
 import {hi} from '@/i18n/hi';
 import {createFormat} from '@/lib/format';
-import {initialsOf} from '@/lib/initials';
+import {monogram} from '@/lib/monogram';
 
 const flatten = (words: object, path = ''): [string, string][] =>
   Object.entries(words).flatMap(([key, value]) =>
@@ -53,7 +53,7 @@ test.each([
   ['Ravi முருகன்', 'R'],
   ['محمد علي', 'م'],
   ['𠮷田 花子', '𠮷'],
-])('the initials of %s are %s', (name, initials) => expect(initialsOf(name)).toBe(initials));
+])('the initials of %s are %s', (name, initials) => expect(monogram(name)).toBe(initials));
 
 test('figures follow the shop and the language', () => {
   const indian = createFormat({currency: '₹', grouping: 'indian', language: 'en', timeZone: 'Asia/Kolkata'});

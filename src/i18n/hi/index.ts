@@ -1,6 +1,5 @@
 import activity from './activity.json';
 import alerts from './alerts.json';
-import attention from './attention.json';
 import auctions from './auctions.json';
 import auth from './auth.json';
 import books from './books.json';
@@ -31,7 +30,6 @@ import sync from './sync.json';
 export const hi = {
   activity,
   alerts,
-  attention,
   auctions,
   auth,
   books,

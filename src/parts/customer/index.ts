@@ -1,2 +1,3 @@
 export {CustomerRow} from './CustomerRow';
 export {customerCards, type CustomerCard} from './queries';
+export {useContact} from './useContact';

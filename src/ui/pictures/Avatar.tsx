@@ -1,6 +1,6 @@
 import {Image} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
-import {initialsOf} from '@/lib/initials';
+import {monogram} from '@/lib/monogram';
 import {themedStyles} from '@/theme';
 import {Text} from '../basics/Text';
 
@@ -12,7 +12,7 @@ export function Avatar({name, uri, size = 40}: {name: string; uri?: string | nul
         <Image source={{uri}} cachePolicy="none" accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : (
         <Text variant={size >= 56 ? 'figure' : 'body'} weight="semibold" color="accent" allowFontScaling={false}>
-          {initialsOf(name)}
+          {monogram(name)}
         </Text>
       )}
     </View>

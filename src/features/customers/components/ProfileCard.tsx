@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {internationalDigits, phoneKey} from '@core/phone';
+import {phoneKey} from '@core/phone';
 import {useFormat} from '@/lib/useFormat';
-import {useServices} from '@/lib/useServices';
+import {useContact} from '@/parts/customer';
 import {Photo} from '@/parts/photos';
 import {useCounter} from '@/session/hooks';
-import {Avatar, Card, Chip, Inline, Rule, Stack, Text, toast} from '@/ui';
+import {Avatar, Card, Chip, Inline, Rule, Stack, Text} from '@/ui';
 import type {CustomerProfile} from '../queries';
 
 const TOTALS = ['borrowed', 'repaid', 'interestPaid'] as const;
@@ -12,11 +12,9 @@ const TOTALS = ['borrowed', 'repaid', 'interestPaid'] as const;
 export function ProfileCard({customer: {fields}, totals}: CustomerProfile) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {otherApps} = useServices();
   const {settings, isOn} = useCounter();
   const phone = fields.phone || fields.contactPhone;
-  const dialled = phoneKey(phone, settings.country);
-  const noApp = () => toast.error(t('customers.noApp'));
+  const contact = useContact(phoneKey(phone, settings.country));
   return (
     <Card>
       <Inline gap="md">
@@ -38,17 +36,9 @@ export function ProfileCard({customer: {fields}, totals}: CustomerProfile) {
       </Inline>
       {phone !== '' && (
         <Inline wrap>
-          <Chip icon="phone-outline" label={t('customers.call')} onPress={() => otherApps.call(dialled).catch(noApp)} />
-          <Chip
-            icon="message-text-outline"
-            label={t('customers.sms')}
-            onPress={() => otherApps.sms(dialled, '').catch(noApp)}
-          />
-          <Chip
-            icon="whatsapp"
-            label={t('customers.whatsApp')}
-            onPress={() => otherApps.whatsApp(internationalDigits(phone, settings.country), '').catch(noApp)}
-          />
+          <Chip icon="phone-outline" label={t('customers.call')} onPress={contact.call} />
+          <Chip icon="message-text-outline" label={t('customers.sms')} onPress={() => contact.sms('')} />
+          <Chip icon="whatsapp" label={t('customers.whatsApp')} onPress={() => contact.whatsApp('')} />
         </Inline>
       )}
       <Rule />

@@ -1,21 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {billFor} from '@core/loans';
-import {useServices} from '@/lib/useServices';
 import {useRoutes} from '@/navigation/routes';
+import {useContact} from '@/parts/customer';
 import {LoanRow} from '@/parts/loan';
 import {useCounter} from '@/session/hooks';
 import type {LoanSummary} from '@/store';
 import {space} from '@/theme';
-import {IconButton, Inline, Stack, Text, toast} from '@/ui';
+import {IconButton, Inline, Stack, Text} from '@/ui';
 
 export function DueRow({loan}: {loan: LoanSummary}) {
   const {t} = useTranslation();
-  const {otherApps} = useServices();
   const {today} = useCounter();
   const routes = useRoutes();
   const {id: loanId, customerName: name, customerPhone, state} = loan;
-  const call = () => otherApps.call(customerPhone).catch(() => toast.error(t('home.noApp')));
+  const {call} = useContact(customerPhone);
   return (
     <>
       <LoanRow loan={loan} onPress={() => routes.navigate('Loan', {loanId})} />

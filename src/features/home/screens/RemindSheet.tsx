@@ -1,17 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {internationalDigits} from '@core/phone';
 import {customerMessage} from '@/documents';
 import {useLanguage} from '@/i18n/LanguageProvider';
-import {useServices} from '@/lib/useServices';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
+import {useContact} from '@/parts/customer';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
 import {findCustomer, loanSummary, type LoanSummary} from '@/store';
-import {Card, Inline, Loaded, Notice, SheetPage, Shortcut, Text, toast} from '@/ui';
+import {Card, Inline, Loaded, Notice, SheetPage, Shortcut, Text} from '@/ui';
 import {recordReminder, type SentReminder} from '../actions';
 
 function Message({loan}: {loan: LoanSummary}) {
   const {t} = useTranslation();
-  const {otherApps, sharing} = useServices();
   const {settings, today} = useCounter();
   const routes = useRoutes();
   const phoneLanguage = useLanguage().language;
@@ -20,12 +18,13 @@ function Message({loan}: {loan: LoanSummary}) {
   const kind = today > loan.dueDate ? 'overdue' : 'upcoming';
   const message = customerMessage(kind, {settings, loan, language, today});
   const phone = loan.customerPhone;
+  const contact = useContact(phone);
 
-  const send = (channel: SentReminder['channel'], opening: Promise<boolean | void>) =>
-    opening.then(
-      opened => opened !== false && record.run({loanId: loan.id, kind, channel}),
-      () => toast.error(t('home.noApp')),
-    );
+  async function send(channel: SentReminder['channel']) {
+    if (await contact[channel](message)) {
+      await record.run({loanId: loan.id, kind, channel});
+    }
+  }
 
   return (
     <>
@@ -34,24 +33,12 @@ function Message({loan}: {loan: LoanSummary}) {
       </Card>
       <Inline align="flex-start">
         {phone !== '' && (
-          <Shortcut
-            icon="message-text-outline"
-            label={t('home.remind.sms')}
-            onPress={() => send('sms', otherApps.sms(phone, message))}
-          />
+          <Shortcut icon="message-text-outline" label={t('home.remind.sms')} onPress={() => send('sms')} />
         )}
         {phone !== '' && (
-          <Shortcut
-            icon="whatsapp"
-            label={t('home.remind.whatsApp')}
-            onPress={() => send('whatsApp', otherApps.whatsApp(internationalDigits(phone, settings.country), message))}
-          />
+          <Shortcut icon="whatsapp" label={t('home.remind.whatsApp')} onPress={() => send('whatsApp')} />
         )}
-        <Shortcut
-          icon="share-variant-outline"
-          label={t('common.share')}
-          onPress={() => send('share', sharing.text(message))}
-        />
+        <Shortcut icon="share-variant-outline" label={t('common.share')} onPress={() => send('share')} />
       </Inline>
     </>
   );

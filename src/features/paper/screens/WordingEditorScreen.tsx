@@ -9,10 +9,11 @@ import {fillWording, standardWording, WORDING_BLANKS, wordingKey, wordingOf, typ
 import type {ScreenProps} from '@/navigation/routes';
 import {useStationery} from '@/parts/paper';
 import {languageOptions} from '@/parts/shopChoices';
+import {useKeptForm} from '@/parts/useKeptForm';
+import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter} from '@/session/hooks';
 import {Card, Chip, DraftNotice, FormText, Inline, Page, Section, Text} from '@/ui';
 import {saveWording, wordingForm} from '../actions';
-import {useSettingsDraft} from '../useSettingsDraft';
 
 function exampleBlanks({t, format, settings}: Stationery, loan: string, today: Day): Record<Blank, string> {
   return {
@@ -37,7 +38,8 @@ export function WordingEditorScreen({route}: ScreenProps<'WordingEditor'>) {
     resolver: zodResolver(wordingForm),
     defaultValues: {text: wordingOf(settings, kind, language)},
   });
-  const {draft, finish} = useSettingsDraft(form, `wording.${wordingKey(kind, language)}`);
+  const draft = useKeptForm(form, `wording.${wordingKey(kind, language)}`);
+  const finish = useSaved('common.saved', draft);
   const save = useAction(saveWording, {form, onDone: finish});
   const text = form.watch('text');
   const selection = useRef({start: Infinity, end: Infinity});

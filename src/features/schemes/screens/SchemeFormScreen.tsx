@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {HUNDREDTHS} from '@core/money';
 import {COUNTINGS, type ShopRecord} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
-import {type ScreenProps} from '@/navigation/routes';
+import type {ScreenProps} from '@/navigation/routes';
 import {useKeptForm} from '@/parts/useKeptForm';
 import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
