@@ -59,6 +59,8 @@ test("a corrected item and a moved packet stand in the loan's history, among its
     'Packet or place changed',
     'Lent ₹10,000.00',
   ]);
-  await expect(phone.text(/P7 · Bank locker\sWas: P7 · Top shelf\s2 Jan 2027 · Lakshmi Rao/)).toBeVisible();
+  await expect(
+    phone.text(/Packet P7 · Bank locker\sWas: Packet P7 · Top shelf\s2 Jan 2027 · Lakshmi Rao/),
+  ).toBeVisible();
   await expect(phone.text(/Gold rope chain\sWas: Gold chain/)).toBeVisible();
 });

@@ -42,7 +42,10 @@ export const goodsEdits = storeQuery(
 
 export function tellGoodsEdit(t: Translate, {before, after}: GoodsEdit) {
   const summed = ({type, fields}: Goods) =>
-    type === 'item' ? fields.description : dotted([fields.packetNo, fields.place]) || t('common.none');
+    type === 'item'
+      ? fields.description
+      : dotted([fields.packetNo && t('loans.history.packet', {number: fields.packetNo}), fields.place]) ||
+        t('common.none');
   const [from, to] = [before && summed(before), summed(after)];
   const newPhoto = after.type === 'item' && before?.type === 'item' && after.fields.photoKey !== before.fields.photoKey;
   return {
