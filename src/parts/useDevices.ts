@@ -1,6 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 import {useInFront} from '@/lib/useInFront';
+import {serverErrorText} from '@/session';
 import {useShop} from '@/session/hooks';
+import {ServerError} from '@/sync';
 
 const REFRESH_MS = 30_000;
 
@@ -18,3 +20,5 @@ export function useDevices(refreshMs = REFRESH_MS) {
     subscribed: useInFront(),
   });
 }
+
+export const devicesFailure = (error: unknown) => (error instanceof ServerError ? serverErrorText(error) : undefined);

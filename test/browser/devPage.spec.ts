@@ -110,7 +110,11 @@ test('without PostgreSQL, the whole counter works on the stand-ins, driven from 
   });
 
   await test.step('a route that the stand-ins lack names DATABASE_URL', async () => {
-    expect(await (await page.request.get(`${origin}/api/devices`)).text()).toContain('DATABASE_URL');
+    await Promise.all([page.waitForEvent('framenavigated'), controls.getByRole('button', {name: 'Restart'}).click()]);
+    await phone.unlock();
+    await phone.open('Settings');
+    await phone.row('Devices').click();
+    await expect(phone.text(/Set DATABASE_URL/)).toBeVisible();
   });
 
   await test.step('the next run starts with clean phones', async () => {

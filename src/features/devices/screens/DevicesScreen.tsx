@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/navigation/routes';
 import {useDeviceNames} from '@/parts/useDeviceNames';
-import {useDevices} from '@/parts/useDevices';
+import {devicesFailure, useDevices} from '@/parts/useDevices';
 import {useAction} from '@/session/hooks';
 import {Confirmation, Loaded, Notice, Page, RowGroup, Section, Text, toast} from '@/ui';
 import {revokeDevice} from '../actions';
@@ -26,7 +26,7 @@ export function DevicesScreen({navigation}: ScreenProps<'Devices'>) {
     <Page
       title={t('devices.title')}
       action={{label: t('devices.pair.title'), icon: 'qrcode', onPress: () => navigation.navigate('PairDevice')}}>
-      <Loaded query={list} failure={t('session.server.unreachable')}>
+      <Loaded query={list} failure={devicesFailure(list.error)}>
         {devices => (
           <>
             {list.isError && (

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
-import {useDevices} from '@/parts/useDevices';
+import {devicesFailure, useDevices} from '@/parts/useDevices';
 import {useCounter, useShop} from '@/session/hooks';
 import {Loaded, Pill, Row, RowGroup, Section} from '@/ui';
 
@@ -11,13 +11,13 @@ export function DeviceTimes() {
   const format = useFormat();
   const {identity, clock} = useShop();
   const {branches} = useCounter();
-  const {data, isError, refetch} = useDevices();
+  const {data, error, isError, refetch} = useDevices();
   const others = data?.filter(device => device.revokedAt === null && device.id !== identity.deviceId);
   return (
     <Section title={t('sync.devices.title')}>
       <Loaded
         query={{data: others, isError: isError && !others, refetch}}
-        failure={t('session.server.unreachable')}
+        failure={devicesFailure(error)}
         empty={{icon: 'cellphone', title: t('sync.devices.none')}}>
         {devices => (
           <RowGroup>
