@@ -53,7 +53,7 @@ test('a new PIN, and then a deactivation, reach the counter phone', async ({shop
   await phone.open('Staff');
   await phone.row(clerk.name).click();
   await expect(phone.text('₹7,500.00')).toBeVisible();
-  await expect(phone.text(/^1 Jan 2027, 10:0\d AM$/)).toBeVisible();
+  await expect(phone.text(/^1 Jan 2027, 10:0\d\sAM$/)).toBeVisible();
   await phone.airplaneMode(true);
   await phone.tap('Reset PIN');
   await phone.field('New PIN').fill('8642');
