@@ -16,9 +16,10 @@ const HEADINGS = {
   relativeName:
     'relative|relative name|relatives name|father name|fathers name|husband name|husbands name|father husband name|fathers husbands name|father or husband|father|guardian|so|wo|so wo|so wo do|so do wo|co|पिता नाम|पति नाम|पिता पति नाम|पिता या पति|पिता',
   address: 'address|customer address|addr|residence|पता',
-  place: 'village or area|village|town|city|area|place|locality|गाँव या इलाका|गाँव|गांव|शहर|मोहल्ला',
+  place: 'village or area|village|town|city|area|place|locality|गाँव या इलाका|गाँव|गांव|शहर|मोहल्ला|गाँव या मोहल्ला',
   idType: 'id type|id proof type|proof type|id proof|पहचान पत्र प्रकार|पहचान पत्र',
-  idNumber: 'id no|id proof no|proof no|aadhaar no|aadhar no|aadhaar|aadhar|pan no|pan|पहचान पत्र no|आधार no|आधार',
+  idNumber:
+    'id no|id proof no|proof no|aadhaar no|aadhar no|aadhaar|aadhar|pan no|pan|पहचान पत्र no|आधार no|आधार|पहचान no',
   description:
     'item|items|item description|item name|item details|description|description of articles|particulars|article|articles|ornament|ornaments|jewel|jewels|jewellery|goods|pledged item|pledged items|collateral|details|सामान|वस्तु|विवरण|सामान विवरण|गहना|गहने|जेवर|आभूषण',
   category: 'category|item category|item type|श्रेणी',
@@ -27,7 +28,8 @@ const HEADINGS = {
   netWeight: 'net weight|n weight|शुद्ध वजन',
   stoneWeight: 'stone weight|less weight|नग वजन',
   purity: 'purity|karat|carat|kt|touch|fineness|शुद्धता|कैरेट|टंच',
-  value: 'appraised value|item value|estimated value|market value|valuation|appraisal|value|आँकी कीमत|कीमत|मूल्य',
+  value:
+    'appraised value|item value|estimated value|market value|valuation|appraisal|value|आँकी कीमत|कीमत|मूल्य|आँकी गई कीमत',
   brand: 'brand|make|ब्रांड',
   model: 'model|मॉडल',
   serial: 'serial or imei|imei|imei no|item serial|सीरियल या imei',
@@ -49,7 +51,7 @@ const HEADINGS = {
   splitMode: 'interest split|split|ब्याज बँटवारा',
   counting: 'interest counting|counting|ब्याज गिनती',
   blockDays: 'block days|खंड दिन',
-  minimumDays: 'minimum days|min days|न्यूनतम दिन',
+  minimumDays: 'minimum days|min days|न्यूनतम दिन|कम से कम दिन',
   firstMonthInAdvance: 'first month in advance|पहला महीना अग्रिम',
   rateSteps: 'rate steps|दर चरण',
   roundDownTo: 'round down to|राउंड डाउन',
