@@ -15,7 +15,8 @@ const configFile = join(__dirname, '../vite.config.mts');
 
 export async function buildPages() {
   const {build} = await import('vite');
-  await build({configFile});
+  // Its warnings are all about libraries' "use client" lines and the like, and run to hundreds of lines.
+  await build({configFile, logLevel: 'error'});
 }
 
 /** Serves the dev page and the phone's page, to this machine alone. */
