@@ -1,7 +1,7 @@
 // What must hold once all is quiet.
 import {isDeepStrictEqual} from 'node:util';
-import {sql} from 'kysely';
 import {groupBy, rebuildDerived, toChange} from '@/store';
+import {DERIVED, derivedRows} from '../support/derived';
 import {tallyCash} from './tally';
 
 const keyOf = version => version.id + version.actionId;
@@ -86,19 +86,6 @@ async function* holdsWhatItMaySee(phone, versions) {
   yield* [...held.values()].map(
     version => `${phone.name} holds ${summaryOf(version)}, which the server does not give it`,
   );
-}
-
-const DERIVED = ['loans', 'movements', 'dayTotals', 'dueSpells', 'customers', 'numbers'];
-
-async function derivedRows(db) {
-  const tables = {};
-  for (const table of DERIVED) {
-    const {rows} = await sql`select * from ${sql.table(table)}`.execute(db);
-    // A day whose entries have all moved away keeps a row of zeros.
-    const telling = rows.filter(row => table !== 'dayTotals' || Object.values(row).some(value => Math.abs(value) > 0));
-    tables[table] = telling.map(row => `${row.branchId ?? ''}|${Object.values(row).join('|')}`).sort();
-  }
-  return tables;
 }
 
 function* sameBalances(phone, own, fresh) {
