@@ -1,7 +1,10 @@
 import type {Clock} from '@/services';
 
+// Unlike a browser's, React Native's count begins when the phone is switched on.
+const startedAt = performance.now();
+
 export const clock: Clock = {
   now: () => Date.now(),
-  elapsed: () => performance.now(),
+  elapsed: () => performance.now() - startedAt,
   timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
 };
