@@ -2,7 +2,13 @@ import {Camera} from 'expo-camera';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import type {Photos} from '@/services';
 import {encodeJpeg} from './jpeg';
-import {pathOf, removeIfPresent} from './scratch';
+import {pathOf, removeIfPresent, sweep} from './scratch';
+
+async function removeCopies(uri: string): Promise<void> {
+  await removeIfPresent(pathOf(uri));
+  // On Android the picker also copies a gallery photo at full size, and does not say where.
+  await sweep(/^rn_image_picker/);
+}
 
 export const photos: Photos = {
   async pick({source, maxSide, quality}) {
@@ -26,7 +32,7 @@ export const photos: Photos = {
       return {status: errorCode === 'permission' ? 'denied' : 'unavailable'};
     }
     // The picker leaves a PNG a PNG, whatever the quality, and a screenshot of an ID would run to megabytes.
-    const bytes = await encodeJpeg(uri, quality).finally(() => removeIfPresent(pathOf(uri)));
+    const bytes = await encodeJpeg(uri, quality).finally(() => removeCopies(uri));
     return {status: 'picked', mimeType: 'image/jpeg', bytes};
   },
 };

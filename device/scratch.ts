@@ -22,13 +22,15 @@ export interface ScratchFile {
 /** Our own folder, and what the pickers, the JPEG encoder and the PDF renderer write. */
 const LEFTOVER = /^(outgoing|DocumentPicker|ImageManipulator)$|^rn_image_picker|-Inbox$|\.(pdf|jpg|png|gif)$/;
 
-async function sweep(folder: string): Promise<void> {
-  const leftovers = (await readDir(folder)).filter(entry => LEFTOVER.test(entry.name));
+export async function sweep(names: RegExp, folder = CachesDirectoryPath): Promise<void> {
+  const leftovers = (await readDir(folder)).filter(entry => names.test(entry.name));
   await Promise.allSettled(leftovers.map(entry => unlink(entry.path)));
 }
 
 // An app that was killed had no chance to tidy up, so each start does it. On Android the two folders are one.
-const swept = Promise.allSettled([...new Set([CachesDirectoryPath, TemporaryDirectoryPath])].map(sweep));
+const swept = Promise.allSettled(
+  [...new Set([CachesDirectoryPath, TemporaryDirectoryPath])].map(folder => sweep(LEFTOVER, folder)),
+);
 
 let filesMade = 0;
 

@@ -6,6 +6,7 @@ import type {PrinterTrouble, ThermalPrinters} from '@/services';
 import {inTime, piecesOf} from './pacing';
 
 const ANDROID_12 = 31;
+const PIECE_BYTES = 1024;
 const BETWEEN_PIECES_MS = 20;
 // A write returns once Android has queued the bytes, and closing the socket discards that queue.
 const DRAIN_MS = 2000;
@@ -36,7 +37,7 @@ export const classicPrinters: ThermalPrinters = {
     }
     try {
       await inTime(Bluetooth.connectToDevice(address));
-      for (const piece of piecesOf(bytes)) {
+      for (const piece of piecesOf(bytes, PIECE_BYTES)) {
         await inTime(Bluetooth.writeToDevice(address, fromByteArray(piece), 'base64'));
         await pause(BETWEEN_PIECES_MS);
       }

@@ -63,7 +63,8 @@ export const lowEnergyPrinters: ThermalPrinters = {
       }
       // This is the size of one packet. The limit for acknowledged writes is larger, but few printers honour it.
       const packetBytes = await Ble.getMaximumWriteValueLengthForWithoutResponse(address);
-      for (const piece of piecesOf(bytes)) {
+      // The library could split the bytes itself, but it then writes each packet to the system's log.
+      for (const piece of piecesOf(bytes, packetBytes)) {
         await inTime(Ble.write(address, inlet.service, inlet.characteristic, Array.from(piece), packetBytes));
       }
       return {status: 'sent'};

@@ -1,10 +1,9 @@
-const PIECE_BYTES = 1024;
 const PATIENCE_MS = 15_000;
 
 /** A cheap printer holds a few kilobytes, and a receipt drawn as an image is far larger. */
-export function* piecesOf(bytes: Uint8Array): Generator<Uint8Array> {
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    yield bytes.subarray(start, start + PIECE_BYTES);
+export function* piecesOf(bytes: Uint8Array, size: number): Generator<Uint8Array> {
+  for (let start = 0; start < bytes.length; start += size) {
+    yield bytes.subarray(start, start + size);
   }
 }
 
