@@ -67,9 +67,12 @@ export const sentChange = z.object({
   actionId: field.id,
   staffId: field.id,
   approvedBy: field.id.nullish(),
+  /** On the settings: the `actionId` of the version that was edited. */
+  basedOn: field.id.nullish(),
   deleted: z.boolean().optional(),
 });
 const storedChange = sentChange.extend({
+  basedOn: field.id.optional(),
   approvedBy: field.id.optional(),
   deviceId: z.string().optional(),
   flags: z.array(z.enum(FLAGS)).optional(),

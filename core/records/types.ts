@@ -56,6 +56,8 @@ export const FLAGS = [
   'deactivated',
   'permissionWithdrawn',
   'overLimit',
+  'overValue',
+  'loanClosed',
   'onHold',
   'afterClose',
   'dayPassed',
@@ -72,6 +74,8 @@ export interface Provenance {
   actionId: string;
   staffId: string;
   approvedBy?: string;
+  /** On an edit of the settings, on its way to the server: the action that wrote the version which it edits. */
+  basedOn?: string;
   deleted?: boolean;
   /** The server vouches for these two. */
   deviceId?: string;

@@ -7,6 +7,7 @@ import {circumstancesOf} from './flags';
 import {branchDay, holdersOf, type Hearing} from './hearing';
 import {importedBorrower} from './imports';
 import {numberer} from './numbering';
+import {writeSettings} from './settings';
 import {isFromTheFuture, timeOf, wins} from './time';
 import type {Writer} from './writer';
 
@@ -35,6 +36,17 @@ const wasAltered = (sent: KnownChange, stored: KnownChange) =>
   stored.flags !== undefined ||
   stored.updatedAt !== sent.updatedAt ||
   Object.keys(stored.fields).some(name => stored.fields[name] !== sent.fields[name]);
+
+function writeVersion(hearing: Hearing, writer: Writer, change: KnownChange, isWinner: boolean): KnownChange {
+  switch (change.type) {
+    case 'customer':
+      return writeCustomer(hearing, writer, change as ShopRecord<'customer'>, isWinner);
+    case 'business':
+      return writeSettings(writer, change as ShopRecord<'business'>, isWinner);
+    default:
+      return writer.write(change, isWinner);
+  }
+}
 
 // A record is written after those that it names.
 const FIRST = ['business', 'branch', 'staff', 'customer', 'loan', 'item'];
@@ -66,10 +78,7 @@ export function accept(hearing: Hearing, rightsFlags: Flag[], writer: Writer): b
       flags: flags.length > 0 ? flags : undefined,
     };
     reviveCustomer(writer, change.type === 'loan' ? textOf(change, 'customerId') : importedBorrower(shelf, change));
-    const stored =
-      change.type === 'customer'
-        ? writeCustomer(hearing, writer, change as ShopRecord<'customer'>, isWinner)
-        : writer.write(change, isWinner);
+    const stored = writeVersion(hearing, writer, change, isWinner);
     if (ruleOf(sent.type).numbered || wasAltered(sent, stored)) {
       writer.report(stored);
     }

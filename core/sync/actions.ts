@@ -81,7 +81,7 @@ function readChange(sent: unknown): KnownChange {
   if (!parsed.success) {
     throw malformed(parsed.error);
   }
-  const {type, id, fields, updatedAt, actionId, staffId, approvedBy, deleted = false} = parsed.data;
+  const {type, id, fields, updatedAt, actionId, staffId, approvedBy, basedOn, deleted = false} = parsed.data;
   refuseUnless(isRecordType(type), 'newerType');
   // These two count only when a device sends back what a restored server has lost.
   const {deviceId, flags} = sent as Json;
@@ -93,6 +93,7 @@ function readChange(sent: unknown): KnownChange {
     actionId,
     staffId,
     approvedBy: approvedBy ?? undefined,
+    basedOn: (type === 'business' && basedOn) || undefined,
     deleted: deleted || undefined,
     deviceId: deviceId ? field.id.safeParse(deviceId).data : undefined,
     flags: Array.isArray(flags) ? FLAGS.filter(flag => flags.includes(flag)) : undefined,

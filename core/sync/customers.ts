@@ -1,25 +1,12 @@
 // Customers belong to the whole business, so offline phones can register one twice, or delete one who has a loan.
-import type {Fields, ShopRecord} from '../records';
+import type {ShopRecord} from '../records';
 import type {Hearing} from './hearing';
 import {idProofToKeep} from './idProofs';
 import {isWithdrawn} from './imports';
 import {lookups, type Shelf} from './shelf';
-import type {Writer} from './writer';
+import {amended, type Writer} from './writer';
 
 type Customer = ShopRecord<'customer'>;
-
-/** The server's own next version of a customer. It is only just newer, so that any real later edit still wins. */
-function amended(customer: Customer, fields: Partial<Fields<'customer'>>): Customer {
-  const at = Date.parse(customer.updatedAt) + 1;
-  return {
-    ...customer,
-    fields: {...customer.fields, ...fields},
-    updatedAt: new Date(at).toISOString(),
-    actionId: customer.actionId.slice(0, 24) + Math.abs(at).toString(16).padStart(12, '0'),
-    deleted: undefined,
-    flags: undefined,
-  };
-}
 
 function hasLoans(shelf: Shelf, id: string): boolean {
   return shelf

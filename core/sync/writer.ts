@@ -3,6 +3,19 @@ import type {Shelf, Version} from './shelf';
 
 const keyOf = ({id, actionId}: KnownChange) => `${id}:${actionId}`;
 
+/** The server's own next version of a record. It is only just newer, so that any real later edit still wins. */
+export function amended<One extends KnownChange>(record: One, fields: Partial<One['fields']>): One {
+  const at = Date.parse(record.updatedAt) + 1;
+  return {
+    ...record,
+    fields: {...record.fields, ...fields},
+    updatedAt: new Date(at).toISOString(),
+    actionId: record.actionId.slice(0, 24) + Math.abs(at).toString(16).padStart(12, '0'),
+    deleted: undefined,
+    flags: undefined,
+  };
+}
+
 /** Collects what a push writes, and what its reply must tell the device. */
 export function createWriter(shelf: Shelf) {
   const written = new Map<string, Version>();

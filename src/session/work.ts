@@ -112,7 +112,7 @@ export class Work {
     if (!business) {
       throw new Error('The settings have not been downloaded');
     }
-    return this.edit(business, changed);
+    return Object.assign(this.edit(business, changed), {basedOn: business.actionId});
   }
 
   remove(record: ShopRecord<'customer' | 'ledgerEntry'>) {
