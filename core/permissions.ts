@@ -11,7 +11,7 @@ export function may(person: Person, permission: Permission) {
   return person.active && (person.role === 'owner' || (isGrantable(permission) && person.permissions[permission]));
 }
 
-function mayLend(person: Person, amount: number) {
+export function mayLend(person: Person, amount: number) {
   return person.active && (person.role === 'owner' || person.lendingLimit === null || amount <= person.lendingLimit);
 }
 

@@ -8,4 +8,5 @@ export * from './replay';
 export * from './shares';
 export {DEFAULT_SCHEME, oldLoanPayoutDate, payoutOf, type LoanTerms, type Payout} from './terms';
 export type * from './types';
+export {eventsInForce} from './voids';
 export * from './working';

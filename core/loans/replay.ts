@@ -10,6 +10,7 @@ import {followDueDate} from './dueSpells';
 import {interestDueOn} from './interest';
 import {applyPayment, applyRenewal, applyTopUp, applyWaiver} from './lending';
 import {inReplayOrder, type Dated} from './order';
+import {heldValue} from './shares';
 import {stateAtStart} from './terms';
 import type {DueSpell, LoanHistory, LoanReplay, LoanStep} from './types';
 import {reversal, voidsInForce} from './voids';
@@ -102,9 +103,17 @@ function twinBook(loan: ShopRecord<'loan'>, timeline: Dated[], steps: Steps): Bo
   return book;
 }
 
+function flagIfUncovered(book: Book, items: LoanHistory['items'], steps: LoanStep[]) {
+  const topUp = steps.filter(({event, voidedBy}) => event.type === 'topUp' && voidedBy === null).at(-1);
+  const excess = topUp ? book.state.principal - heldValue({items}, book.state) : 0;
+  if (topUp && excess > 0) {
+    flag(book, 'uncovered', topUp.event.id, excess);
+  }
+}
+
 /** With `upTo`, the loan as it stood at the end of that day: later events, voids among them, have not happened. */
 export function replayLoan(
-  {loan, events}: Pick<LoanHistory, 'loan' | 'events'> & Partial<LoanHistory>,
+  {loan, events, items}: Pick<LoanHistory, 'loan' | 'events'> & Partial<LoanHistory>,
   upTo?: Day,
 ): LoanReplay {
   let book = openBook(loan, upTo);
@@ -140,5 +149,9 @@ export function replayLoan(
       flag(book, 'overpaid', recordId, amount);
     }
   }
-  return {state, steps: [...steps.values()], movements, charges, dueSpells};
+  const taken = [...steps.values()];
+  if (items) {
+    flagIfUncovered(book, items, taken);
+  }
+  return {state, steps: taken, movements, charges, dueSpells};
 }

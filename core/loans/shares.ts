@@ -34,9 +34,12 @@ export function itemShares(pledge: Pledge, state: LoanState, day: Day): ItemShar
   return held.map((item, index) => ({item, principal: principal[index] ?? 0, interest: interest[index] ?? 0}));
 }
 
+export const heldValue = (pledge: Pick<Pledge, 'items'>, state: LoanState): Money =>
+  sum(valuesOf(itemsHeld(pledge, state)));
+
 /** How much more the held items would cover. */
 export const topUpRoom = (pledge: Pick<Pledge, 'items'>, state: LoanState): Money =>
-  Math.max(0, sum(valuesOf(itemsHeld(pledge, state))) - state.principal);
+  Math.max(0, heldValue(pledge, state) - state.principal);
 
 /** All the interest due and the item's share, and more if what stays would not cover the rest. */
 export function itemReleaseBill(pledge: Pledge, state: LoanState, day: Day, itemId: string): Bill {

@@ -25,6 +25,8 @@ export type AnomalyKind =
   /** A void, refund or sale of what another had already settled. Only the cash that it moved counts. */
   | 'secondSettlement'
   | 'overRefunded'
+  /** A top-up that leaves more out than the held items are worth, until that is repaid. */
+  | 'uncovered'
   /** A forfeit of a loan that had been paid or renewed. */
   | 'forfeitNotDue'
   | 'saleWithoutForfeit';

@@ -1,5 +1,6 @@
 import {figuresFrom, MOVEMENT_FIGURES, totalOf, type Movement} from '../ledger';
-import type {Dated} from './order';
+import {inReplayOrder, type Dated} from './order';
+import type {LoanHistory} from './types';
 
 /** For each voided record, the first void that names it and is not voided itself. */
 export function voidsInForce(timeline: readonly Dated[]) {
@@ -10,6 +11,12 @@ export function voidsInForce(timeline: readonly Dated[]) {
     }
   }
   return voids;
+}
+
+/** A loan's events without its voids and what they name. */
+export function eventsInForce({loan, events}: Pick<LoanHistory, 'loan' | 'events'>) {
+  const voids = voidsInForce(inReplayOrder(events, loan.fields.startDate));
+  return events.filter(({id, type}) => type !== 'void' && !voids.has(id));
 }
 
 function missingFrom(others: Movement[], movements: Movement[]) {

@@ -1,4 +1,5 @@
-// What a phone could not have known when it saved an action. The action is kept, and the owner is shown why.
+// What the counter would bar, or could not have known. The action is kept, and the owner is shown why.
+import {sum} from '../money/exact';
 import {ruleOf, type Flag, type RecordType} from '../records';
 import {textOf, type KnownChange} from './actions';
 import {holdersOf, type Hearing} from './hearing';
@@ -16,6 +17,9 @@ export function ledgerDayOf(change: KnownChange) {
   return NOT_IN_LEDGER.includes(change.type) ? null : textOf(change, 'date');
 }
 
+const letsGoodsGo = ({type, fields}: KnownChange) =>
+  BLOCKED_BY_HOLD.includes(type) || (type === 'void' && fields.targetId === fields.loanId);
+
 function isOnHold({shelf, changes}: Hearing, loanId: string) {
   const events = [...shelf.find(lookups.holds(loanId)), ...changes];
   const against = (type: RecordType, id: string) =>
@@ -31,11 +35,19 @@ function isClosed(shelf: Shelf, branchId: string | undefined, change: KnownChang
   return Boolean(day && shelf.find<'dayClose'>(lookups.closes(day)).some(close => close.fields.branchId === branchId));
 }
 
+/** An imported loan stands as the old books had it. */
+function isOverValue({changes}: Hearing, loan: KnownChange) {
+  const items = changes.filter(({type, fields}) => type === 'item' && fields.loanId === loan.id);
+  const value = sum(items.map(({fields}) => Number(fields.appraisedValue)));
+  return !loan.fields.importBatchId && Number(loan.fields.principal) > value;
+}
+
 export function circumstancesOf(hearing: Hearing, change: KnownChange): Flag[] {
   const {shelf} = hearing;
   const [branchId] = holdersOf(hearing, change);
   const flags: (Flag | false)[] = [
-    BLOCKED_BY_HOLD.includes(change.type) && isOnHold(hearing, textOf(change, 'loanId') ?? '') && 'onHold',
+    change.type === 'loan' && isOverValue(hearing, change) && 'overValue',
+    letsGoodsGo(change) && isOnHold(hearing, textOf(change, 'loanId') ?? '') && 'onHold',
     (isClosed(shelf, branchId, change) || isClosed(shelf, branchId, shelf.current(change.id)?.change)) && 'afterClose',
   ];
   return flags.filter(flag => flag !== false);

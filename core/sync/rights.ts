@@ -1,10 +1,12 @@
 // The server can prove the device but not the person, so it holds the named person's rights against the action.
 import {dayAt} from '../dates';
-import {demandOf, unmet, worksIn, type Demand, type DemandContext} from '../permissions';
+import {demandOf, may, mayLend, unmet, worksIn, type Demand, type DemandContext} from '../permissions';
 import {GRANTABLE, recordRules, ruleOf, type Fields, type Flag, type ShopRecord} from '../records';
 import {textOf} from './actions';
 import {branchDay, holdersOf, type Hearing} from './hearing';
 import {asMeant} from './idProofs';
+import {toppedUpTo, voidsOnClosedLoan} from './loanStanding';
+import {leansOnOwnerName} from './ownerName';
 import {refuseUnless} from './refusal';
 
 type Staff = Fields<'staff'>;
@@ -43,6 +45,8 @@ interface Case {
   today: string;
   settings: DemandContext['settings'];
   demand: Demand;
+  /** What it lends, with all that was already out on a loan that it tops up. */
+  loanTotal: number;
 }
 
 /** The day on which the action was made, in each time zone that its branch has had. */
@@ -94,7 +98,7 @@ function doubtsAbout(hearing: Hearing, asked: Case): Flag[] {
 }
 
 function checkPeople(hearing: Hearing, asked: Case): Flag[] {
-  const {staffId, approverIds, branches, today, settings, demand} = asked;
+  const {staffId, approverIds, branches, today, settings, demand, loanTotal} = asked;
   const {shelf, now} = hearing;
   const actor = shelf.get('staff', staffId)?.fields;
   refuseUnless(actor && approverIds.every(id => shelf.get('staff', id)), 'unknownStaff');
@@ -114,7 +118,12 @@ function checkPeople(hearing: Hearing, asked: Case): Flag[] {
   const flags: (Flag | false)[] = [
     !actor.active && 'deactivated',
     (Boolean(lacking?.permissions.length) || (actor.active && !isPresent(actor, asked))) && 'permissionWithdrawn',
-    Boolean(lacking?.lends) && 'overLimit',
+    // The phone may have missed another's top-up or release, so neither of these is a reason to refuse.
+    loanTotal > 0 && !people.some(person => mayLend(person, loanTotal)) && 'overLimit',
+    demand.permissions.includes('void') &&
+      !people.some(person => may(person, 'reopen')) &&
+      voidsOnClosedLoan(hearing) &&
+      'loanClosed',
     allowedOn !== undefined && arrival > allowedOn && !isAllowedOn(arrival) && 'dayPassed',
   ];
   return flags.filter(flag => flag !== false);
@@ -137,11 +146,9 @@ export function checkRights(hearing: Hearing): Flag[] {
   const today = branchDay(hearing, branches[0], madeAt);
   const demand = demandIn(hearing, today, settings);
   const approverIds = [...new Set(changes.flatMap(({approvedBy}) => approvedBy ?? []))];
-  const asked = {staffId: first.staffId, approverIds, branches, madeAt, today, settings, demand};
+  const loanTotal = demand.lends > 0 ? Math.max(demand.lends, toppedUpTo(hearing)) : 0;
+  const asked = {staffId: first.staffId, approverIds, branches, madeAt, today, settings, demand, loanTotal};
   const flags = hearing.sentBack ? doubtsAbout(hearing, asked) : checkPeople(hearing, asked);
-  const namesOwner = () =>
-    [first.staffId, ...approverIds].some(id =>
-      shelf.historyOf('staff', id).some(({fields}) => fields.role === 'owner'),
-    );
-  return isOwnerAct(demand) && device.branchId !== null && namesOwner() ? [...flags, 'ownerActOnCounter'] : flags;
+  const naming = {staffId: first.staffId, approverIds, demand: {permissions: demand.permissions, lends: loanTotal}};
+  return leansOnOwnerName(hearing, naming) ? [...flags, 'ownerActOnCounter'] : flags;
 }

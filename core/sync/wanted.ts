@@ -15,16 +15,18 @@ const POINTERS = ['branchId', 'customerId', 'loanId', 'targetId', 'itemId', 'sch
 
 /**
  * What must be on the shelf before these actions are judged. Stored customers can point further, so ask again after
- * loading, until nothing new is wanted.
+ * loading, until nothing new is wanted. `fromCounter` is whether a counter device sent any of them.
  */
-export function wantedBy(actions: readonly Action[], businessId: string, shelf: Shelf): Wanted {
+export function wantedBy(actions: readonly Action[], businessId: string, shelf: Shelf, fromCounter = true): Wanted {
   const ids = new Set<string | null | undefined>();
   const found = new Set<string | null | undefined>([lookups.settings, lookups.branches]);
+
+  const wantEventsOf = (loanId: string) => found.add(lookups.holds(loanId)).add(lookups.events(loanId));
 
   function wantImportOf(loan: ShopRecord<'loan'>) {
     if (loan.fields.importBatchId) {
       ids.add(loan.fields.importBatchId);
-      found.add(lookups.holds(loan.id)).add(lookups.events(loan.id));
+      wantEventsOf(loan.id);
     }
   }
 
@@ -48,12 +50,17 @@ export function wantedBy(actions: readonly Action[], businessId: string, shelf: 
     // Only for someone who may not backdate does an event's day matter, and with it the branch's earlier time zones.
     const person = shelf.get('staff', change.staffId)?.fields;
     ids.add(person?.permissions.backdate === false ? person.branchId : null);
+    if (fromCounter && ruleOf(change.type).lends && (person?.role === 'owner' || change.approvedBy)) {
+      found.add(lookups.staff);
+    }
     wantCloses(change);
     wantCloses(shelf.current(change.id)?.change);
     if (change.type === 'loan') {
       ids.add(businessId);
     } else if (change.type === 'staff') {
       found.add(lookups.staff);
+    } else if (change.type === 'topUp' || change.type === 'void') {
+      wantEventsOf(textOf(change, 'loanId') ?? '');
     } else if (BLOCKED_BY_HOLD.includes(change.type)) {
       found.add(lookups.holds(textOf(change, 'loanId') ?? ''));
     } else if (change.type === 'customer') {

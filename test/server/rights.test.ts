@@ -94,6 +94,62 @@ test('yesterday’s offline entry is kept and shown, as is an owner’s act on a
   expect(await flagsOf(counter, forfeit, {staffId: owner.session.staffId})).toEqual(['ownerActOnCounter']);
 });
 
+test('all that a counter device needed an owner’s name for is shown, and nothing else', async () => {
+  const counter = await owner.counter(undefined, {lendingLimit: 1_000_000});
+  const loan = await counter.add(counter.pledge());
+  for (const naming of [{staffId: owner.session.staffId}, {approvedBy: owner.session.staffId}]) {
+    const payment = counter.payment(loan);
+    expect(await flagsOf(counter, payment, naming)).toBeUndefined();
+    expect(await flagsOf(counter, counter.pledge(), naming)).toBeUndefined();
+    for (const drafts of [
+      counter.event('void', loan, {targetId: payment.id, reason: 'Slip'}),
+      counter.event('waiver', loan, {amount: 5000}),
+      counter.entry(),
+      counter.pledge({principal: 1_000_001}),
+      counter.event('topUp', loan, {amount: 1}),
+    ]) {
+      expect(await flagsOf(counter, drafts, naming)).toEqual(['ownerActOnCounter']);
+    }
+  }
+  expect(await flagsOf(owner, owner.event('waiver', loan, {amount: 5000}))).toBeUndefined();
+});
+
+test('a loan of more than its items are worth is kept and shown', async () => {
+  expect(await flagsOf(owner, owner.pledge({principal: 2_000_000}))).toBeUndefined();
+  expect(await flagsOf(owner, owner.pledge({principal: 2_000_001}))).toEqual(['overValue']);
+  const [loan, , customer] = owner.pledge();
+  expect(await flagsOf(owner, [loan, customer])).toEqual(['overValue']);
+});
+
+test('a lending limit is held against all that is out on a loan after a top-up', async () => {
+  const counter = await owner.counter(undefined, {lendingLimit: 1_200_000});
+  const loan = await counter.add(counter.pledge({startDate: counter.day(-30)}));
+  const topUp = (amount: number) => counter.event('topUp', loan, {amount});
+  // Of these 500, the interest takes 200.
+  await counter.add(counter.payment(loan));
+  expect(await flagsOf(counter, topUp(230_000))).toBeUndefined();
+  const over = topUp(1);
+  expect(await flagsOf(counter, over)).toEqual(['overLimit']);
+  expect(await flagsOf(counter, [counter.payment(loan), topUp(50_000)])).toBeUndefined();
+  await owner.add(owner.event('void', loan, {targetId: over.id, reason: 'Slip'}));
+  await counter.add(counter.payment(loan));
+  expect(await flagsOf(counter, topUp(50_000))).toBeUndefined();
+});
+
+test('a void by staff on a loan that had closed, or of one on hold, is kept and shown', async () => {
+  const counter = await owner.counter(undefined, {permissions: {void: true}});
+  const loan = await counter.add(counter.pledge());
+  const voidOf = ({id}) => counter.event('void', loan, {targetId: id, reason: 'Slip'});
+  const [first, second] = [await counter.add(counter.payment(loan)), await counter.add(counter.payment(loan))];
+  const release = await owner.add(owner.event('release', loan));
+  expect(await flagsOf(counter, voidOf(first))).toEqual(['loanClosed']);
+  expect((await counter.save(voidOf(release))).reason).toMatch('reopen');
+  expect(await flagsOf(owner, voidOf(release))).toBeUndefined();
+  expect(await flagsOf(counter, voidOf(second))).toBeUndefined();
+  await owner.add(owner.event('hold', loan, {authority: 'police', reference: '7/27'}));
+  expect(await flagsOf(counter, voidOf(loan))).toEqual(['onHold']);
+});
+
 test('the last owner stays, and e-mail sign-in names an owner who is still one', async () => {
   const founder = await owner.stored({id: owner.session.staffId});
   expect((await owner.save(edited(founder, {active: false}))).outcome).toBe('lastOwner');

@@ -131,3 +131,16 @@ test("an owner's act on a counter phone can be cleared only from an owner's phon
   await run(owner, acknowledge, await concernsOn(owner));
   expect(await concernsOn(owner)).toEqual([]);
 });
+
+test('two top-ups that together pass the value of the goods are shown until that is repaid', async () => {
+  const {owner, counter, loan} = await world.withLoan();
+  await owner.pay(loan, 3000_00);
+  await syncAll(owner, counter);
+  await owner.record('topUp', loan, {amount: 2000_00});
+  await counter.record('topUp', loan, {amount: 2500_00});
+  expect(await concernsOn(owner)).toEqual([]);
+  await syncAll(counter, owner);
+  expect(await concernsOn(owner)).toMatchObject([{anomaly: {kind: 'uncovered', amount: 1500_00}}]);
+  await owner.pay(loan, 1500_00);
+  expect(await concernsOn(owner)).toEqual([]);
+});
