@@ -1,11 +1,13 @@
 // Which business this phone is signed in to. All of it is one keychain entry, so it changes whole or not at all.
+import {withoutUserData} from '@core/crashReport';
 import {signInReply} from '@core/protocol';
 import {field} from '@core/records';
 import {inTurn} from '@core/inTurn';
 import type {BaseServices} from '@/services';
 import {checkedAddress, readPairing} from './address';
-import {authorised, type TokenKeeper, type Tokens} from './authorised';
+import type {TokenKeeper, Tokens} from './authorised';
 import {bodyOf, expectDone, senderTo} from './http';
+import {noteLeftBehind, readLeftBehind, sayGoodbye, type LeftBusiness} from './leftBehind';
 import {observable} from './observable';
 import {ServerError} from './serverError';
 import {databaseNameOf, openShop} from './shop';
@@ -13,7 +15,6 @@ import type {Access, Account, AccountState, Identity} from './types';
 
 const SESSION = 'session';
 const ADDRESS = 'address';
-const SIGN_OUT_TIMEOUT_MS = 3000;
 const SIGNED_OUT: AccountState = {shop: null, access: 'signedOut'};
 // The id becomes a file's name.
 const welcome = signInReply.extend({businessId: field.id});
@@ -27,7 +28,7 @@ interface Session {
 /** `eraseRest` removes what a deleted business has left outside its database. */
 export async function openAccount(
   services: BaseServices,
-  eraseRest?: (businessId: string) => Promise<void>,
+  eraseRest?: (businessId: string, circumstances: {anotherIsOpen: boolean}) => Promise<void>,
 ): Promise<Account> {
   const {secrets, network, device} = services;
   const state = observable(SIGNED_OUT);
@@ -44,6 +45,26 @@ export async function openAccount(
     }
   }
 
+  // The tokens go last: a phone that stops half-way asks the server again, and finishes.
+  async function erase(businessId: string) {
+    const wasOpen = session?.identity.businessId === businessId;
+    if (wasOpen) {
+      await closeShop();
+    }
+    await services.databases.remove(databaseNameOf(businessId));
+    await eraseRest?.(businessId, {anotherIsOpen: session !== null});
+    await noteLeftBehind(services, businessId);
+    if (wasOpen) {
+      await secrets.removeItem(SESSION);
+    }
+  }
+
+  async function leave({identity: {businessId, address: at}, tokens}: Session) {
+    const left = {businessId, address: at, tokens};
+    await noteLeftBehind(services, businessId, left);
+    return left;
+  }
+
   function keeperOf(own: Session): TokenKeeper {
     // A reply that comes late, after another sign-in, must not touch that one.
     const whileCurrent = (job: () => Promise<void>) => takeTurn(async () => (session === own ? job() : undefined));
@@ -54,19 +75,14 @@ export async function openAccount(
         state.set({...state.get(), access: own.access});
       }
     };
-    // The session goes last: a phone that stops half-way asks the server again, and finishes.
-    const erase = async () => {
-      await closeShop();
-      await services.databases.remove(databaseNameOf(own.identity.businessId));
-      await eraseRest?.(own.identity.businessId);
-      await secrets.removeItem(SESSION);
-    };
     return {
       tokens: () => own.tokens,
       save: tokens => whileCurrent(() => amend({tokens, access: 'signedIn'})),
       end: ending =>
         whileCurrent(() =>
-          ending === 'businessDeleted' ? erase() : amend({access: own.access === 'revoked' ? 'revoked' : ending}),
+          ending === 'businessDeleted'
+            ? erase(own.identity.businessId)
+            : amend({access: own.access === 'revoked' ? 'revoked' : ending}),
         ),
     };
   }
@@ -96,7 +112,11 @@ export async function openAccount(
       access: 'signedIn',
     };
     await takeTurn(async () => {
+      if (session) {
+        await leave(session);
+      }
       await secrets.setItem(SESSION, JSON.stringify(entered));
+      await noteLeftBehind(services, given.businessId);
       await closeShop();
       await open(entered);
     });
@@ -108,22 +128,31 @@ export async function openAccount(
     address = checked;
   }
 
-  /** Signing out works offline too. The device then stays on the owner's list until it is revoked. */
-  async function sayGoodbye({identity, tokens}: Session) {
-    const send = authorised(senderTo(network, identity.address), {
-      tokens: () => tokens,
-      async save(next) {
-        tokens = next;
-      },
-      async end() {},
-    });
-    await send({method: 'POST', url: '/auth/sign-out', data: {}, timeout: SIGN_OUT_TIMEOUT_MS}).catch(() => {});
+  async function bidFarewell(left: LeftBusiness) {
+    if ((await sayGoodbye(services, left)).deleted) {
+      await takeTurn(() => erase(left.businessId));
+    }
+  }
+
+  /** Finishes a sign-out that was made offline, and learns whether a business was deleted since. */
+  async function askAfterLeftBehind() {
+    for (const left of await readLeftBehind(services)) {
+      if (left.businessId !== session?.identity.businessId) {
+        await bidFarewell(left);
+      }
+    }
   }
 
   const stored = await secrets.getItem(SESSION);
   if (stored !== null) {
     await open(JSON.parse(stored));
   }
+
+  const stopAsking = network.watch(connected => {
+    if (connected) {
+      askAfterLeftBehind().catch(error => services.crashes.record(withoutUserData(error)));
+    }
+  });
 
   return {
     current: state.get,
@@ -144,15 +173,18 @@ export async function openAccount(
     },
     async signOut() {
       const ended = await takeTurn(async () => {
-        const last = session;
+        const left = session && (await leave(session));
         await secrets.removeItem(SESSION);
         await closeShop();
-        return last;
+        return left;
       });
       if (ended) {
-        await sayGoodbye(ended);
+        await bidFarewell(ended);
       }
     },
-    close: () => takeTurn(closeShop),
+    close() {
+      stopAsking();
+      return takeTurn(closeShop);
+    },
   };
 }

@@ -4,8 +4,8 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {nodeServices, openDevice, signIn} from '../../dev/node';
 import {query} from '../support/postgres';
-import {loginPage} from './line';
-import {syncAll, usingServer} from './phones';
+import {loginPage, until} from './line';
+import {DAY, syncAll, usingServer} from './phones';
 
 const world = usingServer();
 const accessOf = phone => phone.account.current().access;
@@ -95,6 +95,43 @@ test('deleting the business erases it from each phone, a revoked one too', async
   expect([owner, counter, revoked].map(accessOf)).toEqual(['signedOut', 'signedOut', 'signedOut']);
   expect(readdirSync(folder)).toEqual(['secrets.json']);
   rmSync(folder, {recursive: true});
+});
+
+test('a phone that had signed out, or gone over to another business, erases a deleted one too', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'pledgewell-phones-'));
+  const businessesOn = (name: string) => readdirSync(join(folder, name)).filter(file => file.endsWith('.sqlite'));
+  const [owner, otherOwner] = [await world.owner(), await world.owner()];
+  const signedOut = await world.counter(owner, undefined, {folder: join(folder, 'signedOut')});
+  const moved = await world.counter(owner, undefined, {folder: join(folder, 'moved')});
+  await signedOut.account.signOut();
+  await pairTo(moved, otherOwner, otherOwner.shop.identity.branchId);
+  await owner.account.requestCode(owner.email);
+  await owner.shop.server.deleteBusiness(owner.email, world.server.codeFor(owner.email));
+  world.server.clock.advance(30 * DAY);
+  expect(['signedOut', 'moved'].map(name => businessesOn(name).length)).toEqual([1, 2]);
+
+  await signedOut.restart();
+  moved.services.network.setConnected(true);
+  for (const {services} of [signedOut, moved]) {
+    await until(async () => (await services.secrets.getItem('leftBehind')) === null);
+  }
+  expect(businessesOn('signedOut')).toEqual([]);
+  expect(businessesOn('moved')).toEqual([`shop-${otherOwner.shop.identity.businessId}.sqlite`]);
+  await moved.sync();
+  await moved.close();
+  rmSync(folder, {recursive: true});
+});
+
+test('a sign-out made offline ends the session once the phone connects, and erases nothing', async () => {
+  const {owner, counter, loan} = await world.withLoan();
+  counter.services.network.setConnected(false);
+  await counter.pay(loan, 5000);
+  await counter.account.signOut();
+  expect(await owner.shop.server.devices()).toHaveLength(2);
+  counter.services.network.setConnected(true);
+  await until(async () => (await owner.shop.server.devices()).length === 1);
+  await pairTo(counter, owner, loan.fields.branchId);
+  expect(counter.status().waiting).toBe(1);
 });
 
 test('a wrong code can be tried again', async () => {

@@ -5,7 +5,15 @@ import {eraseServerAnswers} from '@/session/providers/serverAnswers';
 import {toast} from '@/ui';
 
 /** Removes what a deleted business has left on this phone outside its database. */
-export async function forgetBusiness(services: Services, businessId: string) {
-  await Promise.all([eraseDrafts(services, businessId), eraseServerAnswers(services)]);
-  toast.info(t('settings.delete.done'));
+export async function forgetBusiness(
+  services: Services,
+  businessId: string,
+  {anotherIsOpen}: {anotherIsOpen: boolean},
+) {
+  await eraseDrafts(services, businessId);
+  // The kept answers are then the open shop's, and its staff would take the message to be about theirs.
+  if (!anotherIsOpen) {
+    await eraseServerAnswers(services);
+    toast.info(t('settings.delete.done'));
+  }
 }

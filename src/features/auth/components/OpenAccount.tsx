@@ -20,7 +20,7 @@ export function OpenAccount({children}: {children: ReactNode}) {
     if (trouble) {
       return;
     }
-    const opening = openAccount(services, businessId => forgetBusiness(services, businessId)).catch(
+    const opening = openAccount(services, (...erased) => forgetBusiness(services, ...erased)).catch(
       (error: unknown) => {
         services.crashes.record(withoutUserData(error));
         setTrouble(error instanceof NewerFormatError ? 'newerFormat' : 'storage');
