@@ -19,11 +19,12 @@ import {preferences} from './preferences';
 import {secrets} from './secrets';
 import {sharing} from './sharing';
 import {systemPrinter} from './systemPrinter';
+import {uptime} from './uptime';
 import {viewCapture} from './viewCapture';
 
 export const phoneServices: Services = {
   crashes: startCrashReports(),
-  clock,
+  clock: {...clock, uptime},
   databases,
   secrets,
   crypto: cryptography,

@@ -4,11 +4,19 @@ import type {Component, ComponentType} from 'react';
 
 export type Unsubscribe = () => void;
 
+/** A count that goes on while the phone sleeps, and that setting its clock does not move. */
+export interface Uptime {
+  milliseconds(): number;
+  /** Changes whenever the count begins again from zero. */
+  origin(): string;
+}
+
 export interface Clock {
   /** Milliseconds since 1970 by the phone's own clock, which may be wrong. */
   now(): number;
   /** Milliseconds since the app started. Setting the phone's clock does not move it. */
   elapsed(): number;
+  uptime: Uptime;
   timeZone(): string;
 }
 

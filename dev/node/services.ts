@@ -25,11 +25,11 @@ export interface NodeServices extends BaseServices {
 }
 
 /** A right clock, on which time passes as `now` says. */
-export const clockFollowing = (now: () => number, timeZone = 'Asia/Kolkata'): Clock => ({
-  now,
-  elapsed: now,
-  timeZone: () => timeZone,
-});
+export function clockFollowing(now: () => number, timeZone = 'Asia/Kolkata'): Clock {
+  const [origin, switchedOnAt] = [randomUUID(), now()];
+  const uptime = {milliseconds: () => now() - switchedOnAt, origin: () => origin};
+  return {now, elapsed: now, uptime, timeZone: () => timeZone};
+}
 
 export function nodeServices({address, folder, clock, adapter, deviceName}: NodeOptions = {}): NodeServices {
   const reported: Error[] = [];

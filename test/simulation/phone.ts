@@ -28,6 +28,8 @@ export async function simulatedPhone(world, name: string, branchId: string | nul
     /** Null on an owner's phone. */
     branchId,
     clockError: 0,
+    boots: 1,
+    switchedOnAt: world.time,
     offlineUntil: 0,
     syncing: false,
     device: null,
@@ -56,6 +58,8 @@ export async function simulatedPhone(world, name: string, branchId: string | nul
       await phone.device.close();
       fault = null;
       whileClosed();
+      phone.boots++;
+      phone.switchedOnAt = world.time;
       await phone.device.restart();
     },
 
@@ -84,7 +88,12 @@ export async function simulatedPhone(world, name: string, branchId: string | nul
     address: world.servers.url,
     adapter: network.adapterFor(phone),
     deviceName: name,
-    clock: {now: () => world.time + phone.clockError, elapsed: () => world.time, timeZone: () => timeZone},
+    clock: {
+      now: () => world.time + phone.clockError,
+      elapsed: () => world.time,
+      uptime: {milliseconds: () => world.time - phone.switchedOnAt, origin: () => String(phone.boots)},
+      timeZone: () => timeZone,
+    },
   });
   const {open} = services.databases;
   services.databases.open = databaseName => open(databaseName).then(fallible).then(sabotage.database);

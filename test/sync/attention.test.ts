@@ -8,6 +8,7 @@ import {
   sharePhone,
 } from '@/features/sync/actions';
 import {attentionCount, needingAttention} from '@/store';
+import {clockFollowing} from '../../dev/node';
 import {answer, isPush} from './line';
 import {DAY, syncAll, usingServer} from './phones';
 
@@ -85,7 +86,7 @@ test('flagged work and a wrong clock are shown to the owner alone', async () => 
   const loan = await owner.lend(await owner.register());
   const {now} = world.server.clock;
   const counter = await world.counter(owner, undefined, {
-    clock: {now: () => now() - DAY, elapsed: now, timeZone: () => 'UTC'},
+    clock: {...clockFollowing(now, 'UTC'), now: () => now() - DAY},
   });
   await owner.edit(counter.clerk, {active: false});
   world.server.clock.advance(1000);

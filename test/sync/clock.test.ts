@@ -1,4 +1,4 @@
-import {dayAt} from '@core/dates';
+import {addDays, dayAt} from '@core/dates';
 import {DAY, syncAll, usingServer} from './phones';
 
 const world = usingServer();
@@ -11,11 +11,21 @@ async function phoneWithClock(error: number, timeZone = 'Asia/Kolkata') {
   const clock = {
     error,
     asleep: 0,
+    switchedOnAt: trueTime(),
     now: () => trueTime() + clock.error,
     elapsed: () => trueTime() - clock.asleep,
+    uptime: {milliseconds: () => trueTime() - clock.switchedOnAt, origin: () => String(clock.switchedOnAt)},
     timeZone: () => timeZone,
   };
-  return {owner, loan, clock, phone: await world.counter(owner, undefined, {clock})};
+  const phone = await world.counter(owner, undefined, {clock});
+  /** The phone is off for two days, and comes on with this error. */
+  async function switchOffAndOn(errorThen: number) {
+    await phone.close();
+    world.server.clock.advance(2 * DAY);
+    Object.assign(clock, {error: errorThen, switchedOnAt: trueTime()});
+    await phone.restart();
+  }
+  return {owner, loan, clock, phone, switchOffAndOn};
 }
 
 test('a phone a day ahead dates a payment rightly, tells the owner once, and goes on when put right', async () => {
@@ -35,35 +45,70 @@ test('a phone a day ahead dates a payment rightly, tells the owner once, and goe
   ]);
 });
 
-test.each([
-  ['stays a year ahead over a restart', 365 * DAY, 365 * DAY, true],
-  ['stays a day behind over a restart', -DAY, -DAY, true],
-  ['is set back a month while the app runs', 0, -30 * DAY, false],
-  ['was a day behind and is put right while the app runs', -DAY, 0, false],
-  ['was a year ahead and is put right while the app is closed', 365 * DAY, 0, true],
-  ['was a year behind and is put right while the app is closed', -365 * DAY, 0, true],
-])('offline, the time is right on a phone that %s', async (_, before, after, closed) => {
-  const {phone, clock} = await phoneWithClock(before);
-  if (closed) {
-    await phone.close();
-  }
-  world.server.clock.advance(2 * DAY);
-  clock.error = after;
-  if (closed) {
+describe.each([
+  ['stays a year ahead', 365 * DAY, 365 * DAY],
+  ['stays a day behind', -DAY, -DAY],
+  ['is set forward a day', 0, DAY],
+  ['is set forward a year', 0, 365 * DAY],
+  ['is set back a month', 0, -30 * DAY],
+  ['was a day behind and is put right', -DAY, 0],
+  ['was a year ahead and is put right', 365 * DAY, 0],
+])('offline, the time is right on a phone whose clock %s', (_, before, after) => {
+  test.each(['runs', 'is closed'])('while the app %s', async app => {
+    const {phone, clock} = await phoneWithClock(before);
+    if (app === 'is closed') {
+      await phone.close();
+    }
+    world.server.clock.advance(2 * DAY);
+    Object.assign(clock, {error: after, asleep: DAY});
+    if (app === 'is closed') {
+      await phone.restart();
+    }
+    expect(minutesOff(phone)).toBe(0);
     await phone.restart();
-  }
+    expect(minutesOff(phone)).toBe(0);
+    expect(phone.status().clockErrorMs / DAY).toBeCloseTo(after / DAY);
+  });
+});
+
+test.each([
+  ['stays a year ahead', 365 * DAY, 365 * DAY],
+  ['stays a day behind', -DAY, -DAY],
+  ['was a year ahead and is put right', 365 * DAY, 0],
+  ['was a year behind and is put right', -365 * DAY, 0],
+])('after it was switched off, the time is right on a phone whose clock %s', async (_, before, after) => {
+  const {phone, switchOffAndOn} = await phoneWithClock(before);
+  await switchOffAndOn(after);
   expect(minutesOff(phone)).toBe(0);
-  await phone.restart();
+  await switchOffAndOn(after);
   expect(minutesOff(phone)).toBe(0);
 });
 
-test('a clock set back while the app is closed does not turn back the day', async () => {
-  const {phone, clock} = await phoneWithClock(0);
-  await phone.close();
-  clock.error = -30 * DAY;
-  await phone.restart();
+test.each([DAY, 365 * DAY, -365 * DAY])(
+  'a phone that comes on wrong by %d ms can be put right offline',
+  async error => {
+    const {phone, clock, switchOffAndOn} = await phoneWithClock(0);
+    await switchOffAndOn(error);
+    clock.error = 0;
+    expect(minutesOff(phone)).toBe(0);
+    for (clock.error of [30 * DAY, -30 * DAY]) {
+      expect(minutesOff(phone)).toBe(0);
+    }
+  },
+);
+
+test('a leap of a year is taken back when the phone next comes on with a likely time', async () => {
+  const {phone, switchOffAndOn} = await phoneWithClock(0);
+  await switchOffAndOn(365 * DAY);
+  await switchOffAndOn(0);
   expect(minutesOff(phone)).toBe(0);
-  expect(phone.status().clockErrorMs / DAY).toBeCloseTo(-30);
+});
+
+test('a clock set back while the phone is off loses only the time that it was off', async () => {
+  const {phone, switchOffAndOn} = await phoneWithClock(0);
+  await switchOffAndOn(-30 * DAY);
+  expect(minutesOff(phone)).toBe(2 * 24 * 60);
+  expect(phone.status().clockErrorMs / DAY).toBeCloseTo(-28);
 });
 
 test('time passes while the phone sleeps', async () => {
@@ -73,13 +118,16 @@ test('time passes while the phone sleeps', async () => {
   expect(minutesOff(phone)).toBe(0);
 });
 
-test('a payment dated ahead by a clock moved forward offline counts on the day it arrives', async () => {
-  const {owner, phone, loan, clock} = await phoneWithClock(0);
-  clock.error = 365 * DAY;
+test('a payment dated ahead by a phone that came on with a wrong clock counts on the day it arrives', async () => {
+  const {owner, phone, loan, switchOffAndOn} = await phoneWithClock(0);
+  await switchOffAndOn(365 * DAY);
   const payment = await phone.pay(loan, 5000);
   await syncAll(phone, owner);
-  expect(await owner.find(payment)).toMatchObject({flags: ['clockWrong'], fields: {countsOn: loan.fields.startDate}});
-  expect((await phone.stateOf(loan)).principal).toBe(995_000);
+  expect(await owner.find(payment)).toMatchObject({
+    flags: ['clockWrong'],
+    fields: {countsOn: addDays(loan.fields.startDate, 2)},
+  });
+  expect((await phone.stateOf(loan)).principal).toBe(996_333);
   expect(minutesOff(phone)).toBe(0);
 });
 
