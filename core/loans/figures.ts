@@ -1,7 +1,7 @@
 // What the counter asks of a replayed loan.
 import {addMonths, daysBetween, wholeMonthsBetween, type Day} from '../dates';
 import {HUNDREDTHS, type Money} from '../money/exact';
-import {interestDueOn} from './interest';
+import {interestDueOn, type Accrual} from './interest';
 import type {LoanState, LoanStatus} from './types';
 
 export interface LoanFigures {
@@ -23,7 +23,11 @@ export function statusOn(loan: Pick<LoanState, 'standing' | 'dueDate'>, day: Day
 }
 
 /** For today or a day to come. For a past day, replay up to it first. */
-export function figuresOn(state: LoanState, day: Day, graceDays = 0): LoanFigures {
+export function figuresOn(
+  state: Accrual & Pick<LoanState, 'dueDate' | 'interestPaidUntil'>,
+  day: Day,
+  graceDays = 0,
+): LoanFigures {
   const {principal, interestPaidUntil, dueDate} = state;
   const interestDue = interestDueOn(state, day);
   const status = statusOn(state, day, graceDays);

@@ -3,6 +3,7 @@ export {anyOf, groupBy, putRows} from './bulk';
 export {highestCount, raiseCounters} from './counters';
 export {rebuildDerived} from './derive/rebuild';
 export {readFact, writeFact} from './facts';
+export {manyRows} from './manyRows';
 export {NewerFormatError} from './migrations';
 export {openStore, type Store} from './open';
 export * from './queries/alerts';

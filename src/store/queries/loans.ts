@@ -127,7 +127,8 @@ export const overdueBefore = (today: Day, graceDays: number) => addDays(today, -
 
 export const DUE_SOON_DAYS = 7;
 
-function toAccrual(values: unknown[]) {
+/** From the values in a loan's `accrual` column. */
+export function toAccrual(values: unknown[]) {
   const accrual: Record<string, unknown> = {};
   ACCRUAL_FIELDS.forEach((name, at) => (accrual[name] = values[at]));
   return accrual as Accrual;
