@@ -3,7 +3,7 @@
 export {KitProvider} from './KitProvider'; // Mounted once: language, theme, gestures, safe areas and toasts.
 export {present, type Optional} from '@/lib/present'; // For lists written as `[always, allowed && sometimes]`.
 
-export {Text, type TextProps} from './basics/Text'; // All text: `variant`, `color`, `weight`, `tabular`.
+export {Text} from './basics/Text'; // All text: `variant`, `color`, `weight`, `tabular`.
 export {Icon, type IconName} from './basics/Icon'; // A Material Design icon.
 export {Button, type ButtonProps} from './basics/Button'; // A pill with a label.
 export {IconButton} from './basics/IconButton'; // An icon with a spoken label, and a count.
@@ -21,7 +21,7 @@ export {useHasRoom, useRoom} from './layout/room'; // How much fits, given the w
 
 export {BigFigure} from './figures/BigFigure'; // The main amount, sized to fit.
 export {Breakdown, type Line} from './figures/Breakdown'; // Labels and values, with a bold total.
-export {FigureTiles, type Figure} from './figures/FigureTiles'; // A grid of figures.
+export {FigureTiles} from './figures/FigureTiles'; // A grid of figures.
 export {HeadlineCard, HIDDEN_FIGURE} from './figures/HeadlineCard'; // The gradient card with the main figure.
 export {Meter} from './figures/Meter'; // A progress bar.
 export {Trail, TrailStop, type TrailEntry} from './figures/Trail'; // A timeline; one entry of it, for a `PagedList`.
@@ -42,6 +42,7 @@ export {toast} from './overlays/toast'; // `.success` with a haptic tick, `.erro
 export {Sheet, SheetPage} from './overlays/Sheet'; // In a screen; as the whole of a transparent route.
 export {ActionMenu, type MenuItem} from './overlays/ActionMenu'; // A sheet of actions.
 export {Confirmation} from './overlays/Confirmation'; // Asks a second time, and for a reason if need be.
+export {Interruption} from './overlays/Interruption'; // A sheet that opens over whichever one is showing.
 export {Covered} from './overlays/covered'; // Hides the sheets of screens that are behind the lock.
 
 export {FormAmount, FormChoice, FormDay, FormDecimal, FormPicker, FormSwitch, FormText} from './inputs/formFields'; // By `control` and `name`.

@@ -1,4 +1,5 @@
 import {expect, OWNER, test} from '../support/browser';
+import {expectReceipt, fromMenu} from '../support/browser/counter';
 
 const MINUTE = 60_000;
 
@@ -45,6 +46,28 @@ test('the lock returns after five idle minutes, and keeps a form for the same pe
   await phone.open('Customers');
   await phone.tap('Add customer');
   await expect(phone.field('Name')).toHaveValue('');
+});
+
+test('an approval that the lock interrupted returns above its sheet', async ({shop, world, openPhone}) => {
+  await shop.loan({principal: 10_000_00});
+  await world.passDays(30);
+  const phone = await openPhone({as: await shop.hire()});
+  await phone.find('MAIN-00001');
+  await fromMenu(phone, 'Waive interest');
+  await phone.page.getByRole('dialog').getByRole('textbox').first().fill('50');
+  await phone.field('Reason').fill('Regular customer');
+  await phone.tap('Waive ₹50.00');
+  const approval = phone.page.getByRole('dialog', {name: 'Approval needed'});
+  await expect(approval).toBeVisible();
+
+  await world.wait(5 * MINUTE);
+  await expect(approval).toBeHidden();
+  await phone.unlock();
+  await approval.getByRole('button', {name: 'Close'}).click();
+  await expect(phone.field('Reason')).toHaveValue('Regular customer');
+  await phone.tap('Waive ₹50.00');
+  await approval.getByLabel('PIN', {exact: true}).fill(OWNER.pin);
+  await expectReceipt(phone, '₹50.00');
 });
 
 test('a forgotten owner PIN is reset by an e-mailed code', async ({shop, world, openPhone}) => {

@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useInFront} from '@/lib/useInFront';
 import {Covered} from './covered';
+import {InterruptionOutlet} from './Interruption';
 import {ToastOutlet} from './ToastOutlet';
 import {TypingIn} from '../layout/PageScroll';
 
@@ -29,6 +30,7 @@ export function Layer({label, onBack, children}: Props) {
       onRequestClose={onBack}>
       <GestureHandlerRootView style={styles.fill}>
         <SafeAreaProvider>
+          <InterruptionOutlet />
           <TypingIn.Provider value={null}>{children}</TypingIn.Provider>
           <ToastOutlet />
         </SafeAreaProvider>

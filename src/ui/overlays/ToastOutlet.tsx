@@ -1,4 +1,4 @@
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {faded, themedStyles, useTheme} from '@/theme';
@@ -6,6 +6,7 @@ import {Icon} from '../basics/Icon';
 import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
 import {currentToast, toast, watchToast} from './toast';
+import {topmostHook} from './topmost';
 
 const MARKS = {
   success: {icon: 'check', tone: 'success'},
@@ -14,22 +15,13 @@ const MARKS = {
 } as const;
 
 // Each window has an outlet, and only the one opened last shows the toast.
-const outlets: ((topmost: boolean) => void)[] = [];
-const rankOutlets = () => outlets.forEach((setTopmost, index) => setTopmost(index === outlets.length - 1));
+const useIsTopmost = topmostHook();
 
 export function ToastOutlet() {
   const styles = useStyles();
   const {colors} = useTheme();
   const shown = useSyncExternalStore(watchToast, currentToast);
-  const [topmost, setTopmost] = useState(false);
-  useEffect(() => {
-    outlets.push(setTopmost);
-    rankOutlets();
-    return () => {
-      outlets.splice(outlets.indexOf(setTopmost), 1);
-      rankOutlets();
-    };
-  }, []);
+  const topmost = useIsTopmost();
   if (!shown || !topmost) {
     return null;
   }

@@ -33,7 +33,7 @@ export function phoneOn(page: Page, login: Login) {
       await expect(phone.heading('Who is at the counter?')).toBeVisible({timeout: 60_000});
       await phone.row(name).click();
       await field('PIN').fill(pin);
-      await expect(page.getByText('Enter your PIN')).toBeHidden();
+      await expect(page.getByText('Enter your PIN', {exact: true})).toBeHidden();
     },
     async restart() {
       await page.reload();

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {unmet, type Demand} from '@core/permissions';
 import {peopleAt} from '@/session';
 import {ApprovalProvider, useCounter, type AskApproval} from '@/session/hooks';
-import {Notice, Sheet, Text} from '@/ui';
+import {Interruption, Notice, Sheet, Text} from '@/ui';
 import {PeopleList} from './PeopleList';
 import {PinEntry} from './PinEntry';
 
@@ -51,8 +51,7 @@ export function Approvals({children}: {children: ReactNode}) {
   );
   return (
     <ApprovalProvider value={ask}>
-      {children}
-      {request && <ApprovalSheet {...request} />}
+      <Interruption sheet={request && <ApprovalSheet {...request} />}>{children}</Interruption>
     </ApprovalProvider>
   );
 }
