@@ -78,3 +78,8 @@ export function TenderFields<Values extends Typed, Output>({form, total}: Props<
     </FormProvider>
   );
 }
+
+/** For a bill that can come to nothing. The fields then go, unless an error in them is holding up the form. */
+export function TenderIfOwed<Values extends Typed, Output>({form, total}: Props<Values, Output>) {
+  return total > 0 || form.formState.errors.secondAmount ? <TenderFields form={form} total={total} /> : null;
+}

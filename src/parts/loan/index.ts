@@ -1,12 +1,14 @@
 export {BillBreakdown} from './BillBreakdown';
 export {canBeVoided} from './canBeVoided';
 export {tellStep} from './eventWords';
+export {CollectedByField, LeavingGoods} from './handOver';
 export {tellInterestDue, tellSpan} from './interestWords';
 export {ItemRow} from './ItemRow';
 export {LoanRow} from './LoanRow';
 export {LoanWarnings} from './LoanWarnings';
 export {PacketTiles} from './PacketTiles';
 export {StatusPill} from './StatusPill';
-export {CASH_TENDER, TenderFields, tenderInputs, tenderOf} from './TenderFields';
-export {loanCaption, useLoan, type LoanView} from './useLoan';
+export {CASH_TENDER, TenderFields, TenderIfOwed, tenderInputs, tenderOf} from './TenderFields';
+export {loanCaption, type LoanView} from './useLoan';
+export {useReceiptAction} from './useReceiptAction';
 export {WithLoan} from './WithLoan';

@@ -1,3 +1,3 @@
 export * from './contexts';
-export {useAction, useAttempt} from './useAction';
+export {useAction, useAttempt, type ActionForm} from './useAction';
 export {usePagedQuery, useStoreQuery} from './useStoreQuery';

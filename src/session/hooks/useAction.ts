@@ -10,14 +10,14 @@ import type {Shift} from '../shift';
 import {useApproval, useCounter} from './contexts';
 
 /** The part of a react-hook-form that a refusal needs. */
-interface Form {
+export interface ActionForm {
   getValues(name: never): unknown;
   setError(name: never, error: {message: string}, options: {shouldFocus: boolean}): void;
 }
 
 interface Options<Result, Input> {
   /** A refusal that names one of its fields is shown there. Any other is a toast. */
-  form?: Form;
+  form?: ActionForm;
   onDone?(result: Result, input: Input): void;
   /** Shows a failure somewhere other than in a toast. */
   onFailure?(message: string): void;

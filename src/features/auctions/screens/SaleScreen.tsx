@@ -7,11 +7,11 @@ import {parseAmount} from '@core/money';
 import {field} from '@core/records';
 import {amountInput, orBlank} from '@/lib/inputs';
 import {useFormat} from '@/lib/useFormat';
-import {useRoutes, type ScreenProps} from '@/navigation/routes';
-import {ItemRow, loanCaption, PacketTiles, WithLoan, type LoanView} from '@/parts/loan';
+import type {ScreenProps} from '@/navigation/routes';
+import {LeavingGoods, loanCaption, useReceiptAction, WithLoan, type LoanView} from '@/parts/loan';
 import {methodOptions} from '@/parts/shopChoices';
-import {useAction, useCounter} from '@/session/hooks';
-import {Breakdown, Card, FormAmount, FormPicker, FormText, Page, RowGroup, Section} from '@/ui';
+import {useCounter} from '@/session/hooks';
+import {Breakdown, Card, FormAmount, FormPicker, FormText, Page} from '@/ui';
 import {sellGoods} from '../actions';
 
 const saleForm = z.object({
@@ -25,14 +25,13 @@ function SaleForm({loan}: {loan: LoanView}) {
   const {t} = useTranslation();
   const {money} = useFormat();
   const {surplusTo} = useCounter().settings;
-  const routes = useRoutes();
   const {state, file, summary} = loan;
   const form = useForm({
     resolver: zodResolver(saleForm),
     defaultValues: {amount: '', costs: '', method: 'cash' as const, buyer: ''},
   });
   const {control} = form;
-  const save = useAction(sellGoods, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+  const save = useReceiptAction(sellGoods, form);
   const submit = form.handleSubmit(values => save.run({...values, loanId: summary.id, costs: values.costs ?? 0}));
 
   const [amount = 0, costs = 0] = useWatch({control, name: ['amount', 'costs']}).map(text => parseAmount(text).value);
@@ -72,14 +71,7 @@ function SaleForm({loan}: {loan: LoanView}) {
       )}
       <FormPicker control={control} name="method" label={t('loans.tender.method')} options={methodOptions(t)} />
       <FormText control={control} name="buyer" optional autoCapitalize="words" label={t('paper.buyer')} />
-      <Section title={t('loans.items.title')}>
-        <PacketTiles {...summary} />
-        <RowGroup>
-          {itemsHeld(file, state).map(item => (
-            <ItemRow key={item.id} item={item} />
-          ))}
-        </RowGroup>
-      </Section>
+      <LeavingGoods title={t('loans.items.title')} loan={loan} items={itemsHeld(file, state)} />
     </Page>
   );
 }

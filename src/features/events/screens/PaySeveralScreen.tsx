@@ -8,9 +8,9 @@ import {parseAmount, sum} from '@core/money';
 import {field, LIMITS} from '@core/records';
 import {amountInput, amountText} from '@/lib/inputs';
 import {useFormat} from '@/lib/useFormat';
-import {useRoutes, type ScreenProps} from '@/navigation/routes';
-import {CASH_TENDER, TenderFields, tenderInputs, tenderOf} from '@/parts/loan';
-import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
+import type {ScreenProps} from '@/navigation/routes';
+import {CASH_TENDER, TenderFields, tenderInputs, tenderOf, useReceiptAction} from '@/parts/loan';
+import {useCounter, useStoreQuery} from '@/session/hooks';
 import type {LoanSummary} from '@/store';
 import {CheckRow, Empty, FormAmount, FormText, LoadedPage, Page, present, RowGroup, Section} from '@/ui';
 import {MOST_LOANS_PAID, paySeveralLoans} from '../actions';
@@ -23,7 +23,6 @@ function SpreadForm({customerId, loans}: {customerId: string; loans: LoanSummary
   const {t} = useTranslation();
   const {money, grouping} = useFormat();
   const {today} = useCounter();
-  const routes = useRoutes();
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const rows = loans.map(loan => ({loan, ...duesOf(loan.state, today)}));
   const chosen = rows.filter(({loan}) => !leftOut.includes(loan.id));
@@ -44,7 +43,7 @@ function SpreadForm({customerId, loans}: {customerId: string; loans: LoanSummary
     .map(({loan}, index) => ({loanId: loan.id, amount: amounts[index] ?? 0}))
     .filter(part => part.amount > 0);
 
-  const save = useAction(paySeveralLoans, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+  const save = useReceiptAction(paySeveralLoans, form);
   const submit = form.handleSubmit(values =>
     possible
       ? save.run({customerId, parts, note: values.note.trim(), ...tenderOf(values)})

@@ -6,22 +6,22 @@ import {z} from 'zod';
 import {itemReleaseBill, itemShares} from '@core/loans';
 import {field} from '@core/records';
 import {useFormat} from '@/lib/useFormat';
-import {useRoutes, type ScreenProps} from '@/navigation/routes';
+import type {ScreenProps} from '@/navigation/routes';
 import {
   BillBreakdown,
   CASH_TENDER,
-  ItemRow,
+  CollectedByField,
+  LeavingGoods,
   loanCaption,
   LoanWarnings,
-  PacketTiles,
-  TenderFields,
+  TenderIfOwed,
   tenderInputs,
   tenderOf,
+  useReceiptAction,
   WithLoan,
   type LoanView,
 } from '@/parts/loan';
-import {useAction} from '@/session/hooks';
-import {Card, CheckRow, FormText, Page, RowGroup, Section, Text} from '@/ui';
+import {Card, CheckRow, Page, RowGroup, Section, Text} from '@/ui';
 import {releaseItem} from '../actions';
 
 const itemReleaseForm = z.object({...tenderInputs, collectedBy: field.text()});
@@ -29,11 +29,10 @@ const itemReleaseForm = z.object({...tenderInputs, collectedBy: field.text()});
 function ItemReleaseForm({loan}: {loan: LoanView}) {
   const {t} = useTranslation();
   const {money} = useFormat();
-  const routes = useRoutes();
   const {state, day, file, summary} = loan;
   const [itemId, setItemId] = useState('');
   const form = useForm({resolver: zodResolver(itemReleaseForm), defaultValues: {...CASH_TENDER, collectedBy: ''}});
-  const save = useAction(releaseItem, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+  const save = useReceiptAction(releaseItem, form);
 
   const choices = itemShares(file, state, day).map(({item, principal}) => ({
     item,
@@ -77,21 +76,9 @@ function ItemReleaseForm({loan}: {loan: LoanView}) {
               })}
             </Text>
           </Card>
-          {(amount > 0 || form.formState.errors.secondAmount) && <TenderFields form={form} total={amount} />}
-          <Section title={t('loans.items.handOver')}>
-            <PacketTiles {...summary} />
-            <RowGroup>
-              <ItemRow item={chosen.item} />
-            </RowGroup>
-          </Section>
-          <FormText
-            control={form.control}
-            name="collectedBy"
-            optional
-            autoCapitalize="words"
-            label={t('loans.release.collectedBy')}
-            hint={t('loans.release.collectedByHint')}
-          />
+          <TenderIfOwed form={form} total={amount} />
+          <LeavingGoods title={t('loans.items.handOver')} loan={loan} items={[chosen.item]} />
+          <CollectedByField control={form.control} />
         </>
       )}
     </Page>

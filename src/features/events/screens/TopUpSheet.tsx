@@ -8,11 +8,11 @@ import {field} from '@core/records';
 import {mostToLend} from '@core/valuation';
 import {amountInput} from '@/lib/inputs';
 import {useFormat} from '@/lib/useFormat';
-import {useRoutes, type ScreenProps} from '@/navigation/routes';
+import type {ScreenProps} from '@/navigation/routes';
 import {DrawerWarning} from '@/parts/cash';
-import {loanCaption, LoanWarnings, WithLoan, type LoanView} from '@/parts/loan';
+import {loanCaption, LoanWarnings, useReceiptAction, WithLoan, type LoanView} from '@/parts/loan';
 import {methodOptions} from '@/parts/shopChoices';
-import {useAction, useCounter} from '@/session/hooks';
+import {useCounter} from '@/session/hooks';
 import {Breakdown, Card, FormAmount, FormPicker, FormSwitch, Notice, present, RowGroup, SheetPage} from '@/ui';
 import {topUpLoan} from '../actions';
 
@@ -22,7 +22,6 @@ function TopUpForm({loan}: {loan: LoanView}) {
   const {t} = useTranslation();
   const {money} = useFormat();
   const {isOn, settings} = useCounter();
-  const routes = useRoutes();
   const {state, day, file, summary} = loan;
   const form = useForm({
     resolver: zodResolver(topUpForm),
@@ -30,7 +29,7 @@ function TopUpForm({loan}: {loan: LoanView}) {
   });
   const {control} = form;
   const bill = billFor(state, day);
-  const save = useAction(topUpLoan, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+  const save = useReceiptAction(topUpLoan, form);
   const submit = form.handleSubmit(values => save.run({loanId: summary.id, agreed: bill.total, ...values}));
 
   const [typed, method, netInterest] = useWatch({control, name: ['amount', 'method', 'netInterest']});

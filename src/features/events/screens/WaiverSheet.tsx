@@ -7,9 +7,8 @@ import {parseAmount} from '@core/money';
 import {field} from '@core/records';
 import {amountInput} from '@/lib/inputs';
 import {useFormat} from '@/lib/useFormat';
-import {useRoutes, type ScreenProps} from '@/navigation/routes';
-import {loanCaption, WithLoan, type LoanView} from '@/parts/loan';
-import {useAction} from '@/session/hooks';
+import type {ScreenProps} from '@/navigation/routes';
+import {loanCaption, useReceiptAction, WithLoan, type LoanView} from '@/parts/loan';
 import {Breakdown, Card, FormAmount, FormText, SheetPage} from '@/ui';
 import {waiveInterest} from '../actions';
 
@@ -18,10 +17,9 @@ const waiverForm = z.object({amount: amountInput(), reason: field.requiredText()
 function WaiverForm({loan}: {loan: LoanView}) {
   const {t} = useTranslation();
   const {money} = useFormat();
-  const routes = useRoutes();
   const form = useForm({resolver: zodResolver(waiverForm), defaultValues: {amount: '', reason: ''}});
   const {control} = form;
-  const save = useAction(waiveInterest, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+  const save = useReceiptAction(waiveInterest, form);
   const submit = form.handleSubmit(values => save.run({loanId: loan.summary.id, ...values}));
 
   const {interestDue} = figuresOn(loan.state, loan.day);

@@ -7,23 +7,24 @@ import {itemsHeld, settlementBill} from '@core/loans';
 import {parseAmount} from '@core/money';
 import {field, type Method} from '@core/records';
 import {amountInput, orBlank} from '@/lib/inputs';
-import {useRoutes, type ScreenProps} from '@/navigation/routes';
+import type {ScreenProps} from '@/navigation/routes';
 import {
   BillBreakdown,
   CASH_TENDER,
-  ItemRow,
+  CollectedByField,
+  LeavingGoods,
   loanCaption,
   LoanWarnings,
-  PacketTiles,
   tellInterestDue,
-  TenderFields,
+  TenderIfOwed,
   tenderInputs,
   tenderOf,
+  useReceiptAction,
   WithLoan,
   type LoanView,
 } from '@/parts/loan';
-import {useAction, useCounter} from '@/session/hooks';
-import {Card, FormAmount, FormText, Page, RowGroup, Section} from '@/ui';
+import {useCounter} from '@/session/hooks';
+import {Card, FormAmount, FormText, Page} from '@/ui';
 import {releaseLoan} from '../actions';
 
 const releaseForm = z.object({
@@ -36,7 +37,6 @@ const releaseForm = z.object({
 function ReleaseForm({loan, method = 'cash'}: {loan: LoanView; method?: Method}) {
   const {t} = useTranslation();
   const {isOn} = useCounter();
-  const routes = useRoutes();
   const {state, day, file, summary} = loan;
   const [waiving, setWaiving] = useState(false);
   const [askingWho, setAskingWho] = useState(isOn('packets') || state.ticketLost);
@@ -46,7 +46,7 @@ function ReleaseForm({loan, method = 'cash'}: {loan: LoanView; method?: Method})
   });
   const {control} = form;
   const bill = settlementBill(state, day, parseAmount(useWatch({control, name: 'waive'})).value);
-  const save = useAction(releaseLoan, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+  const save = useReceiptAction(releaseLoan, form);
   const submit = form.handleSubmit(values =>
     save.run({
       loanId: summary.id,
@@ -87,25 +87,9 @@ function ReleaseForm({loan, method = 'cash'}: {loan: LoanView; method?: Method})
           <FormText control={control} name="waiverReason" label={t('loans.release.waiverReason')} />
         </>
       )}
-      {(bill.total > 0 || form.formState.errors.secondAmount) && <TenderFields form={form} total={bill.total} />}
-      <Section title={t('loans.items.handOver')}>
-        <PacketTiles {...summary} />
-        <RowGroup>
-          {itemsHeld(file, state).map(item => (
-            <ItemRow key={item.id} item={item} />
-          ))}
-        </RowGroup>
-      </Section>
-      {askingWho && (
-        <FormText
-          control={control}
-          name="collectedBy"
-          optional
-          autoCapitalize="words"
-          label={t('loans.release.collectedBy')}
-          hint={t('loans.release.collectedByHint')}
-        />
-      )}
+      <TenderIfOwed form={form} total={bill.total} />
+      <LeavingGoods title={t('loans.items.handOver')} loan={loan} items={itemsHeld(file, state)} />
+      {askingWho && <CollectedByField control={control} />}
     </Page>
   );
 }

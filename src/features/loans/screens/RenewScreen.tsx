@@ -6,18 +6,18 @@ import {z} from 'zod';
 import {billFor, renewedDueDate} from '@core/loans';
 import {rateInput} from '@/lib/inputs';
 import {useFormat} from '@/lib/useFormat';
-import {useRoutes, type ScreenProps} from '@/navigation/routes';
+import type {ScreenProps} from '@/navigation/routes';
 import {
   CASH_TENDER,
   loanCaption,
   LoanWarnings,
-  TenderFields,
+  TenderIfOwed,
   tenderInputs,
   tenderOf,
+  useReceiptAction,
   WithLoan,
   type LoanView,
 } from '@/parts/loan';
-import {useAction} from '@/session/hooks';
 import {Breakdown, Card, FigureTiles, FormChoice, FormDecimal, Page} from '@/ui';
 import {INTEREST_CHOICES, renewLoan} from '../actions';
 
@@ -26,7 +26,6 @@ const renewalForm = z.object({...tenderInputs, interest: z.enum(INTEREST_CHOICES
 function RenewalForm({loan}: {loan: LoanView}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const routes = useRoutes();
   const {state, day, summary} = loan;
   const [changingRate, setChangingRate] = useState(false);
   const form = useForm({
@@ -37,7 +36,7 @@ function RenewalForm({loan}: {loan: LoanView}) {
   const interest = useWatch({control, name: 'interest'});
   const bill = billFor(state, day);
   const dueDate = renewedDueDate(state, day);
-  const save = useAction(renewLoan, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+  const save = useReceiptAction(renewLoan, form);
   const submit = form.handleSubmit(values =>
     save.run({
       loanId: summary.id,
@@ -98,7 +97,7 @@ function RenewalForm({loan}: {loan: LoanView}) {
           options={INTEREST_CHOICES.map(value => ({value, label: t(`loans.renew.choice.${value}`)}))}
         />
       )}
-      {(toCollect > 0 || form.formState.errors.secondAmount) && <TenderFields form={form} total={toCollect} />}
+      <TenderIfOwed form={form} total={toCollect} />
       {changingRate && <FormDecimal control={control} name="ratePct" suffix="%" label={t('loans.renew.rate')} />}
     </Page>
   );

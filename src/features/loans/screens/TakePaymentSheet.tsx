@@ -15,10 +15,10 @@ import {
   TenderFields,
   tenderInputs,
   tenderOf,
+  useReceiptAction,
   WithLoan,
   type LoanView,
 } from '@/parts/loan';
-import {useAction} from '@/session/hooks';
 import {Breakdown, Card, FormAmount, FormText, Notice, SheetPage} from '@/ui';
 import {takePayment} from '../actions';
 
@@ -37,7 +37,7 @@ function PaymentForm({loan}: {loan: LoanView}) {
     resetOptions: {keepDirtyValues: true},
   });
   const {control, formState} = form;
-  const save = useAction(takePayment, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+  const save = useReceiptAction(takePayment, form);
   const submit = form.handleSubmit(values =>
     save.run({loanId, amount: values.amount, note: values.note.trim(), ...tenderOf(values)}),
   );

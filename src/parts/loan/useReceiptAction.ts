@@ -1,0 +1,12 @@
+import {useRoutes} from '@/navigation/routes';
+import type {Shift} from '@/session';
+import {useAction, type ActionForm} from '@/session/hooks';
+
+/** Runs a form's action, and puts its receipt in the form's place. */
+export function useReceiptAction<Input>(
+  action: (shift: Shift, actionId: string, input: Input) => Promise<string>,
+  form: ActionForm,
+) {
+  const routes = useRoutes();
+  return useAction(action, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+}
