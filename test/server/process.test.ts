@@ -2,12 +2,15 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
+import {mkdtempSync, rmSync} from 'node:fs';
 import {createServer} from 'node:http';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {confirmedNumber} from '@core/numbers';
 import {scratchDatabase} from '../support/postgres';
 import {Client} from './client';
-import {openInbox} from './inbox';
+import {openInbox, openTlsInbox} from './inbox';
 
 let database, inbox, settings;
 const children: ChildProcess[] = [];
@@ -35,13 +38,14 @@ beforeAll(async () => {
     PORT: '0',
   };
 });
-afterEach(() => children.splice(0).forEach(child => child.kill('SIGKILL')));
+afterEach(() => children.splice(0).forEach(child => child.kill()));
 afterAll(() => Promise.all([database.drop(), inbox.close(), bucket.close()]));
 
-function run(changed = {}, ...command: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts', ...command], {
-    env: {...process.env, ...settings, ...changed},
-  });
+const NODE = [process.execPath, '--import', 'tsx', 'server/main.ts'];
+const run = (changed = {}, ...command: string[]) => start(changed, [...NODE, ...command]);
+
+function start(changed: object, [program, ...words]: string[]) {
+  const child = spawn(program, words, {env: {...process.env, ...settings, ...changed}});
   children.push(child);
   let output = '';
   const listening = new Promise<string>(resolve => {
@@ -56,8 +60,8 @@ function run(changed = {}, ...command: string[]) {
   return {child, listening, ended: once(child, 'close').then(([code]) => ({code, output}))};
 }
 
-async function serve(changed = {}) {
-  const {child, listening, ended} = run(changed);
+async function serve(changed = {}, command = NODE) {
+  const {child, listening, ended} = start(changed, command);
   const url = await Promise.race([listening, ended.then(({output}) => Promise.reject(new Error(output)))]);
   return {url, codeFor: inbox.codeFor, child, ended};
 }
@@ -87,6 +91,32 @@ test('it names each setting that is missing or wrong, and does not start', async
     code: 1,
     output: expect.stringContaining('Check S3_ENDPOINT'),
   });
+});
+
+test.each([
+  ['smtps', ''],
+  ['smtp', '?requireTLS=true'],
+])('it mails codes by %s://%s, and only to a server whose certificate it trusts', async (scheme, options) => {
+  const [folder, password] = [mkdtempSync(join(tmpdir(), 'pledgewell-inbox-')), 'p@ss:w/rd#%'];
+  const tls = await openTlsInbox(folder, {secure: scheme === 'smtps', password});
+  const SMTP_URL = `${scheme}://codes%40example.com:${encodeURIComponent(password)}@${new URL(tls.url).host}${options}`;
+  try {
+    expect(await run({SMTP_URL}).ended).toEqual({
+      code: 1,
+      output: expect.stringMatching(/Check SMTP_URL.*certificate/),
+    });
+    const server = await serve({SMTP_URL, NODE_EXTRA_CA_CERTS: tls.certificate});
+    const owner = await Client.signIn({...server, codeFor: tls.codeFor});
+    expect((await owner.pull()).changes).toHaveLength(3);
+  } finally {
+    await tls.close();
+    rmSync(folder, {recursive: true});
+  }
+});
+
+test('with requireTLS it does not start on a mail server that offers none', async () => {
+  const {code, output} = await run({SMTP_URL: `${inbox.url}?requireTLS=true`}).ended;
+  expect([code, output]).toEqual([1, expect.stringMatching(/Check SMTP_URL.*STARTTLS/)]);
 });
 
 test('two processes give gapless numbers to 16 writers at once, and a reader misses nothing', async () => {
@@ -136,7 +166,8 @@ test('killing it during pushes loses nothing that it confirmed, and repeats noth
 }, 120_000);
 
 test('it answers held pulls and ends cleanly when told to stop, and its commands do their work', async () => {
-  const server = await serve();
+  // A service manager signals only the process that it started.
+  const server = await serve({}, ['npm', 'run', 'server']);
   const owner = await Client.signIn(server);
   const held = owner.call('GET', `/sync?wait=55&since=${(await owner.pull()).since}`);
   await sleep(500);
