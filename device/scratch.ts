@@ -10,6 +10,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {fromByteArray} from 'base64-js';
+import {piecesOf} from './pieces';
 
 export type Chunks = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 
@@ -32,6 +33,9 @@ const swept = Promise.allSettled(
   [...new Set([CachesDirectoryPath, TemporaryDirectoryPath])].map(folder => sweep(LEFTOVER, folder)),
 );
 
+// Encoding more at once would hold up the screen.
+const WRITE_BYTES = 256 * 1024;
+
 let filesMade = 0;
 
 export const pathOf = (fileUri: string) => decodeURIComponent(new URL(fileUri).pathname);
@@ -52,7 +56,9 @@ export async function writeScratchFile(wantedName: string, chunks: Chunks): Prom
     await mkdir(folder);
     await writeFile(file.path, '');
     for await (const chunk of chunks) {
-      await appendFile(file.path, fromByteArray(chunk), 'base64');
+      for (const piece of piecesOf(chunk, WRITE_BYTES)) {
+        await appendFile(file.path, fromByteArray(piece), 'base64');
+      }
     }
   } catch (error) {
     await file.remove();

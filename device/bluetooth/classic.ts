@@ -3,9 +3,11 @@ import {PermissionsAndroid, Platform} from 'react-native';
 import Bluetooth from 'react-native-bluetooth-classic';
 import {pause} from '@core/pause';
 import type {PrinterTrouble, ThermalPrinters} from '@/services';
-import {inTime, piecesOf} from './pacing';
+import {piecesOf} from '../pieces';
+import {inTime} from './inTime';
 
 const ANDROID_12 = 31;
+// A cheap printer holds a few kilobytes, and a receipt drawn as an image is far larger.
 const PIECE_BYTES = 1024;
 const BETWEEN_PIECES_MS = 20;
 // A write returns once Android has queued the bytes, and closing the socket discards that queue.

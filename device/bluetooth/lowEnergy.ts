@@ -1,7 +1,8 @@
 import Ble, {BleState, type Characteristic} from 'react-native-ble-manager';
 import {pause} from '@core/pause';
 import type {PrinterTrouble, ThermalPrinters} from '@/services';
-import {inTime, piecesOf} from './pacing';
+import {piecesOf} from '../pieces';
+import {inTime} from './inTime';
 
 const SCAN_MS = 4000;
 const STATE_POLL_MS = 100;
