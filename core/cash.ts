@@ -15,7 +15,7 @@ export const isBanking = (kind: EntryKind) => kind === 'bankDeposit' || kind ===
 export const signedAmountOf = ({direction, amount}: {direction: Direction; amount: number}) =>
   direction === 'in' ? amount : -amount;
 
-export interface CashMove {
+interface CashMove {
   date: string;
   kind: 'manual' | 'transfer';
   method: Method;

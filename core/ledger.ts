@@ -25,8 +25,8 @@ export const MOVEMENT_FIGURES = [
   // The change in the count of open loans. One that is paid stays open until its goods leave.
   'opened',
 ] as const;
-export type MovementFigure = (typeof MOVEMENT_FIGURES)[number];
-export type MovementFigures = Record<MovementFigure, number>;
+type MovementFigure = (typeof MOVEMENT_FIGURES)[number];
+type MovementFigures = Record<MovementFigure, number>;
 
 export type MovementKind =
   | 'payout'

@@ -3,7 +3,7 @@ import equal from 'fast-deep-equal';
 import {GRANTABLE, ruleOf, schemeTerms, type Fields, type Grantable, type Permission, type ShopRecord} from './records';
 import {usualTerms} from './usualTerms';
 
-export type Person = Pick<Fields<'staff'>, 'role' | 'active' | 'permissions' | 'lendingLimit'>;
+type Person = Pick<Fields<'staff'>, 'role' | 'active' | 'permissions' | 'lendingLimit'>;
 
 const isGrantable = (permission: Permission): permission is Grantable => GRANTABLE.some(one => one === permission);
 

@@ -2,7 +2,7 @@
 import {divideRounded, parseDecimal, rateUnits, WHOLE_RATE, type Money} from './money';
 
 /** Parts of pure metal in 10,000, so that 91.6% is 9160. */
-export type Fineness = number;
+type Fineness = number;
 export const PURE = 10_000;
 
 /** A carat grade is worth its hallmark: 22K is stamped 916, though 22/24 is a little more. */

@@ -25,7 +25,7 @@ export const s3Settings = z.object({
   S3_SECRET_ACCESS_KEY: z.string('the secret of that access key').min(1),
   S3_REGION: z.string().default('us-east-1'),
 });
-export type S3Settings = z.output<typeof s3Settings>;
+type S3Settings = z.output<typeof s3Settings>;
 
 /** Everything is stated, so the SDK never looks for settings in files or asks a cloud's metadata service. */
 export const s3Client = (settings: S3Settings) =>

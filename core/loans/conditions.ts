@@ -8,7 +8,7 @@ import type {LoanState} from './types';
 export const goodsAreInShop = ({standing}: Pick<LoanState, 'standing'>) =>
   standing === 'open' || standing === 'paid' || standing === 'forfeited';
 
-export type ForfeitBar =
+type ForfeitBar =
   {reason: 'loanClosed' | 'onHold' | 'notOverdue' | 'noticeNeeded'} | {reason: 'noticeRunning'; allowedFrom: Day};
 
 type ForfeitSettings = Pick<Fields<'business'>, 'graceDays' | 'noticeDays' | 'extras'>;

@@ -62,7 +62,7 @@ export function endOfChargedPeriod(loan: Counting, day: Day) {
   return costsTheSame(addDays(day, 1)) ? lastDayWhere(day, addDays(day, LONGEST_PERIOD_DAYS), costsTheSame) : day;
 }
 
-export interface Span {
+interface Span {
   months: number;
   days: number;
   /** Each day is 12/365 of a month, and not 1/30. */

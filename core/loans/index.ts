@@ -1,12 +1,12 @@
 export * from './conditions';
-export {spanOf, type Span} from './counting';
+export {spanOf} from './counting';
 export * from './figures';
 export {ACCRUAL_FIELDS, interestDueOn, rateOn, type Accrual} from './interest';
 export {madeAtOf} from './order';
 export * from './quote';
 export * from './replay';
 export * from './shares';
-export {DEFAULT_SCHEME, oldLoanPayoutDate, payoutOf, type LoanTerms, type Payout} from './terms';
+export {DEFAULT_SCHEME, oldLoanPayoutDate, payoutOf, type LoanTerms} from './terms';
 export type * from './types';
 export {eventsInForce} from './voids';
 export * from './working';

@@ -7,7 +7,7 @@ import type {LoanHistory, LoanState} from './types';
 
 type Pledge = Pick<LoanHistory, 'loan' | 'items'>;
 
-export interface ItemShare {
+interface ItemShare {
   item: ShopRecord<'item'>;
   principal: Money;
   interest: Money;

@@ -38,7 +38,7 @@ export interface Anomaly {
 }
 
 /** Owed to the customer because of this payment or sale, which a refund names. */
-export interface Credit {
+interface Credit {
   recordId: string;
   cause: 'payment' | 'sale';
   amount: Money;

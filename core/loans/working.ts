@@ -4,7 +4,7 @@ import {interestDueOn, runningCharges} from './interest';
 import type {Charge, LoanReplay} from './types';
 
 /** charged − paid − waived = due */
-export interface InterestWorking {
+interface InterestWorking {
   charges: Charge[];
   charged: Money;
   /** A first month in advance is part of it. */

@@ -1,7 +1,7 @@
 // Reads numbers as people type and paste them. Each problem is a key under `problems` in the app's words.
 import {LIMITS} from '../records/fields';
 
-export type NumberProblem = 'required' | 'notANumber' | 'negative' | 'tooManyDecimals' | 'ambiguousNumber' | 'tooLarge';
+type NumberProblem = 'required' | 'notANumber' | 'negative' | 'tooManyDecimals' | 'ambiguousNumber' | 'tooLarge';
 export type Parsed = {value: number; problem?: undefined} | {value?: undefined; problem: NumberProblem};
 
 // The zeros of the Arabic, Persian, Devanagari and Bengali digits.

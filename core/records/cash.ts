@@ -3,7 +3,7 @@ import {z} from 'zod';
 import * as field from './fields';
 import {itsBranch, recordRule} from './rule';
 
-export const ENTRY_KINDS = ['other', 'expense', 'capital', 'drawings', 'bankDeposit', 'bankWithdrawal'] as const;
+const ENTRY_KINDS = ['other', 'expense', 'capital', 'drawings', 'bankDeposit', 'bankWithdrawal'] as const;
 
 const booked = {
   branchId: field.id,

@@ -1,9 +1,9 @@
-export {COLUMNS, type Column, type ColumnPlaces} from './columns';
+export {COLUMNS, type Column} from './columns';
 export {customerKey} from './customers';
 export {ticketKey} from './grouping';
 export {guessLayout, type Layout} from './layout';
 export {openRegister} from './open';
-export {checkLayout, kindOf, readRegister, type ReadOptions} from './read';
+export {checkLayout, kindOf, readRegister} from './read';
 export {FILE_LIMITS, fold, MEGABYTE, type Cell, type Refusal, type Sheet} from './sheet';
 export {slicer} from './slices';
 export * from './types';

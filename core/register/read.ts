@@ -9,7 +9,7 @@ import {slicer} from './slices';
 import {readTable} from './table';
 import type {Answers, Person, Reading, Register, ShopDefaults} from './types';
 
-export interface ReadOptions {
+interface ReadOptions {
   shop: ShopDefaults;
   answers?: Answers;
   /** From 0 to 1, between slices of work. */

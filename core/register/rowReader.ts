@@ -11,7 +11,7 @@ import type {Cell} from './sheet';
 import type {Row, Table} from './table';
 import {PROBLEM_CODES, type Problem, type ProblemCode, type ShopDefaults} from './types';
 
-export interface Source {
+interface Source {
   table: Table;
   conventions: Conventions;
   shop: ShopDefaults;

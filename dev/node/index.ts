@@ -1,3 +1,3 @@
 export * from './device';
 export {httpAdapter} from './network';
-export {clockFollowing, nodeServices, type NodeOptions, type NodeServices} from './services';
+export {clockFollowing, nodeServices, type NodeOptions} from './services';

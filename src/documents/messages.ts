@@ -6,7 +6,7 @@ import {createFormat} from '@/lib/format';
 import type {LoanSummary} from '@/store';
 import {fillWording, wordingOf, type Blank} from './wording';
 
-export interface AboutLoan {
+interface AboutLoan {
   settings: Fields<'business'>;
   loan: Pick<LoanSummary, 'number' | 'customerName' | 'firstItem' | 'itemCount' | 'state'>;
   /** The customer's, or the phone's if they have none on record. */

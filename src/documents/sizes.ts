@@ -3,7 +3,7 @@ export type ReceiptSize = (typeof RECEIPT_SIZES)[number];
 export type PaperSize = ReceiptSize | 'a4Landscape' | 'label';
 export type Roll = 'roll58' | 'roll80';
 
-export interface Paper {
+interface Paper {
   widthMm: number;
   /** A roll has none: it is cut where the document ends. */
   heightMm: number | null;

@@ -3,7 +3,7 @@ import type {Services} from '@/services';
 type Keeper = Pick<Services, 'preferences' | 'crypto' | 'clock'>;
 type Drafts = Record<string, {savedAt: number; values: unknown}>;
 
-export interface DraftKey {
+interface DraftKey {
   businessId: string;
   staffId: string;
   /** Names the form, and the record if it edits one. */

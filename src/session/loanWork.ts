@@ -36,7 +36,7 @@ async function receiptNumber(work: Work) {
 }
 
 /** One loan within an action. Its `state` follows each event that is added. */
-export class LoanWork {
+class LoanWork {
   history: LoanHistory;
   replay: LoanReplay;
   /** Today, unless a phone with a faster clock has already dated an event later. */

@@ -1,7 +1,7 @@
 // A plain HTTP client that knows only the documented contract, and sends the least fields of each type.
 import {randomInt, randomUUID} from 'node:crypto';
 
-export interface Address {
+interface Address {
   url: string;
   codeFor(email: string): string | Promise<string>;
   clock?: {now(): number};

@@ -1,6 +1,6 @@
 // The cash that changed hands, from what each move says it put in or took out of the drawer. It uses none of core/.
 
-export interface Deed {
+interface Deed {
   /** Into the drawer of the branch where it was done; below zero, out of it. */
   cash?: number;
   loanId?: string;
@@ -15,7 +15,7 @@ export interface Deed {
   writes?: string;
 }
 
-export interface Saved extends Deed {
+interface Saved extends Deed {
   move: string;
   actionId: string;
   branchId: string;

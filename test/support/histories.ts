@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {addDays} from '@core/dates';
 import {COUNTINGS, METHODS, recordRules} from '@core/records';
 
-export const START = '2027-01-01';
+const START = '2027-01-01';
 export const day = (count: number) => addDays(START, count);
 
 const idOf = (count: number) => `00000000-0000-4000-8000-${String(count).padStart(12, '0')}`;

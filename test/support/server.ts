@@ -10,7 +10,7 @@ import {scratchDatabase} from './postgres';
 export const TEST_MASTER_KEY = Buffer.alloc(32, 'tests only');
 
 /** Runs like a real clock from wherever it is set. */
-export function movableClock() {
+function movableClock() {
   let ahead = 0;
   return {
     now: () => Date.now() + ahead,

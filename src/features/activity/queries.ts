@@ -22,7 +22,7 @@ const TOPICS = {
   access: ['incident'],
 } satisfies Record<string, RecordType[]>;
 
-export interface Scope {
+interface Scope {
   /** A loan's or a customer's log stays within these. */
   branchIds: string[];
   loanId?: string;

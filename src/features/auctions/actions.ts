@@ -7,7 +7,7 @@ import {perform, Refusal, workOnLoan, type Shift} from '@/session';
 
 export const firstOverdueDay = ({dueDate}: LoanState, graceDays: number) => addDays(dueDate, graceDays + 1);
 
-export interface GivenNotice {
+interface GivenNotice {
   loanId: string;
   kind: Fields<'notice'>['kind'];
   /** When it was posted or handed over. The notice period runs from then. */
@@ -71,7 +71,7 @@ export function forfeitLoans(shift: Shift, actionId: string, {loanIds}: {loanIds
   });
 }
 
-export interface Sale {
+interface Sale {
   loanId: string;
   amount: Money;
   costs?: Money;

@@ -5,7 +5,7 @@ import {sameName} from '@/lib/sameName';
 import {perform, Refusal, type Shift, type Work} from '@/session';
 import {isCodeUsed} from './queries';
 
-export interface BranchInput extends Partial<Omit<Fields<'branch'>, 'createdAt' | 'firstLedgerDay'>> {
+interface BranchInput extends Partial<Omit<Fields<'branch'>, 'createdAt' | 'firstLedgerDay'>> {
   /** A branch that is already stored is edited: only the fields given change. */
   id?: string;
 }

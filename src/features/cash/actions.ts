@@ -4,7 +4,7 @@ import type {Fields} from '@core/records';
 import {ledgerDayFor, perform, Refusal, type Shift} from '@/session';
 import {acceptancesOf, dayBalance, findRecord} from '@/store';
 
-export interface DrawerCount {
+interface DrawerCount {
   pieces?: Fields<'dayClose'>['pieces'];
   /** Cash that was added up without listing its notes and coins. */
   loose?: Money;

@@ -21,7 +21,7 @@ export function takePayment(shift: Shift, actionId: string, input: OnLoan & Tend
   });
 }
 
-export interface ReleaseInput extends OnLoan, Tender {
+interface ReleaseInput extends OnLoan, Tender {
   /** The settlement that the customer was told. */
   agreed?: Money;
   /** Interest to forgive, which needs a reason. */
@@ -48,7 +48,7 @@ export function releaseLoan(shift: Shift, actionId: string, {waive = 0, ...input
 
 export const INTEREST_CHOICES = ['pay', 'owe', 'lend'] as const;
 
-export interface RenewalInput extends OnLoan, Tender {
+interface RenewalInput extends OnLoan, Tender {
   /** The interest due is paid now, left owing, or lent as a top-up. */
   interest: (typeof INTEREST_CHOICES)[number];
   ratePct?: number;

@@ -6,7 +6,7 @@ import {anyOf, groupBy, storeQuery, toRecord, type Db} from '@/store';
 
 type Goods = ShopRecord<'item'> | ShopRecord<'packet'>;
 
-export interface GoodsEdit {
+interface GoodsEdit {
   before?: Goods;
   after: Goods;
 }

@@ -16,10 +16,10 @@ import {
 export const LOAN_FILTERS = ['open', 'overdue', 'dueSoon', 'paid', 'released', 'forfeited', 'void', 'all'] as const;
 
 export const LOAN_ORDERS = ['newest', 'oldest', 'dueFirst', 'largest'] as const;
-export type LoanOrder = (typeof LOAN_ORDERS)[number];
+type LoanOrder = (typeof LOAN_ORDERS)[number];
 
 /** A branch's loans as they stand on a day. */
-export interface LoanScope {
+interface LoanScope {
   branchId: string;
   today: Day;
   graceDays: number;

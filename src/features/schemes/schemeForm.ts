@@ -26,7 +26,7 @@ export const schemeForm = z.object({
     roundDownTo: z.string().transform(Number).pipe(rules.roundDownTo.unwrap()),
   }),
 });
-export type SchemeValues = z.input<typeof schemeForm>;
+type SchemeValues = z.input<typeof schemeForm>;
 export type SchemeControl = Control<SchemeValues, unknown, z.output<typeof schemeForm>>;
 
 export const ROUNDINGS = [...rules.roundDownTo.unwrap().values];

@@ -3,7 +3,7 @@ import {changedFields, hasChanges} from '@/lib/changedFields';
 import {mustBeWithinRateCap, perform, Refusal, type Shift} from '@/session';
 import type {Account} from '@/sync';
 
-export type SettingsChange = Partial<Omit<Fields<'business'>, 'ownerUserId'>>;
+type SettingsChange = Partial<Omit<Fields<'business'>, 'ownerUserId'>>;
 
 /** A loan keeps its own rate and term, so no setting reaches back to one. */
 export function saveSettings(shift: Shift, actionId: string, settings: SettingsChange) {

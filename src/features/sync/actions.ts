@@ -4,7 +4,7 @@ import {perform, Refusal, workOnLoan, type Shift, type Work} from '@/session';
 import {findCustomer, outlining} from '@/store';
 import {refusedAction} from './queries';
 
-export interface Refund {
+interface Refund {
   loanId: string;
   /** The payment that overpaid, or the sale with a surplus. */
   targetId: string;

@@ -4,7 +4,7 @@ import {useAttempt, useShop, useStoreQuery} from '@/session/hooks';
 import {readFact, storeQuery, writeFact, type Db} from '@/store';
 
 /** Each phone has its own, since each counter has its own printer. */
-export interface PaperSetup {
+interface PaperSetup {
   /** Of a ticket's or a receipt's PDF. */
   size: ReceiptSize;
   printer: PairedPrinter | null;

@@ -5,7 +5,7 @@ import {createLoan} from '@/features/pledge/actions';
 import {DEMO_EMAIL} from '../../../dev/demo/logins';
 import {ownerDevice, type KnownServer, type NodeDevice} from '../../../dev/node';
 
-export const asOwner = ({shop}: NodeDevice, action, input) =>
+const asOwner = ({shop}: NodeDevice, action, input) =>
   action({shop, staffId: shop.identity.ownerId, branchId: shop.identity.branchId}, randomUUID(), input);
 
 /** Two offline phones release one loan and register one number, which leaves the demo shop a refund and a merge. */

@@ -5,7 +5,7 @@ import type {LoanEvent, PrintedFigures} from '@core/records';
 import {day, money, present, type Row, type Stationery} from '@/documents';
 import type {LoanFile} from '@/store';
 
-export type Receipted = Extract<LoanEvent, {fields: {printed: unknown}}>;
+type Receipted = Extract<LoanEvent, {fields: {printed: unknown}}>;
 
 export interface Act {
   event: Receipted;

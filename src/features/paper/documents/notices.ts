@@ -17,7 +17,7 @@ import {fillWording, wordingOf} from '@/documents/wording';
 import type {Addressee} from '../queries';
 import {customerRows, goods} from './common';
 
-export interface NoticeRun {
+interface NoticeRun {
   kind: Fields<'notice'>['kind'];
   today: Day;
   /** The last day to pay. */

@@ -64,7 +64,7 @@ export function fillIn(values: LoanValues, offer: Offer) {
     items: values.items.map(item => fillInItem(item, offer)),
   };
 }
-export type ShownLoan = ReturnType<typeof fillIn>;
+type ShownLoan = ReturnType<typeof fillIn>;
 
 /** Null until the terms can be read. */
 export function quoteOf(shown: ShownLoan) {

@@ -6,9 +6,9 @@ import {amountText} from '@/lib/inputs';
 import type {LoanFile} from '@/store';
 
 export const STEPS = ['customer', 'items', 'terms'] as const;
-export type Step = (typeof STEPS)[number];
+type Step = (typeof STEPS)[number];
 
-export type Goods = 'gold' | 'silver' | 'other';
+type Goods = 'gold' | 'silver' | 'other';
 
 export interface ItemValues {
   description: string;
