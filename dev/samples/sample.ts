@@ -1,7 +1,8 @@
 import type {Day} from '@core/dates';
 import type {Language} from '@core/records';
-import {present, type PaperDocument, type PaperSize, type Pictures, type StationeryOrder} from '@/documents';
+import {type PaperDocument, type PaperSize, type Pictures, type StationeryOrder} from '@/documents';
 import {loadPicture} from '@/documents/pictures';
+import {present} from '@/lib/present';
 import type {Shift} from '@/session';
 import {shopDirectory} from '@/store';
 

@@ -1,8 +1,8 @@
 import type {ShopRecord} from '@core/records';
-import {money, present, rows, type PaperDocument, type Stationery} from '@/documents';
+import {money, rows, type PaperDocument, type Stationery} from '@/documents';
 import {differenceOf} from '@/lib/cashWords';
 import {amountText} from '@/lib/inputs';
-import {dotted} from '@/lib/present';
+import {dotted, present} from '@/lib/present';
 import type {LedgerDay} from '@/store';
 import {countedIn} from './actions';
 

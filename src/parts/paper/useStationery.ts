@@ -1,9 +1,10 @@
 import {useQueries} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import type {Language} from '@core/records';
-import {present, stationeryFor, type Pictures, type StationeryOrder} from '@/documents';
+import {stationeryFor, type Pictures, type StationeryOrder} from '@/documents';
 import {loadPicture} from '@/documents/pictures';
 import {useLanguage} from '@/i18n/LanguageProvider';
+import {present} from '@/lib/present';
 import {useCounter, useShop} from '@/session/hooks';
 
 interface Wanted {

@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {figuresOn} from '@core/loans';
+import {present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import type {ScreenProps} from '@/navigation/routes';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
-import {CheckRow, Chip, Icon, Inline, Page, PagedList, present, Row, toast} from '@/ui';
+import {CheckRow, Chip, Icon, Inline, Page, PagedList, Row, toast} from '@/ui';
 import {MOST_FORFEITS} from '../actions';
 import {ForfeitQuestion} from '../components/ForfeitQuestion';
 import {forfeitCandidates, readyToForfeit, type ForfeitCandidate} from '../queries';

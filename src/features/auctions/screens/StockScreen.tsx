@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {dotted} from '@/lib/present';
+import {dotted, present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import type {ScreenProps} from '@/navigation/routes';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
-import {FigureTiles, FilterChips, Page, PagedList, Pill, present, Row} from '@/ui';
+import {FigureTiles, FilterChips, Page, PagedList, Pill, Row} from '@/ui';
 import {STOCK_FILTERS, stockPage, stockTotals, type Lot, type StockFilter} from '../queries';
 
 export function StockScreen({navigation}: ScreenProps<'Stock'>) {

@@ -4,9 +4,10 @@ import {figuresOn, type LoanFigures} from '@core/loans';
 import {sum} from '@core/money';
 import {METHODS} from '@core/records';
 import {signedMoney} from '@/lib/cashWords';
+import {present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useCounter} from '@/session/hooks';
-import {Breakdown, Card, present, Section} from '@/ui';
+import {Breakdown, Card, Section} from '@/ui';
 import type {VoidOutcome} from '../voiding';
 
 /** What a void puts in today's ledger, by method. */

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {present} from '@/lib/present';
 import type {ScreenProps} from '@/navigation/routes';
 import {tellStep, WithLoan} from '@/parts/loan';
 import {useSaved} from '@/parts/useSaved';
 import {useAction} from '@/session/hooks';
-import {Confirmation, Notice, present, SheetPage} from '@/ui';
+import {Confirmation, Notice, SheetPage} from '@/ui';
 import {liftHold} from '../actions';
 
 export function LiftHoldSheet({route, navigation}: ScreenProps<'LiftHold'>) {

@@ -7,13 +7,14 @@ import {parseAmount} from '@core/money';
 import {field} from '@core/records';
 import {mostToLend} from '@core/valuation';
 import {amountInput} from '@/lib/inputs';
+import {present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import type {ScreenProps} from '@/navigation/routes';
 import {DrawerWarning} from '@/parts/cash';
 import {loanCaption, LoanWarnings, useReceiptAction, WithLoan, type LoanView} from '@/parts/loan';
 import {methodOptions} from '@/parts/shopChoices';
 import {useCounter} from '@/session/hooks';
-import {Breakdown, Card, FormAmount, FormPicker, FormSwitch, Notice, present, RowGroup, SheetPage} from '@/ui';
+import {Breakdown, Card, FormAmount, FormPicker, FormSwitch, Notice, RowGroup, SheetPage} from '@/ui';
 import {topUpLoan} from '../actions';
 
 const topUpForm = z.object({amount: amountInput(), method: field.method, netInterest: z.boolean()});

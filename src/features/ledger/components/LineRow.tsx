@@ -2,11 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {dayAt} from '@core/dates';
 import {lineWords} from '@/documents/ledgerWords';
 import {signedMoney} from '@/lib/cashWords';
+import {present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
 import {useCounter} from '@/session/hooks';
 import type {LedgerLine} from '@/store';
-import {Pill, present, Row} from '@/ui';
+import {Pill, Row} from '@/ui';
 
 export function LineRow({line, closedAt}: {line: LedgerLine; closedAt?: string}) {
   const {t} = useTranslation();

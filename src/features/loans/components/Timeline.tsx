@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {dayAt} from '@core/dates';
 import type {LoanStep} from '@core/loans';
 import type {EventType, Provenance} from '@core/records';
-import {dotted} from '@/lib/present';
+import {dotted, present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
 import {canBeVoided, tellStep, type LoanView} from '@/parts/loan';
 import {useCounter, useStoreQuery} from '@/session/hooks';
 import type {Tone} from '@/theme';
-import {ActionMenu, Card, IconButton, Inline, Pill, present, Trail, type TrailEntry} from '@/ui';
+import {ActionMenu, Card, IconButton, Inline, Pill, Trail, type TrailEntry} from '@/ui';
 import {goodsEdits, tellGoodsEdit} from '../goodsEdits';
 
 const TONES: Partial<Record<EventType, Tone>> = {

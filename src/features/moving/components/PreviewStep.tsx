@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {sum} from '@core/money';
+import {present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {namedOptions} from '@/parts/shopChoices';
 import {useCounter, useStoreQuery} from '@/session/hooks';
-import {Breakdown, Card, Notice, Page, PickerBox, present, Section, Text} from '@/ui';
+import {Breakdown, Card, Notice, Page, PickerBox, Section, Text} from '@/ui';
 import {cutOffImport} from '../queries';
 import {PlanFigures} from './PlanFigures';
 import {HeldBack, ProblemList} from './Problems';

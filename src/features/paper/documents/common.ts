@@ -2,9 +2,9 @@
 import {sum} from '@core/money';
 import type {Provenance, ShopRecord} from '@core/records';
 import {netWeightG} from '@core/valuation';
-import {money, present, rows, type Block, type Stationery} from '@/documents';
+import {money, rows, type Block, type Stationery} from '@/documents';
 import {maskId} from '@/lib/maskId';
-import {dotted} from '@/lib/present';
+import {dotted, present} from '@/lib/present';
 import type {Customer} from '../queries';
 
 type Item = ShopRecord<'item'>;

@@ -1,6 +1,6 @@
-import {cellText, present, type PaperDocument, type Section, type Stationery} from '@/documents';
+import {cellText, type PaperDocument, type Section, type Stationery} from '@/documents';
 import {fillWording, wordingOf} from '@/documents/wording';
-import {dotted} from '@/lib/present';
+import {dotted, present} from '@/lib/present';
 import type {Dealing} from '../queries';
 import {loanPart} from './lines';
 import {receiptSection} from './receipt';

@@ -1,5 +1,5 @@
-import {present, type PaperDocument, type Stationery} from '@/documents';
-import {dotted} from '@/lib/present';
+import {type PaperDocument, type Stationery} from '@/documents';
+import {dotted, present} from '@/lib/present';
 import type {LoanFile} from '@/store';
 import {loanNumber, totalWeightG} from './common';
 

@@ -2,7 +2,8 @@
 import {replayLoan, saleSurplus, type LoanState, type LoanStep} from '@core/loans';
 import {sum} from '@core/money';
 import type {LoanEvent, PrintedFigures} from '@core/records';
-import {day, money, present, type Row, type Stationery} from '@/documents';
+import {day, money, type Row, type Stationery} from '@/documents';
+import {present} from '@/lib/present';
 import type {LoanFile} from '@/store';
 
 type Receipted = Extract<LoanEvent, {fields: {printed: unknown}}>;

@@ -1,6 +1,7 @@
 import {itemsHeld, madeAtOf} from '@core/loans';
 import {METHODS, type Method} from '@core/records';
-import {money, present, rows, type Block, type Section, type Stationery} from '@/documents';
+import {money, rows, type Block, type Section, type Stationery} from '@/documents';
+import {present} from '@/lib/present';
 import type {Customer} from '../queries';
 import {customerRows, goods, loanNumber, provisionalLine, servedBy} from './common';
 import {eventsOf, loanRows, totalOf, type Act, type LoanPart} from './lines';

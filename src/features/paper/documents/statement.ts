@@ -1,8 +1,8 @@
 import type {Day} from '@core/dates';
 import {figuresOn, quote, replayLoan, type LoanStep} from '@core/loans';
 import {sum, type Money} from '@core/money';
-import {day, money, present, rows, type Block, type PaperDocument, type Stationery} from '@/documents';
-import {dotted} from '@/lib/present';
+import {day, money, rows, type Block, type PaperDocument, type Stationery} from '@/documents';
+import {dotted, present} from '@/lib/present';
 import type {LoanFile} from '@/store';
 import type {CustomerAccount} from '../queries';
 import {customerRows, loanNumber} from './common';

@@ -1,6 +1,7 @@
 import {annualPercentageRate} from '@core/annualRate';
 import {quote, replayLoan, type Quote} from '@core/loans';
-import {day, money, present, rows, schemeInWords, type Block, type Section, type Stationery} from '@/documents';
+import {day, money, rows, schemeInWords, type Block, type Section, type Stationery} from '@/documents';
+import {present} from '@/lib/present';
 import type {LoanFile} from '@/store';
 import type {Customer} from '../queries';
 import {customerRows, goods, loanNumber, provisionalLine, servedBy} from './common';

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {addDays, laterOf} from '@core/dates';
 import {settlementBill} from '@core/loans';
+import {present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import type {ScreenProps} from '@/navigation/routes';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
 import {overdueBefore, type LoanSummary} from '@/store';
-import {CheckRow, Chip, DayBox, Inline, Page, PagedList, present, Segments, Stack, toast} from '@/ui';
+import {CheckRow, Chip, DayBox, Inline, Page, PagedList, Segments, Stack, toast} from '@/ui';
 import {earliestLastDay, MOST_NOTICES, type NoticeBatch} from '../actions';
 import {noticeCandidates} from '../queries';
 

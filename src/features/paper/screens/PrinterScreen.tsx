@@ -1,8 +1,9 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+import {present} from '@/lib/present';
 import {useServices} from '@/lib/useServices';
 import {PrinterTroubleNotice, useDocumentOutput, usePaperSetup, useStationery} from '@/parts/paper';
-import {Button, CheckRow, Notice, Page, present, RowGroup, Section, Segments, Text} from '@/ui';
+import {Button, CheckRow, Notice, Page, RowGroup, Section, Segments, Text} from '@/ui';
 import {PaperSizeRows} from '../components/PaperSizeRows';
 import {testPageDocument} from '../documents/testPage';
 

@@ -1,10 +1,11 @@
 // What staff should know before they lend. None of these stops a loan.
 import {useTranslation} from 'react-i18next';
 import {mostToLend} from '@core/valuation';
+import {present} from '@/lib/present';
 import {useRoutes} from '@/navigation/routes';
 import {useCounter, useStoreQuery} from '@/session/hooks';
 import {dayBalance, type LoanSummary} from '@/store';
-import {Notice, present} from '@/ui';
+import {Notice} from '@/ui';
 import type {LoanEntry} from '../form/useLoanEntry';
 import {loanWithOldNo, pledgeWithSerial} from '../queries';
 

@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {present} from '@/lib/present';
 import type {Navigation, ScreenProps} from '@/navigation/routes';
 import {useAction, useCounter, usePagedQuery} from '@/session/hooks';
 import {needingAttention, type Concern, type Outline} from '@/store';
-import {Confirmation, Page, PagedList, present, Text, toast, type ButtonProps, type Optional} from '@/ui';
+import {Confirmation, Page, PagedList, Text, toast, type ButtonProps, type Optional} from '@/ui';
 import {acknowledge, discardRefused, retryRefused} from '../actions';
 import {ConcernCard} from '../components/ConcernCard';
 import {useOutlineWords} from '../useOutlineWords';
