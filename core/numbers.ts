@@ -1,3 +1,5 @@
+import type {ShopRecord} from './records';
+
 export type Series = 'loanNo' | 'receiptNo';
 
 /** MAIN-00042 for a loan, MAIN-R00042 for a receipt. */
@@ -14,3 +16,10 @@ export function provisionalNumber(series: Series, branchCode: string, count: num
 export function countOf(number: string) {
   return Number(/^[A-Z0-9]+-R?(\d{1,12})(-|$)/.exec(number)?.[1] ?? 0);
 }
+
+/** The number that a loan goes by: the provisional one, until it is confirmed. */
+export const loanNumber = ({fields}: ShopRecord<'loan'>) => fields.loanNo ?? fields.provisionalNo;
+
+/** The same for a receipt. Null for a record that has none. */
+export const receiptNumber = ({fields}: ShopRecord) =>
+  'receiptNo' in fields ? (fields.receiptNo ?? fields.provisionalNo) : null;

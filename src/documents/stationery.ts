@@ -1,6 +1,7 @@
 import type {Language} from '@core/records';
 import {translator} from '@/i18n';
 import {createFormat} from '@/lib/format';
+import {nameIn} from '@/lib/nameIn';
 import {dotted, present} from '@/lib/present';
 import type {ShopDirectory} from '@/store';
 import {type Letterhead, type Picture} from './model';
@@ -29,7 +30,7 @@ export function stationeryFor({settings, branches, people, branchId, language, p
       settings.licenceNo && t('paper.licence', {number: settings.licenceNo}),
     ]),
   };
-  const staffName = (staffId: string | undefined) => people.find(({id}) => id === staffId)?.fields.name;
+  const staffName = (staffId: string | undefined) => nameIn(people, staffId);
   return {t, format: createFormat(style), style, settings, letterhead, pictures, staffName};
 }
 

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {nameIn} from '@/lib/nameIn';
 import {useFormat} from '@/lib/useFormat';
 import {useDeviceNames} from '@/parts/useDeviceNames';
 import {useCounter} from '@/session/hooks';
@@ -9,7 +10,7 @@ export function useLogWords() {
   const {t} = useTranslation();
   const format = useFormat();
   const {branches, nameOf} = useCounter();
-  const branchName = (branchId: string) => branches.find(({id}) => id === branchId)?.fields.name ?? '';
+  const branchName = (branchId: string) => nameIn(branches, branchId) ?? '';
   const reader = {t, format, branchName};
   return {
     nameOf,

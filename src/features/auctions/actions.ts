@@ -1,6 +1,7 @@
 import {addDays, isDay, type Day} from '@core/dates';
 import {forfeitBar, statusOn, type LoanState} from '@core/loans';
 import type {Money} from '@core/money';
+import {loanNumber} from '@core/numbers';
 import type {Fields, Method} from '@core/records';
 import {t} from '@/i18n';
 import {perform, Refusal, workOnLoan, type Shift} from '@/session';
@@ -57,10 +58,9 @@ export function forfeitLoans(shift: Shift, actionId: string, {loanIds}: {loanIds
     const barred: string[] = [];
     for (const loanId of new Set(loanIds)) {
       const loan = await workOnLoan(work, loanId);
-      const {loanNo, provisionalNo} = loan.history.loan.fields;
       const bar = forfeitBar(loan.state, work.today, work.settings);
       if (bar) {
-        barred.push(`${loanNo ?? provisionalNo}: ${t(`auctions.bar.${bar.reason}`, bar)}`);
+        barred.push(`${loanNumber(loan.history.loan)}: ${t(`auctions.bar.${bar.reason}`, bar)}`);
       } else {
         await loan.add('forfeit', {});
       }

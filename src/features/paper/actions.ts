@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {addDays, type Day} from '@core/dates';
 import {statusOn} from '@core/loans';
+import {loanNumber} from '@core/numbers';
 import {field, recordRules, type Fields, type Language} from '@core/records';
 import {standardWording, unknownBlanks, wordingKey, type WordingKind} from '@/documents/wording';
 import {perform, Refusal, workOnLoan, type Shift} from '@/session';
-import {loanNumber} from './documents/common';
 
 const {logoKey, licenceNo, ticketTerms, usDisclosure} = recordRules.business.schema.shape;
 export const ticketSettings = z.object({logoKey, licenceNo, ticketTerms, usDisclosure});

@@ -1,3 +1,4 @@
+import {goodsAreInShop} from '@core/loans';
 import {cardsOf} from '@/parts/customer/queries';
 import {
   allSchemes,
@@ -62,7 +63,7 @@ export const pledgeWithSerial = storeQuery(
       .execute();
     const holdsIt = ({id, branchId, state}: LoanSummary) =>
       branchIds.includes(branchId) &&
-      ['open', 'paid', 'forfeited'].includes(state.standing) &&
+      goodsAreInShop(state) &&
       items.some(item => item.loanId === id && !state.releasedItemIds.includes(item.id));
     return loans.map(toSummary).find(holdsIt) ?? null;
   },

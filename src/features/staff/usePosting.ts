@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Fields} from '@core/records';
+import {nameIn} from '@/lib/nameIn';
 import {dotted} from '@/lib/present';
 import {useCounter} from '@/session/hooks';
 
@@ -8,7 +9,7 @@ export function usePosting() {
   const {t} = useTranslation();
   const {branches} = useCounter();
   return ({role, branchId}: Fields<'staff'>) => {
-    const place = role === 'owner' ? t('staff.allBranches') : branches.find(({id}) => id === branchId)?.fields.name;
+    const place = role === 'owner' ? t('staff.allBranches') : nameIn(branches, branchId);
     return dotted([t(`auth.role.${role}`), place]);
   };
 }

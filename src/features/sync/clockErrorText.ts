@@ -1,7 +1,8 @@
+import {DAY_MS} from '@core/dates';
 import {t} from '@/i18n';
 
 const MINUTE = {name: 'minutes', ms: 60_000} as const;
-const UNITS = [{name: 'days', ms: 86_400_000}, {name: 'hours', ms: 3_600_000}, MINUTE] as const;
+const UNITS = [{name: 'days', ms: DAY_MS}, {name: 'hours', ms: 3_600_000}, MINUTE] as const;
 
 /** "3 days ahead" */
 export function clockErrorText(errorMs: number) {

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {nameIn} from '@/lib/nameIn';
 import {dotted} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useCounter} from '@/session/hooks';
@@ -22,7 +23,7 @@ export function TransferRow({transfer, onPress}: {transfer: Transfer; onPress?()
   const {sent, taken} = transfer;
   const {branchId, toBranchId, amount, note} = sent.fields;
   const incoming = toBranchId === branch.id;
-  const other = branches.find(({id}) => id === (incoming ? branchId : toBranchId))?.fields.name ?? '';
+  const other = nameIn(branches, incoming ? branchId : toBranchId) ?? '';
   const stage = stageOf(transfer);
   const {updatedAt, staffId} = taken ?? sent;
   return (

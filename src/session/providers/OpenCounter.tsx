@@ -1,6 +1,7 @@
 import {useMemo, type ReactNode} from 'react';
 import {may, worksIn} from '@core/permissions';
 import {t} from '@/i18n';
+import {nameIn} from '@/lib/nameIn';
 import type {ShopDirectory} from '@/store';
 import {CounterProvider, useShop, type Counter} from '../hooks/contexts';
 import {holdsBranch} from '../shift';
@@ -25,7 +26,7 @@ export function OpenCounter({directory, person, branch, lock, children}: Props) 
       today,
       may: permission => may(person.fields, permission),
       isOn: extra => directory.settings.extras.includes(extra),
-      nameOf: staffId => directory.people.find(({id}) => id === staffId)?.fields.name ?? t('session.someoneElse'),
+      nameOf: staffId => nameIn(directory.people, staffId) ?? t('session.someoneElse'),
       lock,
       switchBranch: branchId => chooseBranch(shop, branchId),
     }),

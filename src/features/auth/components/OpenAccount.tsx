@@ -1,6 +1,6 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {withoutUserData} from '@core/crashReport';
+import {useCrashReport} from '@/lib/useCrashReport';
 import {useServices} from '@/lib/useServices';
 import {AccountProvider} from '@/session/hooks';
 import {NewerFormatError} from '@/store';
@@ -13,6 +13,7 @@ import {OpeningScreen} from '../screens/OpeningScreen';
 export function OpenAccount({children}: {children: ReactNode}) {
   const {t} = useTranslation();
   const services = useServices();
+  const report = useCrashReport();
   const [account, setAccount] = useState<Account | null>(null);
   const [trouble, setTrouble] = useState<'newerFormat' | 'storage' | null>(null);
 
@@ -22,7 +23,7 @@ export function OpenAccount({children}: {children: ReactNode}) {
     }
     const opening = openAccount(services, (...erased) => forgetBusiness(services, ...erased)).catch(
       (error: unknown) => {
-        services.crashes.record(withoutUserData(error));
+        report(error);
         setTrouble(error instanceof NewerFormatError ? 'newerFormat' : 'storage');
         return null;
       },
@@ -31,7 +32,7 @@ export function OpenAccount({children}: {children: ReactNode}) {
     return () => {
       void opening.then(opened => opened?.close());
     };
-  }, [services, trouble]);
+  }, [report, services, trouble]);
 
   if (trouble) {
     return (

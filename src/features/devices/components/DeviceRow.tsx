@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {DeviceList} from '@core/protocol';
+import {nameIn} from '@/lib/nameIn';
 import {useFormat} from '@/lib/useFormat';
 import {useCounter} from '@/session/hooks';
 import {Button, Pill, Row} from '@/ui';
@@ -10,7 +11,7 @@ export function DeviceRow({device, onRevoke}: {device: DeviceList['devices'][num
   const {branches, shift} = useCounter();
   const isThis = device.id === shift.shop.identity.deviceId;
   const name = t('devices.named', {name: device.name || t('devices.unnamed'), suffix: device.suffix});
-  const branch = branches.find(({id}) => id === device.branchId)?.fields.name ?? '';
+  const branch = nameIn(branches, device.branchId) ?? '';
   const holds = device.kind === 'owner' ? t('devices.ownerPhone') : t('devices.counterPhone', {branch});
   const synced = device.lastSyncedAt
     ? t('devices.syncedAt', {time: format.dayAndTime(device.lastSyncedAt)})

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {replayLoan} from '@core/loans';
+import {loanNumber} from '@core/numbers';
 import type {ScreenProps} from '@/navigation/routes';
 import {tellStep} from '@/parts/loan';
 import {useSaved} from '@/parts/useSaved';
@@ -25,8 +26,7 @@ export function VoidEntrySheet({route, navigation}: ScreenProps<'VoidEntry'>) {
       steps.map(step => step.event.id),
       today,
     );
-    const {loanNo, provisionalNo} = file.loan.fields;
-    return steps.length > 0 ? [{number: loanNo ?? provisionalNo, steps, outcome}] : [];
+    return steps.length > 0 ? [{number: loanNumber(file.loan), steps, outcome}] : [];
   });
   const bar = loans.length === 0 ? 'alreadyVoid' : loans.map(({outcome}) => entryVoidBar(outcome)).find(Boolean);
 

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dayAt} from '@core/dates';
 import type {LoanStep} from '@core/loans';
+import {receiptNumber} from '@core/numbers';
 import type {EventType, Provenance} from '@core/records';
 import {dotted, present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
@@ -53,7 +54,7 @@ export function Timeline({loan}: {loan: LoanView}) {
     const {id, fields} = event;
     const {title, facts = []} = tellStep(t, step, loan);
     const item = 'itemId' in fields && file.items.find(one => one.id === fields.itemId)?.fields.description;
-    const receiptNo = 'receiptNo' in fields && (fields.receiptNo ?? fields.provisionalNo);
+    const receiptNo = receiptNumber(event);
     const paper = dotted([receiptNo, 'method' in fields && t(`common.method.${fields.method}`)]);
     const repeated = state.anomalies.some(
       ({kind, recordId}) => recordId === id && (kind === 'secondClose' || kind === 'secondSettlement'),

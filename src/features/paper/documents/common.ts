@@ -9,8 +9,6 @@ import type {Customer} from '../queries';
 
 type Item = ShopRecord<'item'>;
 
-export const loanNumber = ({fields}: ShopRecord<'loan'>) => fields.loanNo ?? fields.provisionalNo;
-
 export const totalWeightG = (items: Item[]) => items.reduce((weight, item) => weight + (item.fields.weightG ?? 0), 0);
 
 /** A provisional number may already be on paper, so it stays in sight beside the confirmed one. */

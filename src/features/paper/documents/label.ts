@@ -1,7 +1,8 @@
+import {loanNumber} from '@core/numbers';
 import {type PaperDocument, type Stationery} from '@/documents';
 import {dotted, present} from '@/lib/present';
 import type {LoanFile} from '@/store';
-import {loanNumber, totalWeightG} from './common';
+import {totalWeightG} from './common';
 
 /** Goes on the packet in the safe. It carries the ticket's code. */
 export function labelDocument(

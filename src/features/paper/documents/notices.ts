@@ -1,7 +1,16 @@
 import type {Day} from '@core/dates';
 import {itemsHeld, settlementBill} from '@core/loans';
 import type {Fields} from '@core/records';
-import {money, rows, stationeryFor, type Block, type PaperDocument, type Section, type Stationery, type StationeryOrder} from '@/documents';
+import {
+  money,
+  rows,
+  stationeryFor,
+  type Block,
+  type PaperDocument,
+  type Section,
+  type Stationery,
+  type StationeryOrder,
+} from '@/documents';
 import {loanBlanks} from '@/documents/messages';
 import {fillWording, wordingOf} from '@/documents/wording';
 import {present} from '@/lib/present';

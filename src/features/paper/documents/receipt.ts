@@ -1,9 +1,10 @@
 import {itemsHeld, madeAtOf} from '@core/loans';
+import {loanNumber} from '@core/numbers';
 import {METHODS, type Method} from '@core/records';
 import {money, rows, type Block, type Section, type Stationery} from '@/documents';
 import {present} from '@/lib/present';
 import type {Customer} from '../queries';
-import {customerRows, goods, loanNumber, provisionalLine, servedBy} from './common';
+import {customerRows, goods, provisionalLine, servedBy} from './common';
 import {eventsOf, loanRows, totalOf, type Act, type LoanPart} from './lines';
 
 /** A receipt is named after the first of these that its action holds. */

@@ -1,11 +1,12 @@
 import type {Day} from '@core/dates';
 import {figuresOn, quote, replayLoan, type LoanStep} from '@core/loans';
 import {sum, type Money} from '@core/money';
+import {loanNumber, receiptNumber} from '@core/numbers';
 import {day, money, rows, type Block, type PaperDocument, type Stationery} from '@/documents';
 import {dotted, present} from '@/lib/present';
 import type {LoanFile} from '@/store';
 import type {CustomerAccount} from '../queries';
-import {customerRows, loanNumber} from './common';
+import {customerRows} from './common';
 
 const SUMS = ['lent', 'interestPaid', 'principalPaid'] as const;
 
@@ -13,7 +14,7 @@ type Line = {entry: string; date: Day; principal: Money} & Partial<Record<(typeo
 
 function lineOf({t, format}: Stationery, {event, day: date, figures, excess, waived}: LoanStep): Line | null {
   const line = (name: string, detail?: string | false) => {
-    const number = 'receiptNo' in event.fields && (event.fields.receiptNo ?? event.fields.provisionalNo);
+    const number = receiptNumber(event);
     return {entry: dotted([name, detail || number]), date, principal: figures.principal};
   };
   switch (event.type) {

@@ -1,10 +1,11 @@
 import {annualPercentageRate} from '@core/annualRate';
 import {quote, replayLoan, type Quote} from '@core/loans';
+import {loanNumber} from '@core/numbers';
 import {day, money, rows, schemeInWords, type Block, type Section, type Stationery} from '@/documents';
 import {present} from '@/lib/present';
 import type {LoanFile} from '@/store';
 import type {Customer} from '../queries';
-import {customerRows, goods, loanNumber, provisionalLine, servedBy} from './common';
+import {customerRows, goods, provisionalLine, servedBy} from './common';
 
 /** Interest and fees taken at payout count as finance charge, and not as money financed. */
 function disclosure({t}: Stationery, {state, payout, atDueDate}: Quote): Block {

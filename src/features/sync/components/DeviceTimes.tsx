@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {nameIn} from '@/lib/nameIn';
 import {useFormat} from '@/lib/useFormat';
 import {devicesFailure, useDevices} from '@/parts/useDevices';
 import {useCounter, useShop} from '@/session/hooks';
@@ -22,8 +23,7 @@ export function DeviceTimes() {
         {devices => (
           <RowGroup>
             {devices.map(({id, name, suffix, branchId, lastSyncedAt}) => {
-              const place =
-                branches.find(branch => branch.id === branchId)?.fields.name ?? t('sync.devices.allBranches');
+              const place = nameIn(branches, branchId) ?? t('sync.devices.allBranches');
               const when = lastSyncedAt ? t('sync.syncedAt', {time: format.dayAndTime(lastSyncedAt)}) : t('sync.never');
               const quiet = lastSyncedAt !== null && clock.now() - Date.parse(lastSyncedAt) > QUIET_MS;
               return (
