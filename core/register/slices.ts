@@ -1,20 +1,16 @@
-import {pause} from '../pause';
-
-const SLICE_MS = 24;
+import {pacer, type OnProgress} from '../pause';
 
 export type InSlices = <Item>(items: readonly Item[], visit: (item: Item, index: number) => void) => Promise<void>;
 
 /** Loops that pause to let the screen draw. Each is one of `passes`, over which progress runs from 0 to 1. */
-export function slicer(passes: number, onProgress?: (done: number) => void): InSlices {
+export function slicer(passes: number, onProgress?: OnProgress): InSlices {
+  const pace = pacer(onProgress);
   let pass = 0;
-  let sliceStart = Date.now();
   return async (items, visit) => {
     for (const [index, item] of items.entries()) {
       visit(item, index);
-      if (index % 50 === 0 && Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
-        onProgress?.((pass + index / items.length) / passes);
-        await pause();
-        sliceStart = Date.now();
+      if (index % 50 === 0) {
+        await pace((pass + index / items.length) / passes);
       }
     }
     pass += 1;

@@ -1,7 +1,8 @@
 // The part of documents that runs in Node too. What draws on a screen is in `@/documents/view`.
 export {present} from '@/lib/present';
-export {pdfFile, workbookFile} from './files';
+export {pdfFile, pdfFiles, workbookFile} from './files';
 export * from './model';
+export {partsOf, type Part} from './parts';
 export {isRoll, RECEIPT_SIZES, type PaperSize, type ReceiptSize, type Roll} from './sizes';
 export {customerMessage} from './messages';
 export {schemeInWords} from './schemeWords';

@@ -6,6 +6,11 @@ import type {LedgerLine} from '@/store';
 export const kindOfEntry = (t: Translate, {entryKind, expenseHead}: Fields<'ledgerEntry'>) =>
   expenseHead || (entryKind === 'other' ? '' : t(`ledger.entryKind.${entryKind}`));
 
+export function loanLineWords(t: Translate, line: Pick<LedgerLine, 'kind' | 'customerName' | 'loanNumber'>) {
+  const kind = t(`ledger.kind.${line.kind}`);
+  return {title: line.customerName ?? kind, about: `${kind} · ${line.loanNumber}`};
+}
+
 /** What a line of the ledger is called, and what more says which one it is. */
 export function lineWords(t: Translate, line: LedgerLine, branches: ShopRecord<'branch'>[]) {
   const {record} = line;
@@ -20,9 +25,7 @@ export function lineWords(t: Translate, line: LedgerLine, branches: ShopRecord<'
         title: t(line.takenBack ? 'ledger.transferBack' : 'ledger.transferIn', named(record.fields.otherBranchId)),
         about: '',
       };
-    default: {
-      const kind = t(`ledger.kind.${line.kind}`);
-      return {title: line.customerName ?? kind, about: `${kind} · ${line.loanNumber}`};
-    }
+    default:
+      return loanLineWords(t, line);
   }
 }

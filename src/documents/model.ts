@@ -82,6 +82,8 @@ export interface Section {
 export interface PaperDocument {
   /** The file's name, without an extension. */
   name: string;
+  /** Which part it is of a longer document, for the end of the file's name. */
+  part?: string;
   style: FormatSettings;
   sections: Section[];
 }
@@ -128,7 +130,8 @@ export function columnKinds(table: Pick<Table, 'columns' | 'rows'>): ColumnKind[
 export const pictureUri = ({mimeType, base64}: Picture) => `data:${mimeType};base64,${base64}`;
 
 /** A name that every file system and share target accepts. */
-export function fileName({name}: PaperDocument, extension: string) {
+export function fileName({name, part}: PaperDocument, extension: string) {
   const safe = [...name].map(letter => (letter < ' ' || '\\/:*?"<>|#%.'.includes(letter) ? ' ' : letter));
-  return `${safe.slice(0, 60).join('').trim().replace(/\s+/g, '-') || 'Pledgewell'}.${extension}`;
+  const stem = safe.slice(0, 60).join('').trim().replace(/\s+/g, '-') || 'Pledgewell';
+  return `${present([stem, part]).join('-')}.${extension}`;
 }

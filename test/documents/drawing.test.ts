@@ -4,7 +4,9 @@ import {
   fileName,
   grams,
   money,
+  partsOf,
   pdfFile,
+  pdfFiles,
   percent,
   rows,
   workbookFile,
@@ -13,6 +15,7 @@ import {
 } from '@/documents';
 import {printJob, rasterOf} from '@/documents/escpos';
 import {toHtml} from '@/documents/html';
+import {Cancelled, createProgress} from '@/lib/progress';
 import {openPrintShop} from '../../dev/host/printShop';
 import {printSlips} from '../../dev/thermalPaper';
 import {missingFrom, readPdf, scanPdf, unspaced} from '../support/pdf';
@@ -36,6 +39,7 @@ const documentOf = (blocks: Block[], text = 'Book'): PaperDocument => ({
     },
   ],
 });
+const numberedLines = length => Array.from({length}, (_, at) => [`Line ${at}`, money(100)]);
 const drawn = async (document, size) => readPdf((await pdfFile(document, size, printShop)).bytes);
 const tableOf = (cells, extra = {}): Block => ({
   kind: 'table',
@@ -82,7 +86,7 @@ describe('a PDF', () => {
     expect(missingFrom(text, texts)).toEqual([]);
   });
 
-  test('takes no markup from any text or picture', () => {
+  test('takes no markup from any text or picture', async () => {
     const odd = '"></title></style><script src=x>';
     const row = {label: odd, value: odd};
     const blocks: Block[] = [
@@ -107,23 +111,48 @@ describe('a PDF', () => {
     ];
     const document = documentOf(blocks, odd);
     document.style.currency = '<script';
-    expect(toHtml(document, 'a4').html + toHtml(document, 'roll58').html).not.toContain('<script');
+    expect((await toHtml(document, 'a4')).html + (await toHtml(document, 'roll58')).html).not.toContain('<script');
   });
 
-  test('holds a batch’s logo once', () => {
+  test('holds a batch’s logo once', async () => {
     const document = documentOf([]);
     const letterhead = {name: 'Shop', lines: [], logo: {mimeType: 'image/jpeg', base64: 'TheLogo='}};
     document.sections = Array(200).fill({...document.sections[0], letterhead});
-    expect(toHtml(document, 'a4').html.match(/TheLogo=/g)).toHaveLength(1);
+    expect((await toHtml(document, 'a4')).html.match(/TheLogo=/g)).toHaveLength(1);
   });
 
   test('repeats a long table’s headings on each page, and its totals only on the last', async () => {
-    const lines = Array.from({length: 150}, (_, at) => [`Line ${at}`, money(100)]);
-    const {pages, text} = await drawn(documentOf([tableOf(lines, {totals: ['Sum', money(15000)]})]), 'a4');
+    const {pages, text} = await drawn(documentOf([tableOf(numberedLines(150), {totals: ['Sum', money(15000)]})]), 'a4');
     expect(pages.length).toBeGreaterThan(2);
     pages.forEach(page => expect(missingFrom(page, ['Heading 0 Heading 1'])).toEqual([]));
     expect(unspaced(text).match(/Line\d+₹1\.00/g)).toHaveLength(150);
     expect(unspaced(text).match(/Sum₹150\.00/g)).toHaveLength(1);
+  });
+
+  test('of more than 2,000 lines comes in numbered parts, with each line once and the totals last', async () => {
+    const document = documentOf([tableOf(numberedLines(2050), {totals: ['Sum', money(205000)]})]);
+    const files = await pdfFiles(document, 'a4', printShop);
+    expect(files.map(file => file.name)).toEqual(['Book-1.pdf', 'Book-2.pdf']);
+    const [first, second] = [
+      unspaced((await readPdf(files[0].bytes)).text),
+      unspaced((await readPdf(files[1].bytes)).text),
+    ];
+    expect((first + second).match(/Line\d+(?=₹)/g)).toEqual(numberedLines(2050).map(([text]) => unspaced(text)));
+    expect([first, second].map(text => text.match(/Part\dof2|Sum₹2,050\.00/g))).toEqual([
+      ['Part1of2'],
+      ['Part2of2', 'Sum₹2,050.00'],
+    ]);
+  }, 120_000);
+
+  test('is cut between two tables where the first fills a part', () => {
+    const full = tableOf(numberedLines(2000), {totals: ['Sum']});
+    const note: Block = {kind: 'text', text: 'The end'};
+    expect(partsOf(documentOf([full, tableOf([[]], {rows: []}), note]))).toBeNull();
+    const parts = partsOf(documentOf([full, tableOf([['More']]), note]));
+    expect(parts.map(({lines, document}) => [lines, document.sections[0].blocks])).toEqual([
+      ['Lines 1 to 2,000', [full]],
+      ['Lines 2,001 to 2,001', [tableOf([['More']]), note]],
+    ]);
   });
 });
 
@@ -139,10 +168,38 @@ describe('a spreadsheet', () => {
   });
 
   test('never turns text into a formula or a number', async () => {
-    const texts = ['=1+1', '+91 90000 00001', '@SUM(A1)', '-2', '007', '<f>A1</f>', 'किरण 💍'];
+    const texts = [
+      '=1+1',
+      '+91 90000 00001',
+      '@SUM(A1)',
+      '-2',
+      '007',
+      '<f>A1</f>',
+      'किरण 💍',
+      ' R&D "x" ',
+      'two\nlines',
+      '_x0041_',
+    ];
     const {Book: sheet} = (await opened([tableOf(texts.map(text => [text]))])).Sheets;
     const cells = texts.map((_, at) => sheet[`A${at + 2}`]);
     expect(cells.map(({t, v, f}) => [t, v, f])).toEqual(texts.map(text => ['s', text, undefined]));
+  });
+
+  test('of many lines is written between turns of the event loop, and can be given up', async () => {
+    const document = documentOf([tableOf(numberedLines(60_000))]);
+    const heard = [];
+    const {Book: sheet} = read(
+      (await workbookFile(document, done => setImmediate(() => heard.push(done)))).bytes,
+    ).Sheets;
+    expect(heard.length).toBeGreaterThan(0);
+    expect(heard).toEqual([...heard].sort((a, b) => a - b));
+    expect(utils.sheet_to_json(sheet, {header: 1}).slice(1)).toEqual(numberedLines(60_000).map(([text]) => [text, 1]));
+    await expect(
+      workbookFile(
+        document,
+        createProgress().whileWanted(() => false),
+      ),
+    ).rejects.toBeInstanceOf(Cancelled);
   });
 
   test('gets valid sheet names from any titles', async () => {

@@ -15,6 +15,8 @@ import {auditProgress, savedAudit} from '@/features/reports/safe/queries';
 import {NeedsApproval, perform} from '@/session';
 import {ledgerDay, loanFile, openLoanTotals} from '@/store';
 import {openPrintShop} from '../../dev/host/printShop';
+import {bigRegister} from '../support/bigRegister';
+import {importFile} from '../support/importing';
 import {missingFrom, readPdf} from '../support/pdf';
 import {testShops} from '../support/shop';
 import {act, readBook} from './reader';
@@ -131,13 +133,13 @@ test('a long book is read in slices, and its PDF and spreadsheet give back its f
     await lend({principal: 1005_00, ratePct: 1.5});
   }
   goTo('2027-01-03');
-  const onProgress = jest.fn();
-  const {document} = await readBook(db, 'outstanding', over('2027-01-03'), {onProgress});
-  expect(onProgress.mock.calls).toEqual([
-    [0, 210],
-    [100, 210],
-    [200, 210],
-  ]);
+  const [onProgress, onFirstLines] = [jest.fn(), jest.fn()];
+  const register = await readBook(db, 'pledgeRegister', over('2027-01-01'), {onProgress, onFirstLines});
+  expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
+  expect([register.rows.length, register.totals.Principal]).toEqual([210, 211_050_00]);
+  const [, {rows: allLines}] = register.document.sections[0].blocks;
+  expect(onFirstLines.mock.calls).toMatchObject([[[{rows: allLines.slice(0, 50), totals: undefined}]]]);
+  const {document} = await readBook(db, 'outstanding', over('2027-01-03'));
 
   const {pages} = await readPdf((await pdfFile(document, 'a4Landscape', printShop)).bytes);
   expect(pages.length).toBeGreaterThan(3);
@@ -149,6 +151,19 @@ test('a long book is read in slices, and its PDF and spreadsheet give back its f
   expect(rows[0]).toMatchObject({Customer: name, Principal: 1005, 'Interest due': 1.01});
   expect(rows.at(-1)).toMatchObject({Principal: 211050, 'Interest due': 212.1, 'Total owed': 211262.1});
 }, 120_000);
+
+test('loans outstanding that are read in several stretches come once each, oldest first, and add up to Home', async () => {
+  const {db, owner, branchId, over} = await pawnshop();
+  const {bytes, open} = bigRegister(3000, '2027-01-01');
+  await importFile(owner, bytes, '2027-01-01');
+  const onProgress = jest.fn();
+  const {rows, totals} = await readBook(db, 'outstanding', over('2027-01-01'), {onProgress});
+  expect(onProgress).toHaveBeenCalledTimes(3);
+  expect([rows.length, new Set(rows.map(row => row['Loan no.'])).size]).toEqual([open.count, open.count]);
+  expect(rows.map(row => row.Date)).toEqual(rows.map(row => row.Date).sort());
+  const {interestDue} = await openLoanTotals(db, [branchId], '2027-01-01', 0);
+  expect(totals).toMatchObject({Principal: open.principal, 'Interest due': interestDue});
+});
 
 test('ID numbers are masked until someone who may see them reveals them', async () => {
   const {db, over, lend, hire} = await pawnshop({idType: 'Passport', idNumber: 'Z12345678'});

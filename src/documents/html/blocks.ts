@@ -1,4 +1,5 @@
 import type {Format} from '@/lib/format';
+import {inGroupsOf} from '@/lib/inGroups';
 import {
   cellText,
   columnKinds,
@@ -16,8 +17,11 @@ import {markup, type Markup} from './markup';
 export interface Setting {
   format: Format;
   roll: boolean;
+  /** Awaited after each few lines of a table, so that a long one lets the screen draw. */
+  afterLines(count: number): Promise<void>;
 }
 
+const LINES_AT_ONCE = 25;
 const DENSE_FROM_COLUMNS = 9;
 // A loan's number or a phone number is misread when a line breaks inside it.
 const ONE_SHORT_WORD = /^\S{1,22}$/;
@@ -38,7 +42,7 @@ function cardMarkup({columns}: Table, [first, ...rest]: Cell[], setting: Setting
   return markup`<div class="card"><h4>${cellText(first, setting.format)}</h4>${lines}</div>`;
 }
 
-function tableMarkup(table: Table, setting: Setting) {
+async function tableMarkup(table: Table, setting: Setting) {
   const {columns, rows, totals} = table;
   if (rows.length === 0 && table.empty) {
     return markup`<p class="empty">${table.empty}</p>`;
@@ -54,14 +58,18 @@ function tableMarkup(table: Table, setting: Setting) {
       return markup`<td class="${kind}${whole && ' whole'}">${text}</td>`;
     });
   const headings = columns.map(({title}, at) => markup`<th class="${kinds[at]}">${title}</th>`);
-  const body = rows.map(row => markup`<tr>${cells(row)}</tr>`);
+  const body: Markup[] = [];
+  for (const some of inGroupsOf(LINES_AT_ONCE, rows)) {
+    body.push(...some.map(row => markup`<tr>${cells(row)}</tr>`));
+    await setting.afterLines(some.length);
+  }
   // Totals are the body's last row: a <tfoot> would repeat on every page, as the headings do.
   const last = totals && markup`<tr class="totals">${cells(totals)}</tr>`;
   const dense = columns.length >= DENSE_FROM_COLUMNS && 'dense';
   return markup`<table class="${dense}"><thead><tr>${headings}</tr></thead><tbody>${body}${last}</tbody></table>`;
 }
 
-function contentMarkup(block: Block, setting: Setting): Markup | Markup[] {
+async function contentMarkup(block: Block, setting: Setting): Promise<Markup | Markup[]> {
   const text = (cell: Cell) => cellText(cell, setting.format);
   switch (block.kind) {
     case 'headline':
@@ -88,18 +96,18 @@ function contentMarkup(block: Block, setting: Setting): Markup | Markup[] {
   }
 }
 
-function blockMarkup(block: Block, setting: Setting) {
+async function blockMarkup(block: Block, setting: Setting) {
   const title = 'title' in block && block.title && markup`<h3>${block.title}</h3>`;
-  return markup`<section class="${block.kind}">${title}${contentMarkup(block, setting)}</section>`;
+  return markup`<section class="${block.kind}">${title}${await contentMarkup(block, setting)}</section>`;
 }
 
 /** On a sheet, two lists of rows that follow each other stand side by side. */
-export function blocksMarkup(blocks: readonly Block[], setting: Setting) {
+export async function blocksMarkup(blocks: readonly Block[], setting: Setting) {
   const drawn: Markup[] = [];
   let waiting = false;
   for (const block of blocks) {
     const pairs: boolean = waiting && block.kind === 'rows';
-    const one = blockMarkup(block, setting);
+    const one = await blockMarkup(block, setting);
     drawn.push(pairs ? markup`<div class="pair">${drawn.pop()}${one}</div>` : one);
     waiting = !setting.roll && !pairs && block.kind === 'rows';
   }

@@ -1,3 +1,5 @@
+import {sum} from '@core/money';
+import {pacer, type OnProgress} from '@core/pause';
 import {createFormat, type Format} from '@/lib/format';
 import {qrShape} from '@/lib/qr';
 import {dotted, present} from '@/lib/present';
@@ -37,7 +39,7 @@ function letterheadMarkup({logo, name, lines}: Letterhead, logos: Picture[]) {
   return markup`${picture}<div class="shop"><h1>${name}</h1>${linesMarkup(lines)}</div>`;
 }
 
-function sectionMarkup(
+async function sectionMarkup(
   {letterhead, title, number, lines, stamp, code, blocks, footer}: Section,
   setting: Setting,
   logos: Picture[],
@@ -48,7 +50,7 @@ function sectionMarkup(
   return markup`<article>
 <header>${letterhead && letterheadMarkup(letterhead, logos)}${subject}${code && codeMarkup(code)}</header>
 ${stamp && markup`<div class="stamp">${stamp}</div>`}
-${blocksMarkup(blocks, setting)}
+${await blocksMarkup(blocks, setting)}
 ${footer && markup`<footer>${dotted([number, footer])}</footer>`}
 </article>`;
 }
@@ -62,18 +64,36 @@ function rollLengthMm(sections: Section[], roll: Roll, format: Format) {
   return Math.min(longest, LONGEST_PAGE_MM);
 }
 
+/** A section counts as one line, besides those of its tables. */
+function lineCounter(sections: Section[], onProgress?: OnProgress) {
+  const tables = sections.flatMap(({blocks}) => blocks.filter(block => block.kind === 'table'));
+  const total = sections.length + sum(tables.map(({rows}) => rows.length));
+  const pace = pacer(onProgress);
+  let written = 0;
+  return (count: number) => pace((written += count) / total);
+}
+
 /** A whole page that needs no script, font or picture from anywhere else, and the size to print it at. */
-export function toHtml(document: PaperDocument, size: PaperSize): {html: string; page: PageSize} {
+export async function toHtml(
+  document: PaperDocument,
+  size: PaperSize,
+  onProgress?: OnProgress,
+): Promise<{html: string; page: PageSize}> {
   const {name, style, sections} = document;
-  const setting = {format: createFormat(style), roll: isRoll(size)};
+  const setting = {format: createFormat(style), roll: isRoll(size), afterLines: lineCounter(sections, onProgress)};
   const {widthMm, heightMm} = PAPERS[size];
   const logos = [...new Set(present(sections.map(section => section.letterhead?.logo)))];
   // The pages of a batch go to different people, so they are not numbered as one.
   const styles = new Markup(styleSheet(size, sections.length === 1));
+  const articles: Markup[] = [];
+  for (const section of sections) {
+    articles.push(await sectionMarkup(section, setting, logos));
+    await setting.afterLines(1);
+  }
   const whole = markup`<!doctype html><html lang="${style.language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <title>${name}</title><style>${styles}</style></head>
-<body>${logosMarkup(logos)}${sections.map(section => sectionMarkup(section, setting, logos))}</body></html>`;
+<body>${logosMarkup(logos)}${articles}</body></html>`;
 
   const lengthMm = isRoll(size) ? rollLengthMm(sections, size, setting.format) : (heightMm ?? LONGEST_PAGE_MM);
   return {html: whole.source, page: {width: points(widthMm), height: points(lengthMm)}};

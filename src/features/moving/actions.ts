@@ -1,9 +1,9 @@
+import {inGroupsOf} from '@/lib/inGroups';
 import {perform, performAll, Refusal, type Job, type Shift} from '@/session';
 import {findRecord, undoneImports} from '@/store';
 import type {Shop} from '@/sync';
 import {idOfPart} from './importing/ids';
 import {termsOf, type ImportPlan} from './importing/plan';
-import {inGroupsOf} from './inGroups';
 import {customersOnlyImported, cutOffImport, importBatches, loanWithActivity} from './queries';
 
 /** Each slice is one transaction, between which the counter and the screen get their turn. */

@@ -17,7 +17,7 @@ import {
 import {splitInto, stepFor, type Scope} from './periods';
 
 const TOP_CUSTOMERS = 10;
-const howMany = sql<number>`count(*)`.as('count');
+export const howMany = sql<number>`count(*)`.as('count');
 
 async function overdueOn(db: Db, branchIds: string[], day: Day, graceDays: number) {
   const {count} = await db

@@ -25,7 +25,7 @@ export interface Layout<Row> {
 }
 
 function totalCell(cells: Cell[]): Cell {
-  const figures = cells.flatMap(cell => (cell && typeof cell === 'object' && cell.kind !== 'day' ? [cell] : []));
+  const figures = cells.filter(cell => cell !== null && typeof cell === 'object' && cell.kind !== 'day');
   if (!figures[0]) {
     const counts = cells.filter(cell => typeof cell === 'number');
     return counts.length > 0 ? counts.reduce((total, count) => total + count) : null;
@@ -35,26 +35,35 @@ function totalCell(cells: Cell[]): Cell {
   return {...figures[0], value: figures.reduce((total, {value}) => total + Math.round(value * scale), 0) / scale};
 }
 
-export function cellsOf<Row>(layout: Layout<Row>, rows: readonly Row[]) {
+/** A table that takes its rows in several helpings, and keeps its totals as it goes. */
+export function growingTable<Row>(t: Translate, layout: Layout<Row>) {
   const columns = present(layout.columns);
-  return rows.map(row => columns.map(({cell}) => cell(row)));
-}
-
-export function tableOfCells<Row>(t: Translate, layout: Layout<Row>, rows: Cell[][]): Table {
-  const columns = present(layout.columns);
-  const totals = columns.map((one, at) => (one.summed ? totalCell(rows.map(row => row[at] ?? null)) : null));
+  const rows: Cell[][] = [];
+  let totals: Cell[] = columns.map(() => null);
   return {
-    kind: 'table',
-    title: layout.title,
-    columns: columns.map(({heading}) => ({title: t(`books.column.${heading}`)})),
-    rows,
-    totals: totals.some(total => total !== null) ? [t('common.total'), ...totals.slice(1)] : undefined,
-    empty: layout.empty ?? t('books.nothing'),
+    add(more: readonly Row[]) {
+      const cells = more.map(row => columns.map(({cell}) => cell(row)));
+      totals = columns.map((one, at) =>
+        one.summed ? totalCell([totals, ...cells].map(row => row[at] ?? null)) : null,
+      );
+      cells.forEach(row => rows.push(row));
+    },
+    table: (): Table => ({
+      kind: 'table',
+      title: layout.title,
+      columns: columns.map(({heading}) => ({title: t(`books.column.${heading}`)})),
+      rows,
+      totals: totals.some(total => total !== null) ? [t('common.total'), ...totals.slice(1)] : undefined,
+      empty: layout.empty ?? t('books.nothing'),
+    }),
   };
 }
 
-export const table = <Row>(t: Translate, rows: readonly Row[], layout: Layout<NoInfer<Row>>) =>
-  tableOfCells(t, layout, cellsOf(layout, rows));
+export function table<Row>(t: Translate, rows: readonly Row[], layout: Layout<NoInfer<Row>>) {
+  const whole = growingTable(t, layout);
+  whole.add(rows);
+  return whole.table();
+}
 
 /** On a phone, the last row of a long table is far away. */
 export function withTotalsAbove(long: Table): Block[] {

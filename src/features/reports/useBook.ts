@@ -1,6 +1,7 @@
-import {useQuery} from '@tanstack/react-query';
+import {hashKey, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {Block, Stationery} from '@/documents';
+import {createProgress} from '@/lib/progress';
 import {useInFront} from '@/lib/useInFront';
 import {useCounter, useShop} from '@/session/hooks';
 import {BookTooLong, type Reading} from './books/reading';
@@ -21,9 +22,12 @@ interface Order {
 export function useBook({name, scope, paper: {t, format, style}, idsShown, read}: Order) {
   const {db} = useShop().store;
   const {settings, branches, people} = useCounter();
-  const [percentRead, setPercentRead] = useState(0);
+  const [progress] = useState(createProgress);
+  const [beginning, setBeginning] = useState<{hash: string; blocks: Block[]}>();
+  const queryKey = ['store', 'book', name, scope, style, idsShown];
+  const hash = hashKey(queryKey);
   const query = useQuery({
-    queryKey: ['store', 'book', name, scope, style, idsShown],
+    queryKey,
     meta: {reads: READS},
     staleTime: Infinity,
     // A book can be large, and can hold ID numbers.
@@ -32,14 +36,11 @@ export function useBook({name, scope, paper: {t, format, style}, idsShown, read}
     retry: false,
     subscribed: useInFront(),
     async queryFn({signal}) {
-      function onProgress(done: number, total: number) {
-        if (signal.aborted) {
-          throw new Error('The book is no longer wanted');
-        }
-        setPercentRead(Math.floor((done * 100) / total));
-      }
+      const onProgress = progress.whileWanted(() => !signal.aborted);
+      const onFirstLines = (blocks: Block[]) => signal.aborted || setBeginning({hash, blocks});
+      onProgress(0);
       try {
-        return await read({...scope, db, t, format, settings, branches, people, idsShown, onProgress});
+        return await read({...scope, db, t, format, settings, branches, people, idsShown, onProgress, onFirstLines});
       } catch (error) {
         if (error instanceof BookTooLong) {
           return null;
@@ -48,5 +49,6 @@ export function useBook({name, scope, paper: {t, format, style}, idsShown, read}
       }
     },
   });
-  return {query, percentRead};
+  const firstLines = query.isPending && beginning?.hash === hash ? beginning.blocks : undefined;
+  return {query, progress, firstLines};
 }

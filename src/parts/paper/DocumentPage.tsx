@@ -3,13 +3,16 @@ import {useTranslation} from 'react-i18next';
 import type {PaperDocument} from '@/documents';
 import {DocumentView} from '@/documents/view';
 import {Inline, Loaded, Page, Shortcut, type EmptyProps, type IconName, type PageProps} from '@/ui';
+import {OutputProgress} from './OutputProgress';
 import {useDocumentOutput, type Outlet, type OutputOptions} from './useDocumentOutput';
 
-interface Props extends OutputOptions, Omit<PageProps, 'action' | 'scroll'> {
+interface Props extends OutputOptions, Omit<PageProps, 'action' | 'scroll' | 'top'> {
   /** Undefined while it loads, and null if there is none. */
   document: PaperDocument | null | undefined;
   /** The query that the document is made from. */
   source: {isError: boolean; refetch(): unknown};
+  /** While there is more of the document to come, this stands in the place of saving and printing. */
+  unfinished?: ReactNode;
   empty?: EmptyProps;
   excel?: boolean;
   /** More `Shortcut`s beside the page's own. */
@@ -17,14 +20,26 @@ interface Props extends OutputOptions, Omit<PageProps, 'action' | 'scroll'> {
 }
 
 /** Its children stand above the document, and scroll with it. */
-export function DocumentPage({document, source, empty, excel, shortcuts, size, onIssued, children, ...page}: Props) {
+export function DocumentPage({
+  document,
+  source,
+  unfinished,
+  empty,
+  excel,
+  shortcuts,
+  size,
+  onIssued,
+  children,
+  ...page
+}: Props) {
   const {t} = useTranslation();
-  const {send, busy, overlay} = useDocumentOutput({size, onIssued});
+  const {send, busy, making, overlay} = useDocumentOutput({size, onIssued});
 
   if (!document) {
     return (
       <Page {...page}>
         {children}
+        {unfinished}
         <Loaded query={{data: document, isError: source.isError, refetch: source.refetch}} empty={empty}>
           {() => null}
         </Loaded>
@@ -43,24 +58,29 @@ export function DocumentPage({document, source, empty, excel, shortcuts, size, o
   const header = (
     <>
       {children}
-      <Inline gap="xs">
-        {shortcut('pdf', 'tray-arrow-down')}
-        {excel && shortcut('excel', 'table-large')}
-        {shortcut('share', 'share-variant-outline')}
-        {shortcuts}
-      </Inline>
+      {unfinished || (
+        <Inline gap="xs">
+          {shortcut('pdf', 'tray-arrow-down')}
+          {excel && shortcut('excel', 'table-large')}
+          {shortcut('share', 'share-variant-outline')}
+          {shortcuts}
+        </Inline>
+      )}
     </>
   );
   return (
     <Page
       {...page}
       scroll={false}
-      action={{
-        label: t('paper.output.print'),
-        icon: 'printer-outline',
-        busy: busy !== null,
-        onPress: () => send('print', document),
-      }}>
+      top={making && <OutputProgress {...making} />}
+      action={
+        !unfinished && {
+          label: t('paper.output.print'),
+          icon: 'printer-outline',
+          busy: busy !== null,
+          onPress: () => send('print', document),
+        }
+      }>
       <DocumentView document={document} header={header} />
       {overlay}
     </Page>

@@ -1,13 +1,15 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {pause} from '@core/pause';
-import {pdfFile, workbookFile, type PaperDocument, type PaperSize} from '@/documents';
+import {partsOf, pdfFile, pdfFiles, workbookFile, type PaperDocument, type PaperSize, type Part} from '@/documents';
 import {useThermalPress} from '@/documents/view';
+import {Cancelled} from '@/lib/progress';
 import {useCrashReport} from '@/lib/useCrashReport';
 import {useServices} from '@/lib/useServices';
 import type {FileContent, PairedPrinter, PrinterTrouble} from '@/services';
 import {Sheet, toast} from '@/ui';
+import {PartsSheet} from './PartsSheet';
 import {PrinterTroubleNotice} from './PrinterTroubleNotice';
+import {useMaking} from './useMaking';
 import {usePaperSetup} from './usePaperSetup';
 
 export type Outlet = 'pdf' | 'excel' | 'share' | 'print';
@@ -26,15 +28,22 @@ export function useDocumentOutput({size, onIssued}: OutputOptions) {
   const report = useCrashReport();
   const {setup} = usePaperSetup();
   const {press, bed} = useThermalPress();
+  const {make, making} = useMaking();
   const [busy, setBusy] = useState<Outlet | null>(null);
   const [stuck, setStuck] = useState<{trouble: PrinterTrouble; document: PaperDocument} | null>(null);
+  const [choosing, setChoosing] = useState<{outlet: 'share' | 'print'; parts: Part[]} | null>(null);
   const running = useRef(false);
   const chosenPrinter = size === 'receipt' || size === 'label' ? setup.printer : null;
 
-  const asPdf = (document: PaperDocument) => pdfFile(document, size === 'receipt' ? setup.size : size, pdf);
+  const paper = size === 'receipt' ? setup.size : size;
+  const asPdf = (document: PaperDocument) => make('pdf', onProgress => pdfFile(document, paper, pdf, onProgress));
 
-  async function save({name, mimeType, bytes}: FileContent) {
-    toast.success(t('paper.output.saved', {place: await files.save(name, mimeType, [bytes])}));
+  async function save(made: FileContent[]) {
+    let place = '';
+    for (const {name, mimeType, bytes} of made) {
+      place = await files.save(name, mimeType, [bytes]);
+    }
+    toast.success(t(made.length > 1 ? 'paper.parts.saved' : 'paper.output.saved', {place, parts: made.length}));
     return true;
   }
 
@@ -55,26 +64,32 @@ export function useDocumentOutput({size, onIssued}: OutputOptions) {
 
   async function send(outlet: Outlet, document: PaperDocument, printer = chosenPrinter) {
     const ways = {
-      pdf: async () => save(await asPdf(document)),
-      excel: async () => save(await workbookFile(document)),
+      pdf: async () => save(await make('pdf', onProgress => pdfFiles(document, paper, pdf, onProgress))),
+      excel: async () => save([await make('excel', onProgress => workbookFile(document, onProgress))]),
       share: async () => sharing.file(await asPdf(document)),
       print: () => print(document, printer),
     };
     if (running.current) {
       return;
     }
+    if (outlet === 'share' || outlet === 'print') {
+      const parts = partsOf(document);
+      if (parts) {
+        return setChoosing({outlet, parts});
+      }
+    }
     running.current = true;
     setBusy(outlet);
     setStuck(null);
     try {
-      // A long document holds up the screen while it is laid out, so the progress mark is drawn first.
-      await pause();
       if (await ways[outlet]()) {
         await onIssued?.(outlet);
       }
     } catch (error) {
-      report(error);
-      toast.error(t(`paper.output.failed.${outlet}`));
+      if (!(error instanceof Cancelled)) {
+        report(error);
+        toast.error(t(`paper.output.failed.${outlet}`));
+      }
     } finally {
       running.current = false;
       setBusy(null);
@@ -84,6 +99,9 @@ export function useDocumentOutput({size, onIssued}: OutputOptions) {
   const overlay = (
     <>
       {bed}
+      {choosing && !busy && (
+        <PartsSheet {...choosing} onPick={part => send(choosing.outlet, part)} onClose={() => setChoosing(null)} />
+      )}
       {stuck && (
         <Sheet
           title={t('paper.trouble.title')}
@@ -96,5 +114,5 @@ export function useDocumentOutput({size, onIssued}: OutputOptions) {
       )}
     </>
   );
-  return {send, busy, overlay};
+  return {send, busy, making, overlay};
 }

@@ -3,11 +3,11 @@ import {strToU8} from 'fflate';
 import {sql} from 'kysely';
 import type {Day} from '@core/dates';
 import type {Change} from '@core/records';
+import {zipped, type ArchiveFile} from '@/lib/zip';
 import type {Files} from '@/services';
 import {perform, Refusal, type Shift} from '@/session';
 import {shopDirectory, toChange, type Db} from '@/store';
 import {workbooks} from './workbooks';
-import {zipped, type ArchiveFile} from './zip';
 
 const VERSIONS_AT_ONCE = 500;
 

@@ -1,10 +1,19 @@
 import type {LoanState} from '@core/loans';
 import type {Cell} from '@/documents/model';
 import {t} from '@/i18n';
+import {inGroupsOf} from '@/lib/inGroups';
 import {present} from '@/lib/present';
-import {anyOf, findRecords, loanFiles, selectCustomers} from '@/store';
-import {columnTitles, customerCells, itemCells, registerRows, registerTitles, type RegisterEntry} from './register';
-import {byId, nameIn, readsOf, type Books, type Source} from './source';
+import {anyOf, findRecords, loanFiles, manyRows, selectCustomers} from '@/store';
+import {
+  columnTitles,
+  customerCells,
+  ITEM_COLUMNS,
+  itemCells,
+  registerRows,
+  registerTitles,
+  type RegisterEntry,
+} from './register';
+import {byId, nameIn, sourceOf, type Books} from './source';
 
 const CUSTOMER_COLUMNS = [
   'name',
@@ -17,42 +26,38 @@ const CUSTOMER_COLUMNS = [
   'idType',
   'idNumber',
 ] as const;
-const ITEM_COLUMNS = [
-  'description',
-  'category',
-  'metal',
-  'weight',
-  'stoneWeight',
-  'purity',
-  'value',
-  'brand',
-  'model',
-  'serial',
-] as const;
 
-export async function customerSheet({db}: Books): Promise<Source> {
-  const ids = (await selectCustomers(db).select('id').orderBy('sortName').execute()).map(({id}) => id);
-  return {
-    name: t('moving.sheet.customers'),
-    titles: columnTitles(CUSTOMER_COLUMNS),
-    reads: readsOf(ids, async some => {
-      const customers = byId(await findRecords(db, 'customer', some));
-      return present(some.map(id => customers.get(id)))
-        .map(customerCells)
-        .map(cells => CUSTOMER_COLUMNS.map(column => cells[column] ?? null));
-    }),
-  };
+const READ_AT_ONCE = 100;
+const slicesOf = (rows: {id: string}[]) =>
+  inGroupsOf(
+    READ_AT_ONCE,
+    rows.map(({id}) => id),
+  );
+
+export async function customerSheet({db}: Books) {
+  const slices = slicesOf(await manyRows(db, selectCustomers(db).select('id').orderBy('sortName')));
+  async function read(ids: string[]) {
+    const customers = byId(await findRecords(db, 'customer', ids));
+    return present(ids.map(id => customers.get(id))).map(customerCells);
+  }
+  return sourceOf(slices, read, [
+    {
+      name: t('moving.sheet.customers'),
+      titles: columnTitles(CUSTOMER_COLUMNS),
+      rowsOf: cells => [CUSTOMER_COLUMNS.map(column => cells[column] ?? null)],
+    },
+  ]);
 }
 
 async function entriesOf({db, branches}: Books, loanIds: string[]): Promise<RegisterEntry[]> {
-  const rows = await db
+  const loans = db
     .selectFrom('loans')
     .select(['id', 'customerId', 'branchId', 'state'])
     .where('id', 'in', anyOf(loanIds))
     .orderBy('startDate')
-    .orderBy('madeAt')
-    .execute();
-  const files = new Map((await loanFiles(db, loanIds)).map(file => [file.loan.id, file]));
+    .orderBy('madeAt');
+  const [rows, found] = await Promise.all([loans.execute(), loanFiles(db, loanIds)]);
+  const files = new Map(found.map(file => [file.loan.id, file]));
   const customers = byId(
     await findRecords(
       db,
@@ -88,23 +93,21 @@ function itemRows({file: {loan, items}, state, customer, branch}: RegisterEntry)
   });
 }
 
-export async function loanSheets(books: Books): Promise<Source[]> {
+export async function loanSheets(books: Books) {
   const {db, today, settings} = books;
-  const ids = (await db.selectFrom('loans').select('id').orderBy('startDate').orderBy('madeAt').execute()).map(
-    ({id}) => id,
+  const slices = slicesOf(
+    await manyRows(db, db.selectFrom('loans').select('id').orderBy('startDate').orderBy('madeAt')),
   );
-  const reading = (rowsOf: (entry: RegisterEntry) => Cell[][]) =>
-    readsOf(ids, async some => (await entriesOf(books, some)).flatMap(rowsOf));
-  return [
+  return sourceOf(slices, ids => entriesOf(books, ids), [
     {
       name: t('moving.sheet.loans'),
       titles: registerTitles(),
-      reads: reading(entry => registerRows(entry, today, settings.graceDays)),
+      rowsOf: entry => registerRows(entry, today, settings.graceDays),
     },
     {
       name: t('moving.sheet.items'),
       titles: columnTitles(['oldNo', 'branch', 'name', 'status', ...ITEM_COLUMNS]),
-      reads: reading(itemRows),
+      rowsOf: itemRows,
     },
-  ];
+  ]);
 }

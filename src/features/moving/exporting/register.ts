@@ -7,6 +7,19 @@ import {day, grams, money, percent, type Cell} from '@/documents/model';
 import {t} from '@/i18n';
 import type {LoanFile} from '@/store';
 
+const ITEM_DETAILS = [
+  'category',
+  'metal',
+  'weight',
+  'stoneWeight',
+  'purity',
+  'value',
+  'brand',
+  'model',
+  'serial',
+] as const;
+export const ITEM_COLUMNS = ['description', ...ITEM_DETAILS] as const;
+
 const READ_BACK = [
   'oldNo',
   'branch',
@@ -33,15 +46,7 @@ const READ_BACK = [
   'renewedOn',
   'fixedOn',
   'carried',
-  'category',
-  'metal',
-  'weight',
-  'stoneWeight',
-  'purity',
-  'value',
-  'brand',
-  'model',
-  'serial',
+  ...ITEM_DETAILS,
   'packetNo',
   'keptAt',
   'contactPhone',
@@ -117,15 +122,16 @@ export function registerRows(entry: RegisterEntry, today: Day, graceDays: number
   const {status, interestDue} = figuresOn(state, today, graceDays);
   const held = file.items.filter(({id}) => !state.releasedItemIds.includes(id));
   const onEveryRow: Cells = {oldNo: loanNo ?? provisionalNo, branch, startDate: day(state.startDate)};
-  const onFirstRow: Cells = {
-    ...(customer && customerCells(customer)),
-    ...loanCells(entry),
-    status: t(`loans.status.${status}`),
-  };
+  const onFirstRow: Cells[] = [
+    customer ? customerCells(customer) : {},
+    loanCells(entry),
+    {status: t(`loans.status.${status}`)},
+  ];
   const [first = {}, ...further] = (held.length > 0 ? held : file.items).map(({fields}) => itemCells(fields));
-  const inOrder = (cells: Cells) => READ_BACK.map(column => cells[column] ?? null);
+  const inOrder = (...parts: Cells[]) =>
+    READ_BACK.map(column => parts.find(cells => column in cells)?.[column] ?? null);
   return [
-    [...inOrder({...onEveryRow, ...onFirstRow, ...first}), money(interestDue), oldNo],
-    ...further.map(item => inOrder({...onEveryRow, ...item})),
+    [...inOrder(first, ...onFirstRow, onEveryRow), money(interestDue), oldNo],
+    ...further.map(item => inOrder(item, onEveryRow)),
   ];
 }

@@ -1,25 +1,44 @@
 import type {Day} from '@core/dates';
 import type {ShopRecord} from '@core/records';
 import type {Cell} from '@/documents/model';
+import type {Worksheet} from '@/documents/workbook';
+import {readAhead} from '@/lib/readAhead';
 import type {Db, ShopDirectory} from '@/store';
-import {inGroupsOf} from '../inGroups';
-
-const READ_AT_ONCE = 250;
 
 export interface Books extends ShopDirectory {
   db: Db;
   today: Day;
 }
 
-/** A sheet's rows, as the reads that are still to be made. */
-export interface Source {
+interface Sheet<Entry> {
   name: string;
   titles: string[];
-  reads: (() => Promise<Cell[][]>)[];
+  rowsOf(entry: Entry): Cell[][];
 }
 
-export const readsOf = <Key>(keys: Key[], read: (some: Key[]) => Promise<Cell[][]>) =>
-  inGroupsOf(READ_AT_ONCE, keys).map(some => () => read(some));
+/** Sheets that are filled from the same entries, which are read a slice at a time. */
+export function sourceOf<Slice, Entry>(
+  slices: Slice[],
+  read: (slice: Slice) => Promise<Entry[]>,
+  sheets: Sheet<Entry>[],
+) {
+  const reads = readAhead(slices, read);
+  return {
+    slicesLeft: slices.length,
+    /** The sheets of the next workbook: read on until one of them has about so many rows. */
+    async next(mostRows: number, onSlice: () => void): Promise<Worksheet[]> {
+      const filled = sheets.map(sheet => ({...sheet, rows: [] as Cell[][]}));
+      while (this.slicesLeft > 0 && filled.every(({rows}) => rows.length < mostRows)) {
+        const entries = (await reads.next()).value ?? [];
+        filled.forEach(({rows, rowsOf}) => entries.forEach(entry => rows.push(...rowsOf(entry))));
+        this.slicesLeft -= 1;
+        onSlice();
+      }
+      return filled.map(({name, titles, rows}) => ({name, columns: titles.map(title => ({title})), rows}));
+    },
+  };
+}
+
 export const byId = <Row extends {id: string}>(rows: Row[]) => new Map(rows.map(row => [row.id, row]));
 export const nameIn = (records: ShopRecord<'branch' | 'staff'>[], id: string) =>
   records.find(record => record.id === id)?.fields.name ?? '';

@@ -1,5 +1,6 @@
 // The business as an accountant reads it.
-import type {Cell} from '@/documents/model';
+import {sum} from '@core/money';
+import type {OnProgress} from '@core/pause';
 import {writeWorkbook, type Worksheet} from '@/documents/workbook';
 import {customerSheet, loanSheets} from './loanSheets';
 import {cashSheet, moneySheets} from './moneySheets';
@@ -9,25 +10,19 @@ import type {Books} from './source';
 const ROWS_PER_SHEET = 10_000;
 
 /** Every workbook has all the sheets, each going on from where the workbook before left it. */
-export async function* workbooks(books: Books, onProgress: (done: number) => void, rowsPerSheet = ROWS_PER_SHEET) {
-  const sources = [
-    ...(await loanSheets(books)),
-    await customerSheet(books),
-    ...(await moneySheets(books)),
-    await cashSheet(books),
-  ];
-  const readsLeft = () => sources.reduce((count, {reads}) => count + reads.length, 0);
-  const readCount = readsLeft();
+export async function* workbooks(books: Books, onProgress: OnProgress, rowsPerSheet = ROWS_PER_SHEET) {
+  const sources = await Promise.all([loanSheets, customerSheet, moneySheets, cashSheet].map(open => open(books)));
+  const slicesLeft = () => sum(sources.map(source => source.slicesLeft));
+  const sliceCount = slicesLeft();
+  const shareRead = () => 1 - slicesLeft() / sliceCount;
   do {
+    // Half of a slice's share of the progress is for reading it, and half for writing its rows.
+    const before = shareRead();
+    const half = () => (shareRead() - before) / 2;
     const sheets: Worksheet[] = [];
-    for (const {name, titles, reads} of sources) {
-      const rows: Cell[][] = [];
-      while (rows.length < rowsPerSheet && reads.length > 0) {
-        (await reads.shift()?.())?.forEach(row => rows.push(row));
-        onProgress(1 - readsLeft() / readCount);
-      }
-      sheets.push({name, columns: titles.map(title => ({title})), rows});
+    for (const source of sources) {
+      sheets.push(...(await source.next(rowsPerSheet, () => onProgress(before + half()))));
     }
-    yield await writeWorkbook(sheets);
-  } while (readsLeft() > 0);
+    yield await writeWorkbook(sheets, written => onProgress(before + half() * (1 + written)));
+  } while (slicesLeft() > 0);
 }

@@ -2,9 +2,9 @@
 import {strToU8} from 'fflate';
 import {sql} from 'kysely';
 import type {Day} from '@core/dates';
+import {inGroupsOf} from '@/lib/inGroups';
 import {anyOf} from '@/store';
 import type {Shop} from '@/sync';
-import {inGroupsOf} from '../inGroups';
 
 const LOOKED_UP_AT_ONCE = 1000;
 

@@ -1,9 +1,9 @@
 // Which of a register's people the shop already has. They are told apart as the reader tells them apart.
 import {phoneKey} from '@core/phone';
 import {customerKey, slicer, type RegisterCustomer} from '@core/register';
+import {inGroupsOf} from '@/lib/inGroups';
 import {findRecords} from '@/store';
 import type {Shop} from '@/sync';
-import {inGroupsOf} from '../inGroups';
 import {settleIds} from './ids';
 
 export interface MatchedCustomer {

@@ -2,10 +2,10 @@
 import type {Day} from '@core/dates';
 import {interestDueOn, quote, type LoanTerms} from '@core/loans';
 import {fold, slicer, ticketKey, type Register, type RegisterLoan} from '@core/register';
+import {inGroupsOf} from '@/lib/inGroups';
 import type {Shift} from '@/session';
 import {anyOf, groupBy, shopDirectory, type Db} from '@/store';
 import {matchBranches} from './branches';
-import {inGroupsOf} from '../inGroups';
 import {settleIds} from './ids';
 import {matchCustomers} from './people';
 

@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Cancelled} from '@/lib/progress';
 import {useServices} from '@/lib/useServices';
 import {useAttempt, useCounter, useSyncStatus} from '@/session/hooks';
 import {Notice, Page, Row, RowGroup, Section, Text} from '@/ui';
@@ -14,6 +15,8 @@ const CONTENTS = [
 ] as const;
 const BEGINNING: ExportProgress = {stage: 'workbook', done: 0};
 
+type Outcome = ExportOutcome | 'failed' | 'stopped';
+
 export function ExportScreen() {
   const {t} = useTranslation();
   const counted = useCounted();
@@ -21,28 +24,48 @@ export function ExportScreen() {
   const {shift, today} = useCounter();
   const {connection, download} = useSyncStatus();
   const [progress, setProgress] = useState(BEGINNING);
-  const [outcome, setOutcome] = useState<ExportOutcome | 'failed' | null>(null);
-  const save = useAttempt<void, ExportOutcome>(
-    actionId => {
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const stopAsked = useRef(false);
+
+  function onProgress({stage, done}: ExportProgress) {
+    if (stopAsked.current) {
+      throw new Cancelled();
+    }
+    // The export reports far more often than is worth drawing.
+    setProgress(shown => (stage === shown.stage && done < shown.done + 0.01 ? shown : {stage, done}));
+  }
+  const save = useAttempt<void, Outcome>(
+    async actionId => {
+      stopAsked.current = false;
       setOutcome(null);
       setProgress(BEGINNING);
-      return exportBusiness(shift, actionId, {files, today, onProgress: setProgress});
+      try {
+        return await exportBusiness(shift, actionId, {files, today, onProgress});
+      } catch (error) {
+        if (error instanceof Cancelled) {
+          return 'stopped';
+        }
+        throw error;
+      }
     },
     {onDone: setOutcome, onFailure: () => setOutcome('failed')},
   );
-  const saved = outcome === 'failed' ? null : outcome;
+  const saved = typeof outcome === 'string' ? null : outcome;
 
   return (
     <Page
       title={t('moving.export.title')}
       action={{label: t('moving.export.start'), icon: 'tray-arrow-up', busy: save.busy, onPress: () => save.run()}}>
       {save.busy && (
-        <Working
-          title={t(`moving.export.${progress.stage}.working`)}
-          message={t('moving.export.keepOpen')}
-          done={progress.done}
-        />
+        <>
+          <Working title={t(`moving.export.${progress.stage}.working`)} done={progress.done} />
+          <Notice
+            message={t('moving.export.keepOpen')}
+            actions={[{label: t('moving.import.stop'), onPress: () => (stopAsked.current = true)}]}
+          />
+        </>
       )}
+      {outcome === 'stopped' && <Notice message={t('moving.export.stopped')} />}
       {outcome === 'failed' && <Notice tone="danger" message={t('moving.notSaved')} />}
       {saved && (
         <Notice

@@ -2,13 +2,29 @@ import {laterOf, type Day} from '@core/dates';
 import {sum, type Money} from '@core/money';
 import type {Method, ShopRecord} from '@core/records';
 import {day, money, present, type Block} from '@/documents';
-import {lineWords} from '@/documents/ledgerWords';
+import {lineWords, loanLineWords} from '@/documents/ledgerWords';
 import {dotted} from '@/lib/present';
-import {anyOf, dayBalance, readLedgerLines, selectLedgerLines, type LedgerLine} from '@/store';
-import {splitInto} from '../periods';
-import {amount, cellsOf, column, tableOfCells, type Layout} from '../table';
+import {dayBalance, lineReceiptNo, manyRows, readLedgerLines, selectLedgerLines, type Db} from '@/store';
+import type {Period} from '../periods';
+import {howMany} from '../queries';
+import {amount, column} from '../table';
 import {countDifferences, type CountDifference} from './counts';
-import {byDay, chosenBranches, footnote, mustFit, oneByOne, type Book, type Reading} from './reading';
+import {
+  byDay,
+  chosenBranches,
+  footnote,
+  inSlices,
+  longTable,
+  MOST_ROWS,
+  mustFit,
+  rowsIn,
+  shareOf,
+  stretchesOf,
+  type Book,
+  type Reading,
+} from './reading';
+
+const LINES_AT_ONCE = 1000;
 
 interface Entry {
   day: Day;
@@ -21,16 +37,24 @@ interface Entry {
 const cashOf = (entry: Entry) => (entry.method === 'cash' ? entry.amount : 0);
 const positive = (value: Money) => (value > 0 ? value : null);
 
-function fromLedger({t, branches}: Reading, line: LedgerLine, firstDay: Day): Entry {
-  const {title, about} = lineWords(t, line, branches);
-  const {fields} = line.record;
-  return {
-    day: laterOf(line.date, firstDay),
-    particulars: dotted([title, about, line.voided === 1 && t('loans.status.void')]),
-    receiptNo: 'receiptNo' in fields ? (fields.receiptNo ?? fields.provisionalNo) : null,
-    method: line.method,
-    amount: line.amount,
-  };
+async function entriesBooked({db, t, branches}: Reading, branchId: string, {from, to}: Period, firstDay: Day) {
+  const lines = selectLedgerLines(db, branchId, from, to);
+  // Nearly every line is a loan's, and needs no more of its record than the number on the receipt.
+  const [all, others] = await Promise.all([
+    manyRows(db, lines.select(lineReceiptNo).orderBy('m.date').orderBy('m.madeAt').orderBy('key')),
+    readLedgerLines(db, lines.where('m.loanId', 'is', null)),
+  ]);
+  const words = new Map(others.map(line => [line.key, lineWords(t, line, branches)]));
+  return all.map((line): Entry => {
+    const {title, about} = words.get(line.key) ?? loanLineWords(t, line);
+    return {
+      day: laterOf(line.date, firstDay),
+      particulars: dotted([title, about, line.voided === 1 && t('loans.status.void')]),
+      receiptNo: line.receiptNo,
+      method: line.method,
+      amount: line.amount,
+    };
+  });
 }
 
 const fromCount = ({t}: Reading, count: CountDifference): Entry => ({
@@ -44,16 +68,47 @@ const fromCount = ({t}: Reading, count: CountDifference): Entry => ({
   amount: count.difference,
 });
 
-async function branchBook(reading: Reading, {id, fields}: ShopRecord<'branch'>): Promise<Block[]> {
-  const {db, t, to} = reading;
+const movementsIn = (db: Db, branchId: string, {from, to}: Period) =>
+  db.selectFrom('movements').where('branchId', '=', branchId).where('date', '>=', from).where('date', '<=', to);
+
+/** What is known of a branch's book before its lines are read. Null if its ledger had not begun. */
+async function openDrawer(reading: Reading, {id, fields}: ShopRecord<'branch'>) {
+  const {db, to} = reading;
   const from = laterOf(reading.from, fields.firstLedgerDay ?? reading.from);
   if (from > to) {
-    return [];
+    return null;
   }
   const {opening, entriesFrom} = await dayBalance(db, id, from);
   const counts = await countDifferences({...reading, branchIds: [id]});
-  const title = reading.branchIds.length > 1 ? fields.name : undefined;
-  const layout: Layout<Entry & {balance: Money}> = {
+  const busyDays = movementsIn(db, id, {from: entriesFrom, to}).select(['date as day', howMany]).groupBy('date');
+  const days = [...counts.map(count => ({day: count.day, count: 0})), ...(await manyRows(db, busyDays))];
+  const stretches = stretchesOf(LINES_AT_ONCE, [...new Map(days.map(one => [one.day, one])).values()].sort(byDay));
+  return {id, name: fields.name, from, opening, counts, stretches};
+}
+type Drawer = NonNullable<Awaited<ReturnType<typeof openDrawer>>>;
+
+/** An index counts the movements, but only their rows tell which of them moved money. */
+async function mustFitOnCounting(reading: Reading, drawers: Drawer[]) {
+  const slices = drawers.flatMap(({id, stretches}) => stretches.map(stretch => movementsIn(reading.db, id, stretch)));
+  let lines = 0;
+  await inSlices(reading, slices, async movements => {
+    const {count} = await movements.select(howMany).where('method', 'is not', null).executeTakeFirstOrThrow();
+    mustFit((lines += count));
+    return [];
+  });
+}
+
+async function drawerBook(reading: Reading, {id, name, from, opening, counts, stretches}: Drawer): Promise<Block[]> {
+  const {t} = reading;
+  const title = reading.branchIds.length > 1 ? name : undefined;
+  const entriesIn = async (_: Reading, days: Period) =>
+    [
+      ...(await entriesBooked(reading, id, days, from)),
+      ...counts.filter(count => count.day >= days.from && count.day <= days.to).map(count => fromCount(reading, count)),
+    ].sort(byDay);
+
+  let balance = opening;
+  const entries = await longTable(reading, stretches, entriesIn, {
     title: title && t('books.cashBook.entries', {branch: title}),
     columns: [
       column('date', entry => day(entry.day)),
@@ -63,22 +118,8 @@ async function branchBook(reading: Reading, {id, fields}: ShopRecord<'branch'>):
       amount('card', entry => (entry.method === 'card' ? entry.amount : null)),
       amount('cashIn', entry => positive(cashOf(entry))),
       amount('cashOut', entry => positive(-cashOf(entry))),
-      column('balance', entry => money(entry.balance)),
+      column('balance', entry => money((balance += cashOf(entry)))),
     ],
-  };
-
-  let balance = opening;
-  const cells = await oneByOne(reading, splitInto('week', {from, to}), async week => {
-    const lines = selectLedgerLines(db, id, week.from === from ? entriesFrom : week.from, week.to);
-    const booked = await readLedgerLines(db, lines.orderBy('m.date').orderBy('m.madeAt').orderBy('key'));
-    const entries = [
-      ...booked.map(line => fromLedger(reading, line, from)),
-      ...counts.filter(count => count.day >= week.from && count.day <= week.to).map(count => fromCount(reading, count)),
-    ].sort(byDay);
-    return cellsOf(
-      layout,
-      entries.map(entry => ({...entry, balance: (balance += cashOf(entry))})),
-    );
   });
 
   const figures = present([
@@ -89,7 +130,7 @@ async function branchBook(reading: Reading, {id, fields}: ShopRecord<'branch'>):
     },
     {label: t('books.cashBook.closing'), value: money(balance), strong: true},
   ]);
-  return [{kind: 'figures', title, figures}, tableOfCells(t, layout, cells)];
+  return [{kind: 'figures', title, figures}, entries];
 }
 
 export const cashBook: Book = {
@@ -97,19 +138,15 @@ export const cashBook: Book = {
   opensOn: 'thisMonth',
   size: 'a4Landscape',
   async read(reading) {
-    const {db, t, branchIds, from, to} = reading;
-    const {lines} = await db
-      .selectFrom('movements')
-      .select(db.fn.count<number>('method').as('lines'))
-      .where('branchId', 'in', anyOf(branchIds))
-      .where('date', '>=', from)
-      .where('date', '<=', to)
-      .executeTakeFirstOrThrow();
-    mustFit(lines);
-    const blocks: Block[] = [];
-    for (const branch of chosenBranches(reading)) {
-      blocks.push(...(await branchBook(reading, branch)));
+    const preparing = shareOf(reading, 0, 0);
+    const drawers = present(await Promise.all(chosenBranches(reading).map(branch => openDrawer(preparing, branch))));
+    if (rowsIn(drawers.flatMap(({stretches}) => stretches)) > MOST_ROWS) {
+      await mustFitOnCounting(preparing, drawers);
     }
-    return blocks.length > 0 ? blocks : [footnote(t('books.nothing'))];
+    const blocks: Block[] = [];
+    for (const [at, drawer] of drawers.entries()) {
+      blocks.push(...(await drawerBook(shareOf(reading, at / drawers.length, 1 / drawers.length), drawer)));
+    }
+    return blocks.length > 0 ? blocks : [footnote(reading.t('books.nothing'))];
   },
 };

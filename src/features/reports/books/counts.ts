@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {anyOf, bookedDay, dayBalance, fieldOf} from '@/store';
-import {oneByOne, type Reading} from './reading';
+import {inSlices, type Reading} from './reading';
 
 /** The counts of the drawer that differ from the ledger as it stands now. Negative is short. */
 export async function countDifferences(reading: Reading) {
@@ -15,7 +15,7 @@ export async function countDifferences(reading: Reading) {
     .where(bookedDay, '<=', to)
     .orderBy('day')
     .execute();
-  return oneByOne(reading, counted, async ({branchId, day}) => {
+  return inSlices(reading, counted, async ({branchId, day}) => {
     const {close, closing} = await dayBalance(db, branchId, day);
     return close && close.fields.counted !== closing
       ? [{branchId, day, close, difference: close.fields.counted - closing}]

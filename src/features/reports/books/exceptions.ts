@@ -4,12 +4,11 @@ import {sum, type Money} from '@core/money';
 import {demandOf, idsNamedBy} from '@core/permissions';
 import type {Permission, ShopRecord} from '@core/records';
 import {day, money, present} from '@/documents';
-import {groupBy, recordsById, toRecord, type Db} from '@/store';
+import {anyOf, groupBy, recordsById, toRecord, type Db} from '@/store';
 import {splitInto, type Period} from '../periods';
 import {amount, column, summed, table} from '../table';
 import {countDifferences} from './counts';
-import {summariesOf} from './loansAsOn';
-import {byDay, mustFit, oneByOne, personName, type Book, type Reading} from './reading';
+import {byDay, inSlices, mustFit, personName, type Book, type Reading} from './reading';
 
 type Kind = 'voids' | 'waivers' | 'backdated' | 'rateChanges' | 'approvals' | 'cashDifferences';
 
@@ -92,7 +91,12 @@ async function exceptionsIn(
     .orderBy('updatedAt')
     .execute();
   const records = found.map(row => toRecord(row));
-  const loans = new Map((await summariesOf(db, present(found.map(row => row.loanId)))).map(loan => [loan.id, loan]));
+  const concerned = await db
+    .selectFrom('loans')
+    .select(['id', 'number', 'branchId'])
+    .where('id', 'in', anyOf(present(found.map(row => row.loanId))))
+    .execute();
+  const loans = new Map(concerned.map(loan => [loan.id, loan]));
   const named = await recordsById(db, idsNamedBy(records.filter(({type}) => type === 'void')));
   // An approval covers a whole action, and is listed once, by the record that moved its money.
   const approved = [
@@ -139,7 +143,7 @@ export const exceptions: Book = {
   async read(reading) {
     const {t} = reading;
     const termsAt = await termsThroughTime(reading);
-    const acts = await oneByOne(reading, splitInto('week', reading), week => exceptionsIn(reading, week, termsAt));
+    const acts = await inSlices(reading, splitInto('week', reading), week => exceptionsIn(reading, week, termsAt));
     const counts = (await countDifferences(reading)).map((count): Exception => ({
       day: count.day,
       kind: 'cashDifferences',

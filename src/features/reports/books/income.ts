@@ -7,7 +7,7 @@ import {anyOf, bookedDay, fieldOf, groupBy, toRecord, totalsBetween} from '@/sto
 import {splitInto, type Period} from '../periods';
 import {amount, column, table} from '../table';
 import {countDifferences} from './counts';
-import {footnote, oneByOne, type Book, type Reading} from './reading';
+import {footnote, inSlices, type Book, type Reading} from './reading';
 
 async function manualEntries({db, branchIds, from, to}: Reading) {
   const found = await db
@@ -43,7 +43,7 @@ export const incomeAndExpenses: Book = {
       return {...moved, from, income, expenses};
     }
     const year = await account(reading);
-    const months = await oneByOne(reading, splitInto('month', reading), async month => [await account(month)]);
+    const months = await inSlices(reading, splitInto('month', reading), async month => [await account(month)]);
     const heads = [...groupBy(ofKind('expense'), entry => entry.expenseHead || t('books.incomeAndExpenses.noHead'))]
       .map(([head, own]) => ({head, spent: 0 - netOf(own)}))
       .sort((a, b) => b.spent - a.spent);

@@ -1,18 +1,23 @@
 // The gold and silver in the shop, at the latest rate.
-import {figuresOn} from '@core/loans';
+import {sql} from 'kysely';
 import {sum} from '@core/money';
 import type {Fields} from '@core/records';
 import {metalValue, netWeightG, parsePurity, PURE, purityName} from '@core/valuation';
 import {day, grams, percent} from '@/documents';
-import {groupBy, latestMetalRates, loanFiles} from '@/store';
+import {inGroupsOf} from '@/lib/inGroups';
+import {anyOf, fieldOf, groupBy, latestMetalRates, manyRows} from '@/store';
 import {loansInSafe} from '../queries';
 import {amount, column, summed, table} from '../table';
-import {idsByStart, summariesOf} from './loansAsOn';
+import {LOANS_AT_ONCE, openLoans, openLoanStretches} from './loansAsOn';
 import {footnote, inSlices, type Book, type Reading} from './reading';
 
 const NEAR_PCT = 85;
 
-function assay(item: Fields<'item'>, rates: Fields<'metalRate'> | undefined) {
+const ASSAYED = ['metal', 'purity', 'weightG', 'stoneWeightG', 'appraisedValue'] as const;
+type Item = Pick<Fields<'item'>, (typeof ASSAYED)[number]>;
+type Rates = Fields<'metalRate'> | undefined;
+
+function assay(item: Item, rates: Rates) {
   const {metal, weightG, stoneWeightG} = item;
   const fineness = parsePurity(item.purity ?? '').value ?? 0;
   const rate = metal && rates?.[metal];
@@ -27,26 +32,27 @@ function assay(item: Fields<'item'>, rates: Fields<'metalRate'> | undefined) {
   };
 }
 
-async function goodsHeld(reading: Reading) {
-  const {db, t, to} = reading;
+async function latestRates({db, t}: Reading) {
   const rates = (await latestMetalRates(db, 1))[0]?.fields;
-  const loans = await inSlices(reading, await idsByStart(loansInSafe(db, reading.branchIds)), async ids => {
-    const items = new Map((await loanFiles(db, ids)).map(file => [file.loan.id, file.items]));
-    return (await summariesOf(db, ids)).map(({id, number, customerName, customerPhone, standing, state}) => ({
-      number,
-      customerName,
-      customerPhone,
-      standing,
-      ...figuresOn(state, to),
-      goods: (items.get(id) ?? [])
-        .filter(item => !state.releasedItemIds.includes(item.id))
-        .map(item => assay(item.fields, rates)),
-    }));
-  });
   const note = rates
     ? t('books.metalRates', {gold: rates.gold, silver: rates.silver, day: rates.date})
     : t('books.noMetalRates');
-  return {loans, ratesNote: footnote(note)};
+  return {rates, ratesNote: footnote(note)};
+}
+
+/** Each loan with those of its items that have not gone back. */
+async function withGoods<Loan extends {id: string}>({db}: Reading, loans: Loan[], rates: Rates) {
+  const held = db
+    .selectFrom('loans')
+    .crossJoin('records')
+    .select(['loanId', ...ASSAYED.map(name => fieldOf(name).as(name))])
+    .where('loans.id', 'in', anyOf(loans.map(({id}) => id)))
+    .whereRef('loanId', '=', 'loans.id')
+    .where(sql`+type`, '=', 'item')
+    .where('records.id', 'not in', sql<string>`(select value from json_each(state, '$.releasedItemIds'))`)
+    .$castTo<Item & {loanId: string}>();
+  const items = groupBy(await manyRows(db, held), item => item.loanId);
+  return loans.map(loan => Object.assign(loan, {goods: (items.get(loan.id) ?? []).map(item => assay(item, rates))}));
 }
 type Goods = ReturnType<typeof assay>[];
 
@@ -57,13 +63,17 @@ export const nearValue: Book = {
   extra: 'valuation',
   async read(reading) {
     const {t} = reading;
-    const {loans, ratesNote} = await goodsHeld(reading);
-    const atRisk = loans
-      .filter(({standing, goods}) => standing === 'open' && goods.some(item => item.metal))
-      .map(loan => ({...loan, worth: sum(loan.goods.map(item => item.worth || item.appraised))}))
-      .map(loan => ({...loan, share: (loan.settlement * 100) / loan.worth}))
-      .filter(({share}) => share >= NEAR_PCT)
-      .sort((a, b) => b.share - a.share);
+    const {rates, ratesNote} = await latestRates(reading);
+    const atRisk = await inSlices(reading, await openLoanStretches(reading), async started =>
+      (await withGoods(reading, await openLoans(reading, started), rates))
+        .filter(({state, goods}) => state.standing === 'open' && goods.some(item => item.metal))
+        .flatMap(loan => {
+          const worth = sum(loan.goods.map(item => item.worth || item.appraised));
+          const share = (loan.settlement * 100) / worth;
+          return share >= NEAR_PCT ? {...loan, worth, share} : [];
+        }),
+    );
+    atRisk.sort((a, b) => b.share - a.share);
     return [
       footnote(t('books.nearValue.note', {share: NEAR_PCT})),
       table(t, atRisk, {
@@ -108,7 +118,10 @@ export const metalHeld: Book = {
   size: 'a4',
   extra: 'valuation',
   async read(reading) {
-    const {loans, ratesNote} = await goodsHeld(reading);
+    const {db, branchIds} = reading;
+    const {rates, ratesNote} = await latestRates(reading);
+    const inSafe = await manyRows(db, loansInSafe(db, branchIds).select(['id', 'standing']));
+    const loans = await inSlices(reading, inGroupsOf(LOANS_AT_ONCE, inSafe), some => withGoods(reading, some, rates));
     const tables = (['pledged', 'forfeited'] as const).flatMap(held =>
       (['gold', 'silver'] as const).flatMap(metal => {
         const goods = loans

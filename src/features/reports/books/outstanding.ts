@@ -4,8 +4,8 @@ import {rateOn} from '@core/loans';
 import {sum} from '@core/money';
 import {day, percent} from '@/documents';
 import {amount, column, summed, table, withTotalsAbove} from '../table';
-import {openLoans, perhapsOpenIds, type OpenLoan} from './loansAsOn';
-import {inSlices, longTable, mustFit, type Book} from './reading';
+import {openLoans, openLoanStretches, type OpenLoan} from './loansAsOn';
+import {inSlices, longTable, mustFit, rowsIn, type Book} from './reading';
 
 type Debt = Pick<OpenLoan, 'principal' | 'interestDue' | 'settlement'>;
 
@@ -19,9 +19,11 @@ export const outstanding: Book = {
   asks: 'day',
   opensOn: 'today',
   size: 'a4Landscape',
-  read: async reading =>
-    withTotalsAbove(
-      await longTable(reading, await perhapsOpenIds(reading), openLoans, {
+  async read(reading) {
+    const stretches = await openLoanStretches(reading);
+    mustFit(rowsIn(stretches));
+    return withTotalsAbove(
+      await longTable(reading, stretches, openLoans, {
         empty: reading.t('books.noOpenLoans'),
         columns: [
           column('loanNo', loan => loan.number),
@@ -34,7 +36,8 @@ export const outstanding: Book = {
           ...DEBT_COLUMNS,
         ],
       }),
-    ),
+    );
+  },
 };
 
 /** Days past the due date, both ends included. */
@@ -53,11 +56,10 @@ export const ageing: Book = {
   size: 'a4',
   async read(reading) {
     const {t} = reading;
-    const loans = await inSlices(reading, await perhapsOpenIds(reading), async ids =>
-      (await openLoans(reading, ids)).map(loan => ({
-        ...loan,
-        late: loan.status === 'paid' ? 0 : daysBetween(loan.dueDate, reading.to),
-      })),
+    const loans = await inSlices(reading, await openLoanStretches(reading), async started =>
+      (await openLoans(reading, started)).map(loan =>
+        Object.assign(loan, {late: loan.status === 'paid' ? 0 : daysBetween(loan.dueDate, reading.to)}),
+      ),
     );
     const bands = AGES.map(({name, from, to}) => {
       const within = loans.filter(({late}) => late >= from && late <= to);

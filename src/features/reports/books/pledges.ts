@@ -1,16 +1,16 @@
 // The two books that name each pledge and the person who brought it.
-import {totalOf} from '@core/ledger';
 import {replayLoan, statusOn} from '@core/loans';
 import {sum} from '@core/money';
 import type {ShopRecord} from '@core/records';
 import {day, grams, percent, present} from '@/documents';
+import {inGroupsOf} from '@/lib/inGroups';
 import {maskId} from '@/lib/maskId';
 import {dotted} from '@/lib/present';
-import {findRecords, loanFiles} from '@/store';
+import {anyOf, findRecords, loanFiles, manyRows} from '@/store';
 import {loansMadeIn, loansStartedIn} from '../queries';
 import {amount, column, summed, withTotalsAbove} from '../table';
-import {idsByStart, summariesOf} from './loansAsOn';
-import {footnote, longTable, type Book, type Reading} from './reading';
+import {REPLAYS_AT_ONCE, withCustomers, type Loans} from './loansAsOn';
+import {footnote, longTable, mustFit, type Book, type Reading} from './reading';
 
 function article({t, format}: Reading, {fields}: ShopRecord<'item'>) {
   const {description, purity, weightG, brand, model, serial} = fields;
@@ -23,10 +23,20 @@ function article({t, format}: Reading, {fields}: ShopRecord<'item'>) {
   return marks.length > 0 ? `${description} (${marks.join(', ')})` : description;
 }
 
+async function slicesOf({db}: Reading, loans: Loans) {
+  const found = await manyRows(db, loans.select('id').orderBy('startDate').orderBy('madeAt'));
+  mustFit(found.length);
+  return inGroupsOf(
+    REPLAYS_AT_ONCE,
+    found.map(({id}) => id),
+  );
+}
+
 async function pledges(reading: Reading, ids: string[]) {
   const {db, to, idsShown} = reading;
-  const summaries = await summariesOf(db, ids);
-  const files = new Map((await loanFiles(db, ids)).map(file => [file.loan.id, file]));
+  const loans = withCustomers(db.selectFrom('loans').where('loans.id', 'in', anyOf(ids)));
+  const [summaries, found] = await Promise.all([manyRows(db, loans.select('customerId')), loanFiles(db, ids)]);
+  const files = new Map(found.map(file => [file.loan.id, file]));
   const customerIds = summaries.map(loan => loan.customerId);
   const customers = new Map((await findRecords(db, 'customer', customerIds)).map(({id, fields}) => [id, fields]));
   return summaries.flatMap(summary => {
@@ -40,6 +50,7 @@ async function pledges(reading: Reading, ids: string[]) {
       ...summary,
       ...replayLoan(file, to),
       terms: file.loan.fields,
+      madeAt: file.loan.updatedAt,
       pawner: present([summary.customerName, customer?.relativeName && `(${customer.relativeName})`]).join(' '),
       address: present([customer?.address.trim(), customer?.place]).join(', '),
       identity: present([customer?.idType, idsShown ? idNumber : maskId(idNumber)]).join('\n'),
@@ -71,10 +82,10 @@ export const pledgeRegister: Book = {
   hasIdNumbers: true,
   read: async reading => [
     ...withTotalsAbove(
-      await longTable(reading, await idsByStart(loansStartedIn(reading.db, reading)), pledges, {
+      await longTable(reading, await slicesOf(reading, loansStartedIn(reading.db, reading)), pledges, {
         columns: [
-          column('loanNo', one => (one.oldNo ? `${one.number}\n(${one.oldNo})` : one.number)),
-          column('date', one => day(one.startDate)),
+          column('loanNo', one => (one.terms.oldNo ? `${one.number}\n(${one.terms.oldNo})` : one.number)),
+          column('date', one => day(one.state.startDate)),
           column('nameAndAddress', one => present([one.pawner, one.address]).join('\n')),
           column('identity', one => one.identity),
           column('articles', one => one.articles),
@@ -85,17 +96,17 @@ export const pledgeRegister: Book = {
           ),
           amount(
             'principal',
-            unlessVoid(one => one.lent),
+            unlessVoid(one => one.terms.principal),
           ),
           column('rate', one => percent(one.terms.ratePct)),
           column('dueDate', one => day(one.state.dueDate)),
           amount(
             'interestCollected',
-            unlessVoid(one => totalOf(one.movements).interest),
+            unlessVoid(one => sum(one.movements.map(moved => moved.interest))),
           ),
           amount(
             'recovered',
-            unlessVoid(one => totalOf(one.movements).recovered),
+            unlessVoid(one => sum(one.movements.map(moved => moved.recovered))),
           ),
           column('status', one => outcome(reading, one)),
           column('closedOn', one => day(one.state.closedOn)),
@@ -118,18 +129,18 @@ export const policeList: Book = {
   size: 'a4Landscape',
   hasIdNumbers: true,
   read: async reading => [
-    await longTable(reading, await idsByStart(loansMadeIn(reading.db, reading)), pledges, {
+    await longTable(reading, await slicesOf(reading, loansMadeIn(reading.db, reading)), pledges, {
       empty: reading.t('books.policeList.none'),
       columns: [
         column('loanNo', one => one.number),
-        column('date', one => day(one.startDate)),
+        column('date', one => day(one.state.startDate)),
         column('time', one => timeOfPledge(reading, one)),
         column('customer', one => one.pawner),
         column('address', one => one.address),
         column('phone', one => one.customerPhone),
         column('identity', one => one.identity),
         column('articles', one => one.articles),
-        amount('principal', one => one.lent),
+        amount('principal', one => one.terms.principal),
       ],
     }),
     {kind: 'signatures', labels: [reading.t('books.forTheShop'), reading.t('books.receivedBy')]},

@@ -1,17 +1,20 @@
 // What a book is, and how one of any length is read without holding up the screen.
 import type {Day} from '@core/dates';
-import {pause} from '@core/pause';
+import {sum} from '@core/money';
+import type {OnProgress} from '@core/pause';
 import type {Extra, Permission} from '@core/records';
 import type {Block, Stationery} from '@/documents';
+import {readAhead} from '@/lib/readAhead';
 import type {Db, ShopDirectory} from '@/store';
-import type {Preset, Scope} from '../periods';
-import {cellsOf, tableOfCells, type Layout} from '../table';
+import type {Period, Preset, Scope} from '../periods';
+import {growingTable, type Layout} from '../table';
 
 export interface Reading extends Scope, Pick<Stationery, 't' | 'format'>, Omit<ShopDirectory, 'business'> {
   db: Db;
   idsShown?: boolean;
-  /** Called before each slice. It may throw, to stop a reading that nobody waits for. */
-  onProgress?(done: number, total: number): void;
+  onProgress?: OnProgress;
+  /** Hears how a long book begins, without its totals, while the rest is still to be read. */
+  onFirstLines?(blocks: Block[]): void;
 }
 
 export interface Book {
@@ -26,8 +29,9 @@ export interface Book {
   read(reading: Reading): Promise<Block[]>;
 }
 
-export const MOST_ROWS = 50_000;
-const SLICE_ROWS = 100;
+/** A book is held in memory. This many lines of the widest, the pledge register, take 90 MB. */
+export const MOST_ROWS = 100_000;
+const FIRST_LINES = 50;
 
 export class BookTooLong extends Error {
   override name = 'BookTooLong';
@@ -39,36 +43,66 @@ export function mustFit(rows: number) {
   }
 }
 
-export async function inSlices<Key, Row>(
-  {onProgress}: Reading,
-  keys: readonly Key[],
-  read: (slice: Key[]) => Promise<Row[]>,
-  size = SLICE_ROWS,
-) {
-  const slices: Row[][] = [];
-  for (let done = 0; done < keys.length; done += size) {
-    onProgress?.(done, keys.length);
-    if (done > 0) {
-      await pause();
-    }
-    slices.push(await read(keys.slice(done, done + size)));
-  }
-  return slices.flat();
+/** Days that are read together, and how many rows they have. */
+export interface Stretch extends Period {
+  count: number;
 }
 
-export const oneByOne = <Key, Row>(reading: Reading, keys: readonly Key[], read: (key: Key) => Promise<Row[]>) =>
-  inSlices(reading, keys, async slice => (await Promise.all(slice.map(read))).flat(), 1);
+/** Gathers days, which are in order, into stretches of at most `size` rows. A day is never split. */
+export function stretchesOf(size: number, days: {day: Day; count: number}[]) {
+  const stretches: Stretch[] = [];
+  for (const {day, count} of days) {
+    const last = stretches.at(-1);
+    if (last && last.count + count <= size) {
+      Object.assign(last, {to: day, count: last.count + count});
+    } else {
+      stretches.push({from: day, to: day, count});
+    }
+  }
+  return stretches;
+}
 
-/** A table whose rows are loaded a slice at a time, and kept only as cells. */
-export async function longTable<Row>(
+export const rowsIn = (stretches: Stretch[]) => sum(stretches.map(({count}) => count));
+
+/** The reading of one part of a book, whose progress is a share of the whole. Only the first part begins the book. */
+export const shareOf = (reading: Reading, before: number, share: number): Reading => ({
+  ...reading,
+  onProgress: done => reading.onProgress?.(before + done * share),
+  onFirstLines: before === 0 ? reading.onFirstLines : undefined,
+});
+
+export async function inSlices<Slice, Row>(
+  {onProgress}: Reading,
+  slices: Slice[],
+  read: (slice: Slice) => Promise<Row[]>,
+) {
+  const parts: Row[][] = [];
+  for await (const rows of readAhead(slices, read)) {
+    parts.push(rows);
+    onProgress?.(parts.length / slices.length);
+  }
+  return parts.flat();
+}
+
+/** A table whose rows are read a slice at a time, and kept only as cells. Its cells are worked out in order. */
+export async function longTable<Slice, Row>(
   reading: Reading,
-  ids: readonly string[],
-  load: (reading: Reading, ids: string[]) => Promise<Row[]>,
+  slices: Slice[],
+  read: (reading: Reading, slice: Slice) => Promise<Row[]>,
   layout: Layout<NoInfer<Row>>,
 ) {
-  mustFit(ids.length);
-  const cells = await inSlices(reading, ids, async slice => cellsOf(layout, await load(reading, slice)));
-  return tableOfCells(reading.t, layout, cells);
+  const long = growingTable(reading.t, layout);
+  let slicesRead = 0;
+  for await (const rows of readAhead(slices, slice => read(reading, slice))) {
+    long.add(rows);
+    slicesRead += 1;
+    reading.onProgress?.(slicesRead / slices.length);
+    if (slicesRead === 1 && slices.length > 2) {
+      const soFar = long.table();
+      reading.onFirstLines?.([{...soFar, rows: soFar.rows.slice(0, FIRST_LINES), totals: undefined, empty: undefined}]);
+    }
+  }
+  return long.table();
 }
 
 export const footnote = (text: string): Block => ({kind: 'text', text, small: true});

@@ -5,7 +5,7 @@ import {anyOf, groupBy} from '@/store';
 import {splitInto, type Period} from '../periods';
 import {periodFigures} from '../queries';
 import {amount, column, summed, table} from '../table';
-import {chosenBranches, footnote, oneByOne, personName, type Book, type Reading} from './reading';
+import {chosenBranches, footnote, inSlices, personName, type Book, type Reading} from './reading';
 
 // A void takes its figures away from whoever made the mistake, not from whoever put it right.
 const author = sql<string>`iif(kind = 'void', coalesce((select target.staffId from records as voiding
@@ -32,10 +32,10 @@ export const sideBySide: Book = {
   comparesBranches: true,
   async read(reading) {
     const {db, t, from, to} = reading;
-    const branches = await oneByOne(reading, chosenBranches(reading), async ({id, fields}) => [
+    const branches = await inSlices(reading, chosenBranches(reading), async ({id, fields}) => [
       {name: fields.name, ...(await periodFigures(db, {branchIds: [id], from, to}))},
     ]);
-    const work = await oneByOne(reading, splitInto('month', reading), month => workIn(reading, month));
+    const work = await inSlices(reading, splitInto('month', reading), month => workIn(reading, month));
     const staff = [...groupBy(work, month => month.author)]
       .map(([staffId, months]) => ({
         name: personName(reading, staffId),

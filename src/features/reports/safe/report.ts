@@ -1,9 +1,18 @@
 import type {ShopRecord} from '@core/records';
 import {day, type Block} from '@/documents';
-import type {LoanSummary} from '@/store';
-import {summariesOf} from '../books/loansAsOn';
+import {inGroupsOf} from '@/lib/inGroups';
+import {anyOf, manyRows} from '@/store';
+import {LOANS_AT_ONCE, withCustomers} from '../books/loansAsOn';
 import {footnote, longTable, personName, type Reading} from '../books/reading';
 import {amount, column} from '../table';
+
+/** In the order of the ids. */
+async function packets({db}: Reading, ids: string[]) {
+  const loans = withCustomers(db.selectFrom('loans').where('loans.id', 'in', anyOf(ids)));
+  const rows = await manyRows(db, loans.select(['packetNo', 'place', 'closedOn', 'firstItem', 'itemCount', 'lent']));
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return ids.flatMap(id => byId.get(id) ?? []);
+}
 
 export async function auditReport(
   reading: Reading,
@@ -13,7 +22,7 @@ export async function auditReport(
   const timeZone = reading.branches.find(({id}) => id === fields.branchId)?.fields.timeZone;
   const {expected, missing, unexpected} = fields;
   const list = (name: 'missing' | 'unexpected') =>
-    longTable<LoanSummary>(reading, fields[name], ({db}, ids) => summariesOf(db, ids), {
+    longTable(reading, inGroupsOf(LOANS_AT_ONCE, fields[name]), packets, {
       title: t(`books.safe.${name}`),
       empty: t('common.none'),
       columns: [

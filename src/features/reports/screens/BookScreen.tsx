@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
 import type {ScreenProps} from '@/navigation/routes';
 import {DocumentPage, useStationery} from '@/parts/paper';
+import {ProgressMeter} from '@/parts/ProgressMeter';
 import {useAction, useCounter} from '@/session/hooks';
-import {Meter, RowGroup, SwitchRow} from '@/ui';
+import {RowGroup, SwitchRow} from '@/ui';
 import {revealBookIds} from '../actions';
 import {bookCover, BOOKS, isBookName, type BookName} from '../books';
 import {MOST_ROWS} from '../books/reading';
@@ -29,8 +30,9 @@ function BookPage({name}: {name: BookName}) {
   const reveal = useAction(revealBookIds, {onDone: () => setRevealed(pages)});
   const idsShown = revealed === pages;
 
-  const {query, percentRead} = useBook({name, scope, paper, idsShown, read: book.read});
-  const document = useMemo(() => query.data && reportDocument(paper, cover, query.data), [query.data, paper, cover]);
+  const {query, progress, firstLines} = useBook({name, scope, paper, idsShown, read: book.read});
+  const blocks = firstLines ?? query.data;
+  const document = useMemo(() => blocks && reportDocument(paper, cover, blocks), [blocks, paper, cover]);
 
   return (
     <DocumentPage
@@ -39,6 +41,7 @@ function BookPage({name}: {name: BookName}) {
       size={book.size}
       document={document}
       source={query}
+      unfinished={query.isPending && <ProgressMeter label={t('books.reading')} progress={progress} />}
       empty={{
         icon: 'book-alert-outline',
         title: t('books.tooLong', {most: format.count(MOST_ROWS)}),
@@ -58,7 +61,6 @@ function BookPage({name}: {name: BookName}) {
           />
         </RowGroup>
       )}
-      {query.isPending && <Meter label={t('books.reading')} part={percentRead} whole={100} />}
     </DocumentPage>
   );
 }

@@ -1,4 +1,5 @@
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
+import {sum} from '@core/money';
 
 export interface ArchiveFile {
   name: string;
@@ -43,4 +44,21 @@ export async function* zipped(files: AsyncIterator<ArchiveFile>, madeAt: number,
   while (!next.done) {
     yield archive();
   }
+}
+
+/** A few small files as one archive. */
+export async function zipInMemory(files: AsyncIterator<ArchiveFile>) {
+  const chunks: Uint8Array[] = [];
+  for await (const archive of zipped(files, Date.now())) {
+    for await (const chunk of archive) {
+      chunks.push(chunk);
+    }
+  }
+  const bytes = new Uint8Array(sum(chunks.map(chunk => chunk.length)));
+  let filled = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  }
+  return bytes;
 }
