@@ -1,40 +1,55 @@
-import {createContext, useEffect, useRef, useState, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {createContext, useCallback, useRef, type ReactNode} from 'react';
+import {ScrollView, View, type LayoutChangeEvent, type NativeScrollEvent} from 'react-native';
 import {space} from '@/theme';
 
 /** A text box names itself here while it has the focus. */
 export const TypingIn = createContext<((box: View | null) => void) | null>(null);
 
-/** The system scrolls a field only to the keyboard's edge, which is where the floating action is. This goes past it. */
-export function PageScroll({foot, children}: {foot: number; children: ReactNode}) {
+/**
+ * Keeps the focused field and the line below it in sight, `foot` above a scroll view's lower edge. The system scrolls
+ * it at most to the keyboard's edge, which is where the main action is.
+ */
+export function useFieldInSight(foot: number) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const offset = useRef(0);
-  const [height, setHeight] = useState(0);
-  const [box, setBox] = useState<View | null>(null);
+  const sight = useRef({offset: 0, height: 0, box: null as View | null});
 
-  useEffect(() => {
-    if (box && content.current && height > 0) {
-      box.measureLayout(content.current, (_left, top, _width, boxHeight) => {
-        const withLineBelow = top + boxHeight + space.xl + foot - height;
-        const y = Math.min(withLineBelow, top - space.xl);
-        if (y > offset.current) {
-          scroll.current?.scrollTo({y, animated: false});
-        }
-      });
-    }
-  }, [box, foot, height]);
+  const typeIn = useCallback(
+    (box: View | null) => {
+      sight.current.box = box;
+      if (box && content.current && sight.current.height > 0) {
+        box.measureLayout(content.current, (_left, top, _width, boxHeight) => {
+          const withLineBelow = top + boxHeight + space.xl + foot - sight.current.height;
+          const y = Math.min(withLineBelow, top - space.xl);
+          if (y > sight.current.offset) {
+            scroll.current?.scrollTo({y, animated: false});
+          }
+        });
+      }
+    },
+    [foot],
+  );
 
+  const scrollProps = {
+    ref: scroll,
+    keyboardShouldPersistTaps: 'handled',
+    onScroll({nativeEvent}: {nativeEvent: NativeScrollEvent}) {
+      sight.current.offset = nativeEvent.contentOffset.y;
+    },
+    onLayout({nativeEvent}: LayoutChangeEvent) {
+      sight.current.height = nativeEvent.layout.height;
+      typeIn(sight.current.box);
+    },
+  } as const;
+  return {scrollProps, content, typeIn};
+}
+
+export function PageScroll({foot, children}: {foot: number; children: ReactNode}) {
+  const {scrollProps, content, typeIn} = useFieldInSight(foot);
   return (
-    <ScrollView
-      ref={scroll}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
-      onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+    <ScrollView tabIndex={0} scrollEventThrottle={100} {...scrollProps}>
       <View ref={content} collapsable={false} style={{paddingBottom: foot}}>
-        <TypingIn.Provider value={setBox}>{children}</TypingIn.Provider>
+        <TypingIn.Provider value={typeIn}>{children}</TypingIn.Provider>
       </View>
     </ScrollView>
   );

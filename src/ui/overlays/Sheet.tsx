@@ -1,14 +1,15 @@
 import BottomSheet, {BottomSheetScrollView, type BottomSheetBackgroundProps} from '@gorhom/bottom-sheet';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, Pressable, StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {faded, space, themedStyles} from '@/theme';
+import {faded, PINNED_GROWTH, space, themedStyles} from '@/theme';
 import {Button, type ButtonProps} from '../basics/Button';
 import {IconButton} from '../basics/IconButton';
 import {Text} from '../basics/Text';
+import {TypingIn, useFieldInSight} from '../layout/PageScroll';
 import {KeyboardSafe} from '../layout/KeyboardSafe';
 import {Inline} from '../layout/Stack';
 import type {Optional} from '@/lib/present';
@@ -35,12 +36,27 @@ function Grip() {
   return <View style={useStyles().grip} />;
 }
 
+/** The library follows a frame that shrinks only to a place below its very top, so the sheet must stay a little shorter. */
+function useTallest() {
+  const measured = useRef(false);
+  const [tallest, setTallest] = useState<number>();
+  function onFrame({nativeEvent}: LayoutChangeEvent) {
+    if (measured.current) {
+      setTallest(nativeEvent.layout.height - 1);
+    }
+    measured.current = true;
+  }
+  return {tallest, onFrame};
+}
+
 // The sheet's frame shrinks above the keyboard. The library's own keyboard handling is left unused,
 // since on some phones it closes the sheet as the keyboard opens.
 function Panel({title, subtitle, children, action, secondAction, holdOpen, onClose}: PanelProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const {tallest, onFrame} = useTallest();
+  const {scrollProps, content, typeIn} = useFieldInSight(0);
   // The actions stay in sight below whatever scrolls, also with the keyboard open.
   const hasActions = Boolean(action || secondAction);
   const foot = insets.bottom + space.lg;
@@ -49,12 +65,13 @@ function Panel({title, subtitle, children, action, secondAction, holdOpen, onClo
     <View style={styles.scrim}>
       <KeyboardSafe>
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onOutside} style={StyleSheet.absoluteFill} />
-        <View style={[styles.frame, {marginTop: insets.top + space.lg}]}>
+        <View onLayout={onFrame} style={[styles.frame, {marginTop: insets.top + space.lg}]}>
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             animationConfigs={SLIDE}
+            maxDynamicContentSize={tallest}
             enablePanDownToClose={!holdOpen}
             enableContentPanningGesture={false}
             enableOverDrag={false}
@@ -63,22 +80,25 @@ function Panel({title, subtitle, children, action, secondAction, holdOpen, onClo
             backgroundComponent={Ground}
             handleComponent={Grip}
             onClose={onClose}>
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, {paddingBottom: hasActions ? space.sm : foot}]}>
+            <BottomSheetScrollView {...scrollProps}>
+              <View
+                ref={content}
+                collapsable={false}
+                style={[styles.content, {paddingBottom: hasActions ? space.sm : foot}]}>
                 <Inline style={styles.head}>
                   <View style={styles.titles}>
-                    <Text role="heading" variant="title" numberOfLines={3}>
+                    <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={PINNED_GROWTH}>
                       {title}
                     </Text>
                     {subtitle ? (
-                      <Text variant="small" color="muted" numberOfLines={4}>
+                      <Text variant="small" color="muted" numberOfLines={4} maxFontSizeMultiplier={PINNED_GROWTH}>
                         {subtitle}
                       </Text>
                     ) : null}
                   </View>
                   <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
                 </Inline>
-                {children}
+                <TypingIn.Provider value={typeIn}>{children}</TypingIn.Provider>
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
