@@ -21,6 +21,7 @@ test('offline: one item goes home, a top-up is made and voided, interest is waiv
   await phone.find('MAIN-00001');
 
   await fromMenu(phone, 'Top up');
+  await expect(phone.field('More to lend')).toBeFocused();
   await phone.field('More to lend').fill('30,001');
   await phone.tap('Top up');
   await expectTexts(phone, 'The items cover only ₹30,000.00 more.');
@@ -69,6 +70,7 @@ test('offline: one item goes home, a top-up is made and voided, interest is waiv
 
   await world.passDays(3);
   await fromMenu(phone, 'Waive interest');
+  await expect(phone.field('Interest to waive')).toBeFocused();
   await phone.field('Interest to waive').fill('81');
   await giveReason(phone, 'Shop was shut', 'Waive interest');
   await expectTexts(phone, 'Only the interest due, ₹80.00, can be waived.');

@@ -9,30 +9,39 @@ export interface MenuItem {
   icon?: IconName;
   hint?: string;
   danger?: boolean;
+  /** In a long menu, the items of one group share a card. */
+  group?: string;
   onPress(): unknown;
 }
 
 type Props = Pick<SheetProps, 'open' | 'onClose' | 'title' | 'subtitle'> & {items: Optional<MenuItem>[]};
 
 export function ActionMenu({items, ...sheet}: Props) {
+  const offered = present(items);
+  function choose({onPress}: MenuItem) {
+    sheet.onClose();
+    // The menu's window goes first, or its closing would take the focus from a sheet that the action opens.
+    requestAnimationFrame(() => onPress());
+  }
   return (
     <Sheet {...sheet}>
-      <RowGroup>
-        {present(items).map(({label, icon, hint, danger, onPress}) => (
-          <Row
-            key={label}
-            title={label}
-            subtitle={hint}
-            icon={icon}
-            color={danger ? 'danger' : 'text'}
-            chevron={false}
-            onPress={() => {
-              sheet.onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </RowGroup>
+      {[...new Set(offered.map(item => item.group))].map((group = '') => (
+        <RowGroup key={group}>
+          {offered
+            .filter(item => (item.group ?? '') === group)
+            .map(item => (
+              <Row
+                key={item.label}
+                title={item.label}
+                subtitle={item.hint}
+                icon={item.icon}
+                color={item.danger ? 'danger' : 'text'}
+                chevron={false}
+                onPress={() => choose(item)}
+              />
+            ))}
+        </RowGroup>
+      ))}
     </Sheet>
   );
 }
