@@ -1,5 +1,6 @@
-import {Text, type StyleProp, type TextStyle} from 'react-native';
+import {StyleSheet, Text, type StyleProp, type TextStyle} from 'react-native';
 import {requiredContext} from '@/lib/requiredContext';
+import {mostGrowth} from '@/theme';
 import type {Cell} from '../model';
 import type {Pen} from './pen';
 
@@ -13,10 +14,15 @@ interface Props {
 
 export function Words({cell, style}: Props) {
   const {text, thermal} = usePen();
+  if (cell === undefined) {
+    return null;
+  }
+  const words = text(cell);
+  const growth = mostGrowth(StyleSheet.flatten(style)?.fontSize ?? 0, typeof cell === 'string' ? undefined : words);
   // The paper is the same width whatever the phone's text size.
-  return cell === undefined ? null : (
-    <Text style={style} allowFontScaling={!thermal}>
-      {text(cell)}
+  return (
+    <Text style={style} allowFontScaling={!thermal} maxFontSizeMultiplier={growth}>
+      {words}
     </Text>
   );
 }

@@ -46,7 +46,7 @@ function stylesFor(ink: Ink, scale: number, thermal: boolean) {
     row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: at(12), paddingVertical: at(thermal ? 1 : 4)},
     rowValue: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
     // Words wrap beside their label. A figure moves to the next line whole.
-    rowWords: {flexBasis: '45%'},
+    rowWords: {flexBasis: '45%', maxWidth: '100%'},
     entry: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -1,10 +1,17 @@
 import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
-import {themedStyles, useTheme} from '@/theme';
+import {PINNED_GROWTH, themedStyles, useTheme} from '@/theme';
 import {Icon, type IconName} from './Icon';
 import {Tap} from './Tap';
 import {Text} from './Text';
 
-const INK = {primary: 'onAccent', secondary: 'text', tonal: 'accent', plain: 'accent', danger: 'onAccent'} as const;
+const INK = {
+  primary: 'onAccent',
+  secondary: 'text',
+  tonal: 'accent',
+  plain: 'accent',
+  danger: 'onAccent',
+  plainDanger: 'danger',
+} as const;
 
 export interface ButtonProps {
   label: string;
@@ -31,7 +38,7 @@ export function Button({label, onPress, variant = 'primary', icon, busy, disable
       onPress={onPress}
       style={[styles.button, styles[variant], style]}>
       {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} color={ink} />}
-      <Text weight="semibold" color={ink} align="center" style={styles.label}>
+      <Text weight="semibold" color={ink} align="center" maxFontSizeMultiplier={PINNED_GROWTH} style={styles.label}>
         {label}
       </Text>
     </Tap>
@@ -56,4 +63,5 @@ const useStyles = themedStyles(({colors, space, radius, size, tint}) => ({
   secondary: {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border},
   tonal: {backgroundColor: tint('accent')},
   plain: {paddingHorizontal: space.md},
+  plainDanger: {paddingHorizontal: space.md},
 }));

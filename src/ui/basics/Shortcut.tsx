@@ -6,6 +6,9 @@ import type {IconButtonProps} from './IconButton';
 import {Tap} from './Tap';
 import {Text} from './Text';
 
+/** Four labels must share a small phone's width, as in a tab bar. */
+const LABEL_GROWTH = 1.25;
+
 export function Shortcut({icon, label, badge, onPress, disabled}: Omit<IconButtonProps, 'variant' | 'color'>) {
   const styles = useStyles();
   return (
@@ -14,7 +17,7 @@ export function Shortcut({icon, label, badge, onPress, disabled}: Omit<IconButto
         <Icon name={icon} size={24} color="accent" />
         <Badge count={badge} />
       </View>
-      <Text variant="caption" weight="medium" align="center">
+      <Text variant="caption" weight="medium" align="center" maxFontSizeMultiplier={LABEL_GROWTH}>
         {label}
       </Text>
     </Tap>

@@ -1,12 +1,12 @@
 import {Text as NativeText, type TextProps as NativeTextProps, type TextStyle} from 'react-native';
-import {fonts, sharedStyle, typeScale, useTheme, type ColorName, type Theme} from '@/theme';
+import {fonts, mostGrowth, sharedStyle, typeScale, useTheme, type ColorName, type Theme} from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof Theme['type'];
   color?: ColorName;
   weight?: keyof Theme['fonts'];
   align?: 'left' | 'center' | 'right';
-  /** Digits of one width, so that amounts line up. Always so in `display` and `figure`. */
+  /** For an amount: digits of one width, which large text never breaks over two lines. */
   tabular?: boolean;
 }
 
@@ -28,6 +28,7 @@ const lookOf = sharedStyle(
 
 export function Text({variant = 'body', color = 'text', weight, align, tabular, style, ...rest}: TextProps) {
   const look = lookOf(variant, useTheme().colors[color], weight, align, tabular);
-  const mostGrowth = typeScale[variant].fontSize > 18 ? 1.4 : 2;
-  return <NativeText maxFontSizeMultiplier={mostGrowth} style={style ? [look, style] : look} {...rest} />;
+  const figure = tabular && typeof rest.children === 'string' ? rest.children : undefined;
+  const growth = mostGrowth(typeScale[variant].fontSize, figure);
+  return <NativeText maxFontSizeMultiplier={growth} style={style ? [look, style] : look} {...rest} />;
 }

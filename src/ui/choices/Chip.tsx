@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useFormat} from '@/lib/useFormat';
-import {space, themedStyles} from '@/theme';
+import {PINNED_GROWTH, space, themedStyles} from '@/theme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
@@ -15,21 +15,24 @@ interface ChipProps {
   count?: number;
   /** Left out, the chip is a plain button. */
   chosen?: boolean;
+  /** Keeps it to one line that fits a phone, however long a branch's name is. */
+  inStrip?: boolean;
   onPress(): unknown;
 }
 
-export function Chip({label, icon, count, chosen, onPress}: ChipProps) {
+export function Chip({label, icon, count, chosen, inStrip, onPress}: ChipProps) {
   const styles = useStyles();
   const format = useFormat();
+  const fit = inStrip && {numberOfLines: 1, maxFontSizeMultiplier: PINNED_GROWTH};
   return (
     <Tap role={chosen === undefined ? 'button' : 'radio'} aria-checked={chosen} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, chosen && styles.chosen]}>
+      <View style={[styles.chip, chosen && styles.chosen, inStrip && styles.inStrip]}>
         {icon && <Icon name={icon} size={16} color={chosen ? 'accent' : 'muted'} />}
-        <Text variant="label" color={chosen ? 'accent' : 'text'} style={styles.label}>
+        <Text variant="label" color={chosen ? 'accent' : 'text'} style={styles.label} {...fit}>
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="small" color={chosen ? 'accent' : 'muted'} tabular>
+          <Text variant="small" color={chosen ? 'accent' : 'muted'} tabular {...fit}>
             {format.count(count)}
           </Text>
         )}
@@ -38,13 +41,14 @@ export function Chip({label, icon, count, chosen, onPress}: ChipProps) {
   );
 }
 
-const chipsOf = <Value extends string>({options, value, onChange}: Omit<Choice<Value>, 'label'>) =>
+const chipsOf = <Value extends string>({options, value, onChange}: Omit<Choice<Value>, 'label'>, inStrip?: boolean) =>
   options.map(option => (
     <Chip
       key={option.value}
       label={option.label}
       count={option.count}
       chosen={option.value === value}
+      inStrip={inStrip}
       onPress={() => onChange(option.value)}
     />
   ));
@@ -71,7 +75,7 @@ export function FilterChips<Value extends string>({label, ...choice}: Choice<Val
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.strip}>
-        {chipsOf(choice).map(chip => (
+        {chipsOf(choice, true).map(chip => (
           <View
             key={chip.key}
             onLayout={({nativeEvent: {layout}}) =>
@@ -97,7 +101,7 @@ export function ChoiceBox<Value extends string>({options, value, onChange, ...la
 }
 
 const useStyles = themedStyles(({colors, size, radius, tint}) => ({
-  target: {minHeight: size.target, maxWidth: '100%', justifyContent: 'center'},
+  target: {minHeight: size.target, maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs},
   chip: {
     minHeight: 38,
     minWidth: size.target,
@@ -113,6 +117,7 @@ const useStyles = themedStyles(({colors, size, radius, tint}) => ({
     backgroundColor: colors.card,
   },
   chosen: {borderColor: colors.accent, backgroundColor: tint('accent')},
+  inStrip: {maxWidth: 290},
   label: {flexShrink: 1},
   edgeToEdge: {marginHorizontal: -space.lg},
   strip: {gap: space.sm, paddingHorizontal: space.lg},

@@ -1,5 +1,5 @@
 import {ScrollView, View} from 'react-native';
-import {themedStyles} from '@/theme';
+import {PINNED_GROWTH, themedStyles} from '@/theme';
 import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
 import type {Choice, Option} from './choice';
@@ -18,7 +18,10 @@ export function Tabs<Value extends string>({label, options, value, onChange}: Ch
             aria-selected={option.value === value}
             onPress={() => onChange(option.value)}
             style={[styles.tab, option.value === value && styles.chosenTab]}>
-            <Text weight="semibold" color={option.value === value ? 'accent' : 'muted'}>
+            <Text
+              weight="semibold"
+              color={option.value === value ? 'accent' : 'muted'}
+              maxFontSizeMultiplier={PINNED_GROWTH}>
               {captionOf(option)}
             </Text>
           </Tap>
@@ -40,7 +43,11 @@ export function Segments<Value extends string>({label, options, value, onChange}
           onPress={() => onChange(option.value)}
           style={styles.segment}>
           <View style={[styles.face, option.value === value && styles.chosenFace]}>
-            <Text variant="label" align="center" color={option.value === value ? 'text' : 'muted'}>
+            <Text
+              variant="label"
+              align="center"
+              color={option.value === value ? 'text' : 'muted'}
+              maxFontSizeMultiplier={PINNED_GROWTH}>
               {captionOf(option)}
             </Text>
           </View>

@@ -1,16 +1,13 @@
+import {useWindowDimensions} from 'react-native';
+import {DIGIT_WIDTH, size, typeScale} from '@/theme';
 import {Text, type TextProps} from '../basics/Text';
-import {useRoom} from '../layout/room';
 
-const DIGIT_WIDTHS = [
-  ['display', 18],
-  ['headline', 14.5],
-  ['figure', 12],
-] as const;
+const SIZES = ['display', 'headline', 'figure'] as const;
 
 /** A screen's main amount, at the largest size that keeps it on one line inside a card. */
 export function BigFigure({children, ...look}: Pick<TextProps, 'color'> & {children: string}) {
-  const room = useRoom() * 0.74;
-  const [variant] = DIGIT_WIDTHS.find(([, digit]) => children.length * digit <= room) ?? (['large'] as const);
+  const room = Math.min(useWindowDimensions().width, size.content) * 0.72;
+  const variant = SIZES.find(name => children.length * DIGIT_WIDTH * typeScale[name].fontSize <= room) ?? 'large';
   return (
     <Text variant={variant} weight="bold" tabular {...look}>
       {children}

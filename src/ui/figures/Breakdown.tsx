@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {themedStyles, type ColorName} from '@/theme';
 import {Text} from '../basics/Text';
+import {useHasRoom} from '../layout/room';
 import {Stack} from '../layout/Stack';
 import {present, type Optional} from '@/lib/present';
 
@@ -11,11 +12,14 @@ export interface Line {
   color?: ColorName;
 }
 
-function LineView({label, value, note, color, total}: Line & {total?: boolean}) {
+/** Inter widens the hyphens of a loan's number along with its digits. */
+const isFigure = (value: string) => !value.includes('-');
+
+function LineView({label, value, note, color, total, roomy}: Line & {total?: boolean; roomy: boolean}) {
   const styles = useStyles();
   return (
     <View accessible style={[styles.line, total && styles.total]}>
-      <View style={styles.label}>
+      <View style={roomy ? styles.label : styles.wholeLabel}>
         <Text variant={total ? 'large' : 'body'} color={total ? 'text' : 'muted'} weight={total ? 'bold' : 'regular'}>
           {label}
         </Text>
@@ -30,7 +34,7 @@ function LineView({label, value, note, color, total}: Line & {total?: boolean}) 
         weight={total ? 'bold' : 'medium'}
         color={color}
         align="right"
-        tabular
+        tabular={isFigure(value)}
         style={styles.value}>
         {value}
       </Text>
@@ -39,12 +43,13 @@ function LineView({label, value, note, color, total}: Line & {total?: boolean}) 
 }
 
 export function Breakdown({lines, total}: {lines: Optional<Line>[]; total?: Optional<Line>}) {
+  const roomy = useHasRoom();
   return (
     <Stack gap="sm">
       {present(lines).map((line, index) => (
-        <LineView key={index} {...line} />
+        <LineView key={index} roomy={roomy} {...line} />
       ))}
-      {total ? <LineView total {...total} /> : null}
+      {total ? <LineView total roomy={roomy} {...total} /> : null}
     </Stack>
   );
 }
@@ -59,6 +64,7 @@ const useStyles = themedStyles(({colors, space}) => ({
     columnGap: space.md,
   },
   total: {paddingTop: space.md, marginTop: space.xs, borderTopWidth: 1, borderColor: colors.outline},
-  label: {flexGrow: 1, flexBasis: '34%'},
+  label: {flexGrow: 1, flexBasis: '38%'},
+  wholeLabel: {flexGrow: 1, maxWidth: '100%'},
   value: {maxWidth: '100%'},
 }));

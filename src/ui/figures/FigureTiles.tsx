@@ -42,7 +42,7 @@ export function FigureTiles({figures}: {figures: Optional<Figure>[]}) {
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, flexBasis: '40%', gap: 2, padding: space.md},
-  wide: {flexBasis: 280},
+  wide: {flexBasis: 280, flexShrink: 1},
   label: {flex: 1},
   value: {lineHeight: 28},
 });

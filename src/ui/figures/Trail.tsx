@@ -40,9 +40,16 @@ export function TrailStop({
         {!last && <View style={styles.thread} />}
       </View>
       <View style={[styles.words, !last && styles.spaced]}>
-        <Text weight="semibold" color={ink} style={struck && styles.struck}>
-          {title}
-        </Text>
+        <View style={styles.heading}>
+          <Text weight="semibold" color={ink} style={[styles.whole, struck && styles.struck]}>
+            {title}
+          </Text>
+          {value ? (
+            <Text weight="semibold" color={ink} tabular style={[styles.whole, struck && styles.struck]}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {detail ? (
           <Text variant="small" color="muted">
             {detail}
@@ -50,11 +57,6 @@ export function TrailStop({
         ) : null}
         {extra}
       </View>
-      {value ? (
-        <Text weight="semibold" color={ink} tabular style={struck && styles.struck}>
-          {value}
-        </Text>
-      ) : null}
       {onPress && !action && <Icon name="chevron-right" color="muted" />}
     </>
   );
@@ -90,6 +92,8 @@ const useStyles = themedStyles(({colors, space, size, radius}) => ({
   dot: {width: 10, height: 10, borderRadius: radius.pill},
   thread: {flex: 1, width: 2, backgroundColor: colors.border},
   words: {flex: 1, alignItems: 'stretch'},
+  heading: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm},
+  whole: {maxWidth: '100%'},
   spaced: {paddingBottom: space.lg},
   struck: {textDecorationLine: 'line-through'},
 }));

@@ -9,10 +9,11 @@ import {KeyboardSafe} from './KeyboardSafe';
 import {PageFoot} from './pageFoot';
 import {PageHeader, type PageHeaderProps} from './PageHeader';
 import {PageScroll} from './PageScroll';
+import {useHasRoom} from './room';
 
 export interface PageProps extends PageHeaderProps {
   children?: ReactNode;
-  /** Stays in place below the header: a search box, chips, tabs or steps. */
+  /** Stays in place below the header: a search box, chips, tabs or steps. With large text it scrolls away. */
   top?: ReactNode;
   /** The one main action, floating at the bottom right. */
   action?: Optional<ButtonProps>;
@@ -30,15 +31,18 @@ export function Page({children, top, action, secondAction, scroll = true, scroll
   const actions = present<ButtonProps>([secondAction && {variant: 'secondary', ...secondAction}, action]);
   const bottom = insets.bottom + space.lg;
   const foot = bottom + (actions.length > 0 ? actionsHeight + space.lg : space.sm);
+  const pinned = useHasRoom() || !scroll;
+  const topView = top ? <View style={[styles.column, styles.top]}>{top}</View> : null;
   return (
     <View style={[styles.page, {paddingLeft: insets.left, paddingRight: insets.right}]}>
       <KeyboardSafe>
         <PageHeader {...header} />
-        {top ? <View style={[styles.column, styles.top]}>{top}</View> : null}
+        {pinned && topView}
         <PageFoot.Provider value={foot}>
           {scroll ? (
             <PageScroll key={scrollKey} foot={foot}>
               {header.band && <Gradient style={styles.band} />}
+              {!pinned && topView}
               <View style={[styles.column, styles.content]}>{children}</View>
             </PageScroll>
           ) : (

@@ -4,7 +4,7 @@ import {themedStyles, type ColorName} from '@/theme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
-import {useRoom} from './room';
+import {ROOM_FOR_TWO, useRoom} from './room';
 
 export interface RowProps {
   title: string;
@@ -43,11 +43,21 @@ export function Row({
 }: RowProps) {
   const styles = useStyles();
   const room = useRoom();
-  // A long value goes below the words, where it need not break.
-  const below = (value?.length ?? 0) * LETTER_WIDTH > room * (leading || icon ? 0.33 : 0.42);
+  const cramped = room < ROOM_FOR_TWO;
+  // A long value goes below the words, where it need not break. With large text, so does whatever would squeeze them.
+  const below =
+    (value?.length ?? 0) * LETTER_WIDTH > room * (leading || icon ? 0.33 : 0.42) || (cramped && Boolean(subtitle));
+  // A value alone shares the title's line, which leaves the subtitle the whole width.
+  const byTitle = !below && Boolean(value && subtitle) && !trailing;
+  const heading = (
+    <Text weight={subtitle ? 'semibold' : 'medium'} color={color} numberOfLines={4} style={byTitle && styles.words}>
+      {title}
+    </Text>
+  );
   const end =
     value || trailing ? (
-      <View style={below ? styles.below : styles.end}>
+      <View style={below ? styles.below : styles[byTitle ? 'titleLine' : 'end']}>
+        {byTitle && heading}
         {value ? (
           <Text weight="semibold" color={valueColor} align={below ? 'left' : 'right'} tabular style={styles.value}>
             {value}
@@ -60,9 +70,7 @@ export function Row({
     <>
       {leading ?? (icon && <Icon name={icon} size={22} color={color} />)}
       <View style={styles.words}>
-        <Text weight={subtitle ? 'semibold' : 'medium'} color={color} numberOfLines={4}>
-          {title}
-        </Text>
+        {byTitle ? end : heading}
         {subtitle ? (
           <Text variant="small" color="muted">
             {subtitle}
@@ -70,18 +78,19 @@ export function Row({
         ) : null}
         {below && end}
       </View>
-      {!below && end}
+      {!below && !byTitle && end}
       {chevron && <Icon name="chevron-right" color="muted" />}
     </>
   );
+  const look = cramped ? [styles.row, styles.wideRow] : styles.row;
   return (
-    <View style={styles.line}>
+    <View style={cramped ? [styles.line, styles.wrapping] : styles.line}>
       {onPress ? (
-        <Tap onPress={onPress} disabled={disabled} style={styles.row}>
+        <Tap onPress={onPress} disabled={disabled} style={look}>
           {content}
         </Tap>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={look}>{content}</View>
       )}
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
@@ -108,7 +117,7 @@ export function SwitchRow({value, onChange, disabled, ...row}: SwitchRowProps) {
       accessibilityHint={row.subtitle}
       disabled={disabled}
       onPress={() => onChange(!value)}>
-      <Row {...row} trailing={track} />
+      <Row {...row} actions={track} />
     </Tap>
   );
 }
@@ -146,12 +155,24 @@ const useStyles = themedStyles(({colors, space, radius}) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  // A button with a label drops to a line of its own.
+  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  wideRow: {flexBasis: '68%'},
   words: {flex: 1},
+  titleLine: {flexDirection: 'row', gap: space.md},
   end: {maxWidth: '55%', alignItems: 'flex-end', gap: 2},
   below: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 2},
   value: {maxWidth: '100%'},
   actions: {flexDirection: 'row', alignItems: 'center', marginLeft: -space.sm, paddingRight: space.sm},
-  track: {width: 46, height: 28, padding: 4, borderRadius: radius.pill, backgroundColor: colors.border},
+  track: {
+    width: 46,
+    height: 28,
+    marginLeft: space.xs,
+    marginRight: space.sm,
+    padding: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
   trackOn: {backgroundColor: colors.accent, alignItems: 'flex-end'},
   thumb: {width: 20, height: 20, borderRadius: radius.pill, backgroundColor: colors.muted},
   thumbOn: {backgroundColor: colors.onAccent},

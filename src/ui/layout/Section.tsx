@@ -16,7 +16,7 @@ interface Props {
 export function Section({title, note, action, children}: Props) {
   return (
     <Stack gap="sm">
-      <Inline style={styles.heading}>
+      <Inline wrap style={styles.heading}>
         <Text role="heading" variant="caption" weight="semibold" color="muted" style={styles.title}>
           {title}
         </Text>
@@ -33,7 +33,7 @@ export function Section({title, note, action, children}: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: {marginTop: space.xs},
-  title: {flex: 1, textTransform: 'uppercase'},
+  heading: {marginTop: space.xs, rowGap: 0},
+  title: {flexGrow: 1, flexBasis: '45%', textTransform: 'uppercase'},
   action: {marginVertical: -space.md, marginRight: -space.md},
 });

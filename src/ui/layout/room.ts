@@ -7,5 +7,7 @@ export function useRoom() {
   return Math.min(width, size.content) / fontScale;
 }
 
+export const ROOM_FOR_TWO = 290;
+
 /** Whether two things can stand side by side. */
-export const useHasRoom = () => useRoom() >= 290;
+export const useHasRoom = () => useRoom() >= ROOM_FOR_TWO;
