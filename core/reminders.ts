@@ -6,8 +6,7 @@ type Schedule = Pick<Fields<'business'>, 'reminderLeadDays' | 'graceDays'>;
 const OVERDUE_EVERY_DAYS = 7;
 
 /** Once before the due date, then on the first overdue day and each week after it. */
-export function reminderOn(day: Day, dueDate: Day, {reminderLeadDays, graceDays}: Schedule) {
-  const daysPastDue = daysBetween(dueDate, day);
+function reminderAfter(daysPastDue: number, {reminderLeadDays, graceDays}: Schedule) {
   if (daysPastDue + reminderLeadDays === 0) {
     return 'upcoming';
   }
@@ -23,10 +22,13 @@ export interface Digest {
 
 /** A day's reminders as one count, since a phone holds only about 50 pending alerts. Quiet days are left out. */
 export function digestsOn(days: Day[], openLoans: {dueDate: Day; count: number}[], schedule: Schedule): Digest[] {
+  const [first = ''] = days;
+  const atFirst = openLoans.map(({dueDate, count}) => ({daysPastDue: daysBetween(dueDate, first), count}));
   const digests = days.map(day => {
+    const daysSince = daysBetween(first, day);
     const digest = {day, upcoming: 0, overdue: 0};
-    for (const {dueDate, count} of openLoans) {
-      const kind = reminderOn(day, dueDate, schedule);
+    for (const {daysPastDue, count} of atFirst) {
+      const kind = reminderAfter(daysPastDue + daysSince, schedule);
       if (kind) {
         digest[kind] += count;
       }

@@ -5,15 +5,10 @@ import {storeQuery, type Db} from '@/store';
 /** Whether a newer release has written something that this one leaves out of its figures. */
 export const holdsNewerRecords = storeQuery('holdsNewerRecords', ['records'], async (db: Db) => {
   // Steps through the index from one type to the next, where `distinct` would read every record.
-  const {rows} = await sql<{type: string}>`with recursive held(type) as (
+  const {rows} = await sql<{type: string; unreadableLoans: number}>`with recursive held(type) as (
       select min(type) from records
       union all select (select min(type) from records where type > held.type) from held where type is not null)
-    select type from held where type is not null`.execute(db);
-  const loans = await db
-    .selectFrom('loans')
-    .select('branchId')
-    .where('needsUpdate', '=', sql.lit(1))
-    .limit(1)
-    .execute();
-  return loans.length > 0 || rows.some(({type}) => !isRecordType(type));
+    select type, exists (select 1 from loans where needsUpdate = 1) as unreadableLoans
+    from held where type is not null`.execute(db);
+  return rows.some(({type, unreadableLoans}) => unreadableLoans === 1 || !isRecordType(type));
 });

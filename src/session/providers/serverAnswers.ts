@@ -1,11 +1,13 @@
 // Answers that only the server has are kept, sealed, for when the phone is offline.
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import type {QueryClient} from '@tanstack/react-query';
-import {persistQueryClient} from '@tanstack/react-query-persist-client';
+import type {Query, QueryClient} from '@tanstack/react-query';
+import {persistQueryClientRestore, persistQueryClientSave} from '@tanstack/react-query-persist-client';
 import type {Services} from '@/services';
 
 const KEY = 'serverAnswers';
 const KEPT_FOR_MS = 30 * 24 * 3_600_000;
+
+const isKept = (query: Query) => query.meta?.kept === true && query.state.data !== undefined;
 
 /** Gives the function that stops it. */
 export function keepServerAnswers({preferences, crypto}: Services, queryClient: QueryClient, businessId: string) {
@@ -21,13 +23,14 @@ export function keepServerAnswers({preferences, crypto}: Services, queryClient: 
     serialize: answers => crypto.seal(JSON.stringify(answers)),
     deserialize: async sealed => JSON.parse(await crypto.unseal(sealed)),
   });
-  const [unsubscribe] = persistQueryClient({
-    queryClient,
-    persister,
-    maxAge: KEPT_FOR_MS,
-    buster: businessId,
-    dehydrateOptions: {shouldDehydrateQuery: query => query.meta?.kept === true && query.state.data !== undefined},
-  });
+  const keeping = {queryClient, persister, buster: businessId};
+  // Answers that cannot be unsealed are dropped, and the server is asked again.
+  const restored = persistQueryClientRestore({...keeping, maxAge: KEPT_FOR_MS}).catch(() => {});
+  const save = () => persistQueryClientSave({...keeping, dehydrateOptions: {shouldDehydrateQuery: isKept}});
+  // The library's own subscription would seal and write them again after every read of the store.
+  const unsubscribe = queryClient
+    .getQueryCache()
+    .subscribe(({type, query}) => (type === 'updated' || type === 'removed') && isKept(query) && restored.then(save));
   return () => {
     stopped = true;
     unsubscribe();
