@@ -1,11 +1,8 @@
 // The browser's entry point: one pretend phone, named by `?device=`.
 import {createRoot} from 'react-dom/client';
-import {App} from '../../App';
 import {browserDatabases} from './databases';
-import {signInToDemo} from './demoSignIn';
 import {devProcess} from './devProcess';
 import {createHandset} from './handset';
-import {browserServices} from './services';
 import {eraseOtherData, eraseTexts, storageName} from './storage';
 
 const root = createRoot(document.getElementById('root') ?? document.body);
@@ -19,6 +16,12 @@ async function claimPhone(storage: string) {
 }
 
 async function start() {
+  // A phone has its fonts and its SQLite from the start. Here they load side by side with the app's code.
+  const loading = Promise.all([
+    import('../../App'),
+    import('./services'),
+    Promise.allSettled([...document.fonts].map(font => font.load())),
+  ]);
   const address = new URL(location.href);
   const name = address.searchParams.get('device')?.replace(/[^\w-]/g, '') || 'demo-1';
   const {dataId, clockLead} = await devProcess.state();
@@ -33,6 +36,7 @@ async function start() {
     history.replaceState(null, '', address);
   }
 
+  const [{App}, {browserServices}] = await loading;
   const handset = createHandset(`${storage}.handset`, clockLead);
   const services = browserServices({name, storage, handset, databases});
   window.handset = handset;
@@ -41,12 +45,11 @@ async function start() {
   // Only once, so that signing out can be tried too.
   if (name.startsWith('demo') && !localStorage.getItem(`${storage}.hadDemo`)) {
     say('Setting up the demo shop…');
+    const {signInToDemo} = await import('./demoSignIn');
     await signInToDemo(services);
     localStorage.setItem(`${storage}.hadDemo`, 'yes');
   }
 
-  // A phone has its fonts before the first screen is measured.
-  await Promise.allSettled([...document.fonts].map(font => font.load()));
   root.render(<App services={services} />);
 }
 

@@ -1,4 +1,3 @@
-import UPNG from '@pdf-lib/upng';
 import type {ThermalPrinters} from '@/services';
 import {printSlips} from '../thermalPaper';
 import type {Handset} from './handset';
@@ -11,6 +10,7 @@ export const pretendPrinters = (handset: Handset): ThermalPrinters => ({
     if (address !== PRINTER.address || !handset.state().printerOn) {
       return {status: 'unreachable'};
     }
+    const {default: UPNG} = await import('@pdf-lib/upng');
     for (const {rgba, width, height} of printSlips(job)) {
       const bytes = new Uint8Array(UPNG.encode([new Uint8Array(rgba).buffer], width, height, 0));
       handset.record({kind: 'thermal'}, {name: 'slip.png', mimeType: 'image/png', bytes});
