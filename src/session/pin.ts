@@ -66,12 +66,9 @@ export function lockoutLeft(shop: Shop, person: ShopRecord<'staff'>) {
 
 export type PinOutcome = {status: 'right'} | {status: 'wrong'; triesLeft: number} | {status: 'locked'; waitMs: number};
 
-export async function checkPin(
-  shop: Shop,
-  {person, branchId, pin}: {person: ShopRecord<'staff'>; branchId: string; pin: string},
-): Promise<PinOutcome> {
-  // The try is stored as wrong before it is checked, so killing the app gains no guess.
-  const before = await shop.store.transact(async tx => {
+/** Stores a try as wrong before it is checked, so killing the app gains no guess. Gives the tries before it. */
+const countTry = (shop: Shop, person: ShopRecord<'staff'>) =>
+  shop.store.transact(async tx => {
     const tries = await readTries(shop, tx, person);
     if (tries.waitMs === 0) {
       await writeFact(tx, factName(person), {
@@ -84,12 +81,20 @@ export async function checkPin(
     }
     return tries;
   });
+
+export async function checkPin(
+  shop: Shop,
+  {person, branchId, pin}: {person: ShopRecord<'staff'>; branchId: string; pin: string},
+): Promise<PinOutcome> {
+  const [rounds, hash] = person.fields.pinHash.split(':');
+  const [before, stretched] = await Promise.all([
+    countTry(shop, person),
+    hash && shop.services.crypto.stretch(pin, person.fields.pinSalt, Number(rounds)),
+  ]);
   if (before.waitMs > 0) {
     return {status: 'locked', waitMs: before.waitMs};
   }
-
-  const [rounds, hash] = person.fields.pinHash.split(':');
-  if (hash && hash === (await shop.services.crypto.stretch(pin, person.fields.pinSalt, Number(rounds)))) {
+  if (hash && hash === stretched) {
     await writeFact(shop.store.db, factName(person), null);
     return {status: 'right'};
   }

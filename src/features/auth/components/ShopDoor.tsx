@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useCallback, useState, type ComponentType} from 'react';
+import {startTransition, useCallback, useDeferredValue, useState, type ComponentType} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {FormatProvider} from '@/lib/useFormat';
 import {chosenBranchId, holdsBranch, peopleAt} from '@/session';
@@ -25,11 +25,14 @@ function Unlocking({loadScreens}: DoorProps) {
   const {data: Screens} = useQuery({
     queryKey: ['screens'],
     queryFn: loadScreens,
-    enabled: directory !== undefined,
+    enabled: useDeferredValue(directory !== undefined && chosen !== undefined),
     staleTime: Infinity,
     throwOnError: true,
   });
   const [{staffId, locked}, setWorking] = useState({staffId: '', locked: true});
+  // Until someone has worked, Home is built behind the lock for whoever is typing their PIN.
+  const [expectedId, setExpectedId] = useState('');
+  const expect = (id: string) => startTransition(() => setExpectedId(id));
   const unlock = (id: string) => setWorking({staffId: id, locked: false});
   const lock = useCallback(() => {
     Keyboard.dismiss();
@@ -48,7 +51,7 @@ function Unlocking({loadScreens}: DoorProps) {
   }
 
   const people = peopleAt(directory, branch.id);
-  const person = people.find(({id}) => id === staffId);
+  const person = people.find(({id}) => id === (staffId || expectedId));
   // Someone deactivated or moved in mid-shift must enter their PIN again if they come back.
   if (!person && !locked) {
     setWorking({staffId: '', locked: true});
@@ -71,7 +74,9 @@ function Unlocking({loadScreens}: DoorProps) {
           </Covered.Provider>
         </View>
       )}
-      {locked && <PinScreen settings={directory.settings} branch={branch} people={people} onUnlock={unlock} />}
+      {locked && (
+        <PinScreen settings={directory.settings} branch={branch} people={people} onPick={expect} onUnlock={unlock} />
+      )}
     </FormatProvider>
   );
 }

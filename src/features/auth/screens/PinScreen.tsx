@@ -15,6 +15,7 @@ interface Props {
   settings: Fields<'business'>;
   branch: ShopRecord<'branch'>;
   people: ShopRecord<'staff'>[];
+  onPick(staffId: string): void;
   onUnlock(staffId: string): void;
 }
 
@@ -24,7 +25,7 @@ function ReadAhead({settings, branch}: Pick<Props, 'settings' | 'branch'>) {
   return null;
 }
 
-export function PinScreen({settings, branch, people, onUnlock}: Props) {
+export function PinScreen({settings, branch, people, onPick, onUnlock}: Props) {
   const {t} = useTranslation();
   const shop = useShop();
   const [pickedId, pick] = useState<string | null>(null);
@@ -41,7 +42,13 @@ export function PinScreen({settings, branch, people, onUnlock}: Props) {
           </Text>
           <Text color="muted">{`${settings.name} · ${branch.fields.name}`}</Text>
         </Stack>
-        <PeopleList people={people} onPick={pick} />
+        <PeopleList
+          people={people}
+          onPick={id => {
+            pick(id);
+            onPick(id);
+          }}
+        />
       </GlowPage>
     );
   }

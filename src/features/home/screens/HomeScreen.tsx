@@ -1,17 +1,31 @@
-import {useEffect} from 'react';
+import {useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
 import {useKeptChoice} from '@/lib/useKeptChoice';
-import type {ScreenProps} from '@/navigation/routes';
+import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {ReminderInvitation, useAlerts, useReminders} from '@/parts/alerts';
 import {useCounter, useStoreQuery} from '@/session/hooks';
-import {Inline, Loaded, Page, Row, RowGroup, Section, Shortcut} from '@/ui';
+import {Covered, Inline, Loaded, Page, Row, RowGroup, Section, Shortcut} from '@/ui';
 import {DueRow} from '../components/DueRow';
 import {HomeFigures} from '../components/HomeFigures';
 import {dueLoans, dueSpans} from '../queries';
 
 const FIRST_FEW = {offset: 0, limit: 4};
 const FIGURES = ['shown', 'hidden'] as const;
+
+/** A tapped alert leads to the due list, once someone has unlocked the phone. */
+function FollowAlert() {
+  const routes = useRoutes();
+  const {tapped, settleTap} = useReminders();
+  const locked = useContext(Covered);
+  useEffect(() => {
+    if (tapped && !locked) {
+      settleTap();
+      routes.navigate('Due');
+    }
+  }, [locked, routes, settleTap, tapped]);
+  return null;
+}
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>) {
   const {t} = useTranslation();
@@ -21,13 +35,6 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
   const hidden = figures === 'hidden';
   const due = useStoreQuery(dueLoans, branch.id, dueSpans(today, settings).all, FIRST_FEW);
   const {newCount} = useAlerts();
-  const {tapped, settleTap} = useReminders();
-  useEffect(() => {
-    if (tapped) {
-      settleTap();
-      navigation.navigate('Due');
-    }
-  }, [navigation, settleTap, tapped]);
 
   return (
     <Page
@@ -85,6 +92,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
         )}
       </Section>
       <ReminderInvitation />
+      <FollowAlert />
     </Page>
   );
 }
