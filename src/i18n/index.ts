@@ -44,9 +44,14 @@ export function setShopStyle({currency, grouping}: ShopStyle) {
   shopStyle = {currency, grouping};
 }
 
+const translators = new Map<string, Translate>();
+
 /** Words for a receipt or a customer's message, whose language may differ from the phone's. */
-export function translator(settings: FormatSettings): Translate {
-  return createWords(settings.language, () => settings).t;
+export function translator({language, currency, grouping}: FormatSettings): Translate {
+  const key = [language, currency, grouping].join();
+  const words = translators.get(key) ?? createWords(language, () => ({currency, grouping})).t;
+  translators.set(key, words);
+  return words;
 }
 
 const isProblemCode = (message: string): message is ProblemCode => Object.hasOwn(en.problems, message);

@@ -4,8 +4,7 @@ import qrcode from 'qrcode-generator';
 /** Scanners need a blank border around the code. */
 const QUIET_MODULES = 3;
 
-/** A QR code as one SVG path in a square of `side` modules. */
-export function qrShape(text: string) {
+function encode(text: string) {
   const code = qrcode(0, 'M');
   // The library reads one byte per character, so it is handed the UTF-8 bytes as Latin-1.
   code.addData(strFromU8(strToU8(text), true));
@@ -19,4 +18,14 @@ export function qrShape(text: string) {
     }
   }
   return {side: count + 2 * QUIET_MODULES, path};
+}
+
+let last: {text: string; shape: ReturnType<typeof encode>} | undefined;
+
+/** A QR code as one SVG path in a square of `side` modules. The last one is kept, since choosing its mask is slow. */
+export function qrShape(text: string) {
+  if (last?.text !== text) {
+    last = {text, shape: encode(text)};
+  }
+  return last.shape;
 }

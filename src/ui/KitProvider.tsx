@@ -2,6 +2,8 @@ import {useEffect, type ReactNode} from 'react';
 import {AccessibilityInfo, StatusBar, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {LanguageProvider} from '@/i18n/LanguageProvider';
+import {DEFAULT_STYLE} from '@/lib/format';
+import {FormatProvider} from '@/lib/useFormat';
 import {useServices} from '@/lib/useServices';
 import {AppearanceProvider, themedStyles, useTheme} from '@/theme';
 import {currentToast, watchToast} from './overlays/toast';
@@ -40,7 +42,9 @@ export function KitProvider({children}: {children: ReactNode}) {
   return (
     <LanguageProvider>
       <AppearanceProvider storage={preferences}>
-        <Ground>{children}</Ground>
+        <FormatProvider {...DEFAULT_STYLE}>
+          <Ground>{children}</Ground>
+        </FormatProvider>
       </AppearanceProvider>
     </LanguageProvider>
   );

@@ -34,7 +34,8 @@ export {StepBar} from './choices/StepBar'; // The numbered steps of a long form.
 export {DraftNotice, Notice} from './states/Notice'; // Information, a warning or a danger, in place.
 export {Empty, LoadFailure, type EmptyProps} from './states/Empty'; // Nothing here yet; it failed, with Retry.
 export {Loaded, LoadingBlocks} from './states/Loaded'; // Skeleton, failure, empty or content for a query; a skeleton alone.
-export {IfSlow} from './states/IfSlow'; // Shows its children only once a wait can be felt.
+export {IfSlow, SLOW_MS} from './states/IfSlow'; // Shows its children only once a wait can be felt.
+export {BelowTheFold} from './states/BelowTheFold'; // Draws its children after what is in sight.
 export {LoadedPage} from './states/LoadedPage'; // The same around a whole screen.
 export {PagedList} from './states/PagedList'; // A virtual list with those states, in a `Page` with `scroll={false}`.
 

@@ -1,5 +1,5 @@
 import {dealingMessage} from '@/features/paper/documents/dealing';
-import {dealingOf} from '@/features/paper/queries';
+import {dealingOf} from '@/parts/paper/queries';
 import {loanFile, recordsOfAction} from '@/store';
 import {expectAll, openPaperShop} from './shop';
 

@@ -2,7 +2,7 @@
 import {randomUUID} from 'node:crypto';
 import {pdfFile, stationeryFor, type PaperDocument, type PaperSize} from '@/documents';
 import {dealingDocument} from '@/features/paper/documents/dealing';
-import {dealingOf} from '@/features/paper/queries';
+import {dealingOf} from '@/parts/paper/queries';
 import {perform, workOnLoan, type Work} from '@/session';
 import {shopDirectory} from '@/store';
 import {openPrintShop} from '../../dev/host/printShop';

@@ -1,5 +1,5 @@
 import {labelDocument} from '@/features/paper/documents/label';
-import {dealingOf} from '@/features/paper/queries';
+import {dealingOf} from '@/parts/paper/queries';
 import {maskId} from '@/lib/maskId';
 import {loanFile, loansByNumber} from '@/store';
 import {scanPdf} from '../support/pdf';

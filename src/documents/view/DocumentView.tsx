@@ -27,14 +27,21 @@ export function DocumentView({document, header}: {document: PaperDocument; heade
     const ink = {...colors, paper: colors.card, tint: tint('accent'), rule: colors.border, stamp: colors.danger};
     return penFor(document.style, ink, 'screen');
   }, [document.style, colors, tint]);
-  const pieces = useMemo(
-    () => document.sections.flatMap(section => piecesOf(section, mostColumns)),
+  const sheets = useMemo(
+    () => document.sections.map(section => piecesOf(section, mostColumns)),
     [document, mostColumns],
   );
+  const pieces = useMemo(() => sheets.flat(), [sheets]);
 
-  const draw = (piece: Piece, at: number) => (
+  const drawSheet = (sheet: Piece[], place: number) => (
+    <View key={place} style={[styles.paper, styles.top, styles.bottom]}>
+      {sheet.map((piece, at) => (
+        <PieceView key={at} piece={piece} />
+      ))}
+    </View>
+  );
+  const drawPiece = (piece: Piece, at: number) => (
     <View
-      key={at}
       style={[
         styles.paper,
         piece.kind === 'head' && styles.top,
@@ -55,7 +62,7 @@ export function DocumentView({document, header}: {document: PaperDocument; heade
       {pieces.length <= MOST_AT_ONCE ? (
         <ScrollView {...scrolling}>
           {top}
-          {pieces.map(draw)}
+          {sheets.map(drawSheet)}
         </ScrollView>
       ) : (
         <FlatList
@@ -65,7 +72,7 @@ export function DocumentView({document, header}: {document: PaperDocument; heade
           initialNumToRender={FIRST_PIECES}
           windowSize={9}
           ListHeaderComponent={top}
-          renderItem={({item, index}) => draw(item, index)}
+          renderItem={({item, index}) => drawPiece(item, index)}
         />
       )}
     </PenProvider>

@@ -4,12 +4,9 @@ import type {Fields, ShopRecord} from '@core/records';
 import {
   anyOf,
   customerLoans,
-  fieldOf,
   findCustomer,
   findRecords,
   loanFiles,
-  recordsById,
-  recordsOfAction,
   selectLoans,
   storeQuery,
   toSummary,
@@ -20,52 +17,6 @@ import {
 } from '@/store';
 
 export type Customer = ShopRecord<'customer'>;
-
-/** The loans that one action touched, and whose they are. */
-export interface Dealing {
-  actionId: string;
-  branchId: string;
-  files: LoanFile[];
-  customer: Customer | null;
-}
-
-/** A void has no paper of its own: it leads to what it undid. */
-export const dealingOf = storeQuery(
-  'dealingOf',
-  ['loans', 'customers'],
-  async (db: Db, actionId: string, branchIds: string[]): Promise<Dealing | null> => {
-    const records = await recordsOfAction(db, actionId);
-    const voided = records.flatMap(record => (record.type === 'void' ? [record.fields.targetId] : []));
-    const [target] = voided.length === records.length ? await recordsById(db, voided) : [];
-    const shown = target ? await recordsOfAction(db, target.actionId) : records;
-
-    const loanIds = shown.flatMap(({id, type, fields}) =>
-      type === 'loan' ? [id] : 'receiptNo' in fields ? [fields.loanId] : [],
-    );
-    const files = (await loanFiles(db, loanIds))
-      .filter(({loan}) => branchIds.includes(loan.fields.branchId))
-      .sort((a, b) =>
-        a.loan.fields.startDate + a.loan.updatedAt < b.loan.fields.startDate + b.loan.updatedAt ? -1 : 1,
-      );
-    if (!files[0]) {
-      return null;
-    }
-    const {branchId, customerId} = files[0].loan.fields;
-    return {actionId: target?.actionId ?? actionId, branchId, files, customer: await findCustomer(db, customerId)};
-  },
-);
-
-/** How often this action's paper has left a phone. */
-export const copiesOf = storeQuery('copiesOf', ['incident'], async (db: Db, actionId: string) => {
-  const copies = await db
-    .selectFrom('records')
-    .select('id')
-    .where('type', '=', sql.lit('incident'))
-    .where(fieldOf('subjectId'), '=', actionId)
-    .where(fieldOf('kind'), '=', 'printed')
-    .execute();
-  return copies.length;
-});
 
 export interface CustomerAccount {
   customer: Customer;
@@ -159,3 +110,4 @@ export const packetOf = storeQuery(
     return {file, customerName: (await findCustomer(db, file.loan.fields.customerId))?.fields.name ?? ''};
   },
 );
+export {copiesOf} from '@/parts/paper/queries';

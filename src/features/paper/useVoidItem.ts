@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {replayLoan} from '@core/loans';
 import {useRoutes} from '@/navigation/routes';
 import {canBeVoided} from '@/parts/loan';
+import type {Dealing} from '@/parts/paper';
 import type {MenuItem, Optional} from '@/ui';
-import type {Dealing} from './queries';
 
 /** A slip is mostly noticed on its paper, so the paper's menu can void what it records. */
 export function useVoidItem(dealing: Dealing | null | undefined): Optional<MenuItem> {

@@ -1,40 +1,43 @@
-import {sql} from 'kysely';
-import {anyOf, findRecords, groupBy, searchCustomers, storeQuery, type Db, type Page} from '@/store';
+import {sql, type Expression} from 'kysely';
+import {
+  anyOf,
+  selectMatchingCustomers,
+  storeQuery,
+  toRecord,
+  type Db,
+  type LoanRow,
+  type Page,
+  type VersionRow,
+} from '@/store';
 
-/** The index lacks these columns, so only an open loan's row is read for them. */
-const ifOpen = <Column extends 'id' | 'firstItem'>(column: Column) =>
-  sql<string>`iif(standing in ('open', 'paid'), ${sql.ref(column)}, '')`.as(column);
+const SHOWN = ['id', 'number', 'principal', 'standing', 'dueDate', 'needsUpdate', 'firstItem'] as const;
+type OpenLoan = Pick<LoanRow, (typeof SHOWN)[number]>;
+
+/** In one statement, since a search waits for it at each letter. `ids` is a subquery whose column is named `value`. */
+async function readCards(db: Db, ids: Expression<unknown>, branchIds: string[]) {
+  const theirLoans = sql`from loans where customerId = chosen.value and branchId in ${anyOf(branchIds)}`;
+  const shown = sql.raw(SHOWN.map(column => `'${column}', ${column}`).join());
+  const {rows} = await sql<VersionRow & {open: string; closedCount: number}>`select records.*,
+      (select json_group_array(json_object(${shown}) order by dueDate)
+        ${theirLoans} and standing in ('open', 'paid')) as open,
+      (select count(*) ${theirLoans} and standing not in ('open', 'paid', 'void')) as closedCount
+    from ${ids} as chosen cross join records where records.id = chosen.value and deleted = 0`.execute(db);
+  return rows.map(row => ({
+    id: row.id,
+    fields: toRecord<'customer'>(row).fields,
+    open: JSON.parse(row.open) as OpenLoan[],
+    closedCount: row.closedCount,
+  }));
+}
 
 /** Customers as a list shows them: each with their loans in these branches, soonest due first. */
-export async function cardsOf(db: Db, ids: string[], branchIds: string[]) {
-  const [customers, loans] = await Promise.all([
-    findRecords(db, 'customer', ids),
-    db
-      .selectFrom('loans')
-      .select(['customerId', 'branchId', 'number', 'principal', 'standing', 'dueDate', 'needsUpdate'])
-      .select([ifOpen('id'), ifOpen('firstItem')])
-      .where('customerId', 'in', anyOf(ids))
-      .orderBy('dueDate')
-      .execute(),
-  ]);
-  const records = new Map(customers.map(record => [record.id, record.fields]));
-  const visible = loans.filter(loan => loan.standing !== 'void' && branchIds.includes(loan.branchId));
-  const byCustomer = groupBy(visible, loan => loan.customerId);
-  return ids.flatMap(id => {
-    const fields = records.get(id);
-    const own = byCustomer.get(id) ?? [];
-    const open = own.filter(({standing}) => standing === 'open' || standing === 'paid');
-    return fields ? [{id, fields, open, closedCount: own.length - open.length}] : [];
-  });
-}
+export const cardsOf = (db: Db, ids: string[], branchIds: string[]) => readCards(db, anyOf(ids), branchIds);
 
 export const customerCards = storeQuery(
   'customerCards',
   ['customers', 'loans'],
-  async (db: Db, typed: string, branchIds: string[], page: Page) => {
-    const ids = (await searchCustomers(db, typed, page)).map(row => row.id);
-    return ids.length > 0 ? cardsOf(db, ids, branchIds) : [];
-  },
+  (db: Db, typed: string, branchIds: string[], page: Page) =>
+    readCards(db, selectMatchingCustomers(db, typed, page).select('id as value'), branchIds),
 );
 
 export type CustomerCard = Awaited<ReturnType<typeof customerCards>>[number];

@@ -1,9 +1,11 @@
-import type {ReactNode} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
+import {useRoutes} from '@/navigation/routes';
 import type {LoanSummary} from '@/store';
 import {Avatar, present, Row, useRoom} from '@/ui';
 import {StatusPill} from './StatusPill';
+import {useLoanAhead} from './useLoan';
 
 interface Props {
   loan: LoanSummary;
@@ -11,16 +13,18 @@ interface Props {
   byItem?: boolean;
   /** A further line, under the due date. */
   note?: string;
-  actions?: ReactNode;
-  onPress(): unknown;
+  /** By default it opens the loan. */
+  onPress?(): unknown;
 }
 
 const ROOM_FOR_AVATAR = 350;
 
 /** Shows the principal still out, or for a closed loan what was lent. */
-export function LoanRow({loan, byItem, note, actions, onPress}: Props) {
+export const LoanRow = memo(function AnyLoan({loan, byItem, note, onPress}: Props) {
   const {t} = useTranslation();
   const {money} = useFormat();
+  const routes = useRoutes();
+  const readAhead = useLoanAhead();
   const cramped = useRoom() < ROOM_FOR_AVATAR;
   const {firstItem, itemCount, closedOn} = loan;
   const goods = itemCount > 1 ? t('loans.row.moreItems', {item: firstItem, more: itemCount - 1}) : firstItem;
@@ -33,8 +37,8 @@ export function LoanRow({loan, byItem, note, actions, onPress}: Props) {
       subtitle={present([number, loan.standing === 'paid' ? t('loans.filter.paid') : when, note]).join('\n')}
       value={loan.needsUpdate ? t('loans.row.needsUpdate') : money(closedOn ? loan.lent : loan.principal)}
       trailing={<StatusPill brief loan={loan} />}
-      actions={actions}
-      onPress={onPress}
+      onPressIn={() => readAhead(loan.id)}
+      onPress={onPress ?? (() => routes.navigate('Loan', {loanId: loan.id}))}
     />
   );
-}
+});

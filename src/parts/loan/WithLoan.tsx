@@ -1,7 +1,8 @@
-import type {ComponentType, ReactNode} from 'react';
+import {useEffect, type ComponentType, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {goodsAreInShop, type LoanState} from '@core/loans';
-import {IfSlow, Loaded, Notice} from '@/ui';
+import {qrShape} from '@/lib/qr';
+import {IfSlow, Loaded, Notice, SLOW_MS} from '@/ui';
 import {loanCaption, useLoan, type LoanView} from './useLoan';
 
 const CONDITIONS = {
@@ -20,11 +21,20 @@ interface Props {
   children(loan: LoanView): ReactNode;
 }
 
+/** Every receipt of a loan carries the same QR code, so it is worked out while the clerk reads the screen. */
+function useCodeAhead(code: string | undefined) {
+  useEffect(() => {
+    const timer = setTimeout(() => code && qrShape(code), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, [code]);
+}
+
 /** Draws a screen about one loan, or says why it cannot: before anything is typed, and not after. */
 export function WithLoan({loanId, title, Frame, mustBe = [], children}: Props) {
   const {t} = useTranslation();
   const query = useLoan(loanId);
   const loan = query.data;
+  useCodeAhead(loan?.summary.provisionalNo);
   const unmet = loan && mustBe.map(condition => CONDITIONS[condition](loan.state)).find(Boolean);
   const obstacle = loan?.summary.needsUpdate ? 'needsUpdate' : unmet;
   if (loan && !obstacle) {

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {laterOf, type Day} from '@core/dates';
 import {figuresOn, replayLoan, type LoanFigures, type LoanReplay} from '@core/loans';
-import {useCounter, useStoreQuery} from '@/session/hooks';
+import {useCounter, useReadAhead, useStoreQuery} from '@/session/hooks';
 import {loanDetail, type LoanDetail} from '@/store';
 
 export interface LoanView extends LoanDetail, LoanReplay {
@@ -23,6 +23,13 @@ export function useLoan(loanId: string) {
     return {...detail, ...replay, day, figures: figuresOn(replay.state, today, settings.graceDays)};
   }, [detail, today, settings.graceDays]);
   return {data, isError, refetch};
+}
+
+/** For `onPressIn`: the loan is read while the finger is still down. */
+export function useLoanAhead() {
+  const {visibleBranchIds} = useCounter();
+  const read = useReadAhead(loanDetail);
+  return (loanId: string) => read(loanId, visibleBranchIds);
 }
 
 export const loanCaption = ({summary}: LoanView) => `${summary.number} · ${summary.customerName}`;

@@ -1,6 +1,7 @@
 import {useRoutes} from '@/navigation/routes';
 import type {Shift} from '@/session';
 import {useAction, type ActionForm} from '@/session/hooks';
+import {useReceiptAhead} from '../paper/useReceiptAhead';
 
 /** Runs a form's action, and puts its receipt in the form's place. */
 export function useReceiptAction<Input>(
@@ -8,5 +9,5 @@ export function useReceiptAction<Input>(
   form: ActionForm,
 ) {
   const routes = useRoutes();
-  return useAction(action, {form, onDone: actionId => routes.replace('Receipt', {actionId})});
+  return useAction(useReceiptAhead(action), {form, onDone: actionId => routes.replace('Receipt', {actionId})});
 }

@@ -13,7 +13,7 @@ interface PaperSetup {
 
 const AT_FIRST: PaperSetup = {size: 'a4', printer: null, roll: 'roll58'};
 
-const paperSetup = storeQuery('paperSetup', ['facts'], async (db: Db) => ({
+export const paperSetup = storeQuery('paperSetup', ['facts'], async (db: Db) => ({
   ...AT_FIRST,
   ...(await readFact<PaperSetup>(db, 'paper')),
 }));

@@ -1,3 +1,3 @@
 export * from './contexts';
 export {useAction, useAttempt, type ActionForm} from './useAction';
-export {usePagedQuery, useStoreQuery} from './useStoreQuery';
+export {usePagedQuery, useReadAhead, useSearch, useStoreQuery} from './useStoreQuery';

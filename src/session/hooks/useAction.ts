@@ -3,7 +3,7 @@ import {t} from '@/i18n';
 import {useCrashReport} from '@/lib/useCrashReport';
 import {useServices} from '@/lib/useServices';
 import {ServerError} from '@/sync';
-import {toast} from '@/ui';
+import {SLOW_MS, toast} from '@/ui';
 import {NeedsApproval, Refusal} from '../refusal';
 import {serverErrorText} from '../serverErrorText';
 import type {Shift} from '../shift';
@@ -61,7 +61,8 @@ export function useAttempt<Input, Result>(
       return false;
     }
     last.current.running = true;
-    setBusy(true);
+    // Most saves end before a spinner could be seen, and drawing the form again for one would hold them up.
+    const slow = setTimeout(() => setBusy(true), SLOW_MS);
     let result: Result;
     try {
       result = await attempt(crypto.uuid(), input);
@@ -70,6 +71,7 @@ export function useAttempt<Input, Result>(
       return false;
     } finally {
       last.current.running = false;
+      clearTimeout(slow);
       setBusy(false);
     }
     last.current = {running: false, input: typed, doneAt: clock.elapsed()};

@@ -1,17 +1,47 @@
 import {NavigationContext} from '@react-navigation/native';
-import {hashKey, keepPreviousData, useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
-import {useContext, useEffect} from 'react';
-import type {Page, StoreQuery} from '@/store';
+import {
+  hashKey,
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import {useContext, useEffect, useRef, useState} from 'react';
+import type {Db, Page, StoreQuery} from '@/store';
 import {useShop} from './contexts';
 
-// Most lists are never scrolled, and a search reads its first page again for each letter.
-const FIRST_PAGE: Page = {offset: 0, limit: 25};
-const PAGE_SIZE = 75;
+type PagedQuery<Args extends unknown[], Row> = StoreQuery<[...Args, Page], Row[]>;
 
-function useOptions(query: Pick<StoreQuery<never, unknown>, 'key' | 'reads'>, args: unknown[]) {
+// Most lists are never scrolled, and a search reads its first page again for each letter.
+const FIRST_PAGE: Page = {offset: 0, limit: 12};
+const PAGE_SIZE = 50;
+
+const named = (query: Pick<StoreQuery<never, unknown>, 'key' | 'reads'>, args: unknown[]) => ({
+  queryKey: ['store', query.key, ...args],
+  meta: {reads: query.reads},
+  staleTime: Infinity,
+  retry: false,
+});
+
+const whole = <Args extends unknown[], Result>(db: Db, query: StoreQuery<Args, Result>, args: Args) =>
+  queryOptions({...named(query, args), queryFn: () => query(db, ...args)});
+
+const inPages = <Args extends unknown[], Row>(db: Db, query: PagedQuery<Args, Row>, args: Args) =>
+  infiniteQueryOptions({
+    ...named(query, [...args, 'pages']),
+    queryFn: ({pageParam}) => query(db, ...args, pageParam),
+    initialPageParam: FIRST_PAGE,
+    getNextPageParam: (rows, _, {offset, limit}) =>
+      rows.length < limit ? null : {offset: offset + limit, limit: PAGE_SIZE},
+  });
+
+/** A covered screen neither reads nor draws, so it never delays the one in front. It catches up when it is back. */
+function useWhileInFront(queryKey: QueryKey) {
   const navigation = useContext(NavigationContext);
   const client = useQueryClient();
-  const queryKey = ['store', query.key, ...args];
   const hash = hashKey(queryKey);
   useEffect(
     () =>
@@ -23,31 +53,41 @@ function useOptions(query: Pick<StoreQuery<never, unknown>, 'key' | 'reads'>, ar
       ),
     [client, hash, navigation],
   );
-  return {
-    queryKey,
-    meta: {reads: query.reads},
-    staleTime: Infinity,
-    retry: false,
-    // A covered screen neither reads nor draws, so it never delays the one in front. It catches up when it is back.
-    enabled: () => navigation?.isFocused() ?? true,
-  };
+  return () => navigation?.isFocused() ?? true;
 }
 
 /** Reads the store, and reads again whenever what the query names has changed. */
 export function useStoreQuery<Args extends unknown[], Result>(query: StoreQuery<Args, Result>, ...args: Args) {
-  const {store} = useShop();
-  return useQuery({...useOptions(query, args), queryFn: () => query(store.db, ...args)});
+  const options = whole(useShop().store.db, query, args);
+  return useQuery({...options, enabled: useWhileInFront(options.queryKey)});
 }
 
-/** The same for a list. The query's last parameter is the page, and the old rows stay until a new search answers. */
-export function usePagedQuery<Args extends unknown[], Row>(query: StoreQuery<[...Args, Page], Row[]>, ...args: Args) {
+/** Gives a function that starts a read for a screen which is about to open, so that it is drawn once, with its data. */
+export function useReadAhead<Args extends unknown[], Result>(query: StoreQuery<Args, Result>) {
   const {store} = useShop();
-  return useInfiniteQuery({
-    ...useOptions(query, [...args, 'pages']),
-    queryFn: ({pageParam}) => query(store.db, ...args, pageParam),
-    initialPageParam: FIRST_PAGE,
-    getNextPageParam: (rows, _, {offset, limit}) =>
-      rows.length < limit ? null : {offset: offset + limit, limit: PAGE_SIZE},
-    placeholderData: keepPreviousData,
-  });
+  const client = useQueryClient();
+  return (...args: Args) => client.prefetchQuery(whole(store.db, query, args));
+}
+
+/** A list. The query's last parameter is the page, and the old rows stay until a new filter answers. */
+export function usePagedQuery<Args extends unknown[], Row>(query: PagedQuery<Args, Row>, ...args: Args) {
+  const options = inPages(useShop().store.db, query, args);
+  return useInfiniteQuery({...options, enabled: useWhileInFront(options.queryKey), placeholderData: keepPreviousData});
+}
+
+/** A list that follows a `SearchBox`. The screen is drawn again only once there is an answer, which is to `typed`. */
+export function useSearch<Args extends unknown[], Row>(query: PagedQuery<[string, ...Args], Row>, ...args: Args) {
+  const {store} = useShop();
+  const client = useQueryClient();
+  const [typed, setTyped] = useState('');
+  const latest = useRef('');
+  async function search(words: string) {
+    latest.current = words;
+    await client.prefetchInfiniteQuery(inPages<[string, ...Args], Row>(store.db, query, [words, ...args]));
+    if (latest.current === words) {
+      setTyped(words);
+    }
+  }
+  const found = usePagedQuery<[string, ...Args], Row>(query, typed, ...args);
+  return {search, found, typed, lastAsked: () => latest.current};
 }

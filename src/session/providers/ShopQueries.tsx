@@ -1,4 +1,4 @@
-import {QueryCache, QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {notifyManager, QueryCache, QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useMemo, type ReactNode} from 'react';
 import {withoutUserData} from '@core/crashReport';
 import {useServices} from '@/lib/useServices';
@@ -18,6 +18,9 @@ declare module '@tanstack/react-query' {
     };
   }
 }
+
+// By default an answer waits for a timer, and so for another frame, before it is drawn.
+notifyManager.setScheduler(queueMicrotask);
 
 function createClient({services: {crashes}}: Shop) {
   return new QueryClient({

@@ -19,8 +19,13 @@ export function keepFresh(client: QueryClient, store: Store) {
       cache.remove(query);
     } else {
       query.invalidate();
-      // By then a screen that saved has made way for its receipt, and need not read again.
+      // Once its receipt has been read ahead, a screen that saved has made way for it, and need not read again.
       await pause();
+      const ahead = cache.findAll({fetchStatus: 'fetching', predicate: other => other.getObserversCount() === 0});
+      if (ahead.length > 0) {
+        await Promise.allSettled(ahead.map(other => other.promise));
+        await pause();
+      }
       await client.refetchQueries(
         {predicate: other => other === query && query.state.isInvalidated},
         {cancelRefetch: false},

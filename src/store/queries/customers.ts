@@ -21,21 +21,22 @@ export async function countCustomers(db: Db) {
 
 const MOST_SEARCH_WORDS = 8;
 
-/** By name. Every typed word must be somewhere in a name, place, phone or ID number; no words lists everyone. */
-export const searchCustomers = storeQuery('searchCustomers', ['customers'], (db: Db, typed: string, page: Page) => {
+/** By name. Every typed word must be somewhere in a name, place, phone or ID number; no words match everyone. */
+export function selectMatchingCustomers(db: Db, typed: string, page: Page) {
   const holds = (part: string) => sql<boolean>`instr(searchText, ${part}) > 0`;
   const words = fold(typed).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
   // A number is often typed with separators, or with the 0 that is dialled before it.
   const bare = (word: string) => compact(word).replace(/^0+(?=\d{4})/, '') || word;
   return selectCustomers(db)
-    .selectAll()
     .where(({and, or}) => and(words.map(word => or([...new Set([word, bare(word)])].map(holds)))))
     .orderBy('sortName')
     .orderBy('searchText')
     .limit(page.limit)
-    .offset(page.offset)
-    .execute();
-});
+    .offset(page.offset);
+}
+
+export const searchCustomers = (db: Db, typed: string, page: Page) =>
+  selectMatchingCustomers(db, typed, page).selectAll().execute();
 
 /** Everyone whose own number this is. More than one means that two phones registered it offline. */
 export async function customersWithPhone(db: Db, phone: string, country: string) {

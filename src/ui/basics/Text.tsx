@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps, type TextStyle} from 'react-native';
 import {fonts, mostGrowth, sharedStyle, typeScale, useTheme, type ColorName, type Theme} from '@/theme';
 
@@ -26,9 +27,17 @@ const lookOf = sharedStyle(
   }),
 );
 
-export function Text({variant = 'body', color = 'text', weight, align, tabular, style, ...rest}: TextProps) {
+export const Text = memo(function AnyText({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  tabular,
+  style,
+  ...rest
+}: TextProps) {
   const look = lookOf(variant, useTheme().colors[color], weight, align, tabular);
   const figure = tabular && typeof rest.children === 'string' ? rest.children : undefined;
   const growth = mostGrowth(typeScale[variant].fontSize, figure);
   return <NativeText maxFontSizeMultiplier={growth} style={style ? [look, style] : look} {...rest} />;
-}
+});

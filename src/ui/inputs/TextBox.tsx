@@ -99,16 +99,21 @@ export function TextBox({label, optional, hint, error, ...input}: TextBoxProps) 
   );
 }
 
-export function SearchBox({label, ...input}: InputProps & {label: string}) {
+interface SearchProps extends Pick<InputProps, 'autoFocus' | 'placeholder'> {
+  label: string;
+  onSearch(words: string): unknown;
+  onSubmit?(words: string, clear: () => void): unknown;
+}
+
+/** It holds its own text, so that a letter draws the box again and not the screen. */
+export function SearchBox({label, onSearch, onSubmit, ...input}: SearchProps) {
   const {t} = useTranslation();
-  const clear = (
-    <IconButton
-      icon="close-circle"
-      variant="plain"
-      label={t('common.clearSearch')}
-      onPress={() => input.onChangeText('')}
-    />
-  );
+  const [text, setText] = useState('');
+  function change(next: string) {
+    setText(next);
+    onSearch(next.trim());
+  }
+  const clear = () => change('');
   return (
     <BareBox
       role="searchbox"
@@ -118,7 +123,14 @@ export function SearchBox({label, ...input}: InputProps & {label: string}) {
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={100}
-      trailing={input.value !== '' && clear}
+      value={text}
+      onChangeText={change}
+      onSubmitEditing={event => onSubmit?.(event.nativeEvent.text.trim(), clear)}
+      trailing={
+        text !== '' && (
+          <IconButton icon="close-circle" variant="plain" label={t('common.clearSearch')} onPress={clear} />
+        )
+      }
       {...input}
     />
   );

@@ -20,6 +20,7 @@ export interface RowProps {
   actions?: ReactNode;
   color?: ColorName;
   onPress?(): unknown;
+  onPressIn?(): unknown;
   /** By default a row that can be tapped has one, unless it has `trailing` or `actions`. */
   chevron?: boolean;
   disabled?: boolean;
@@ -38,6 +39,7 @@ export function Row({
   actions,
   color,
   onPress,
+  onPressIn,
   chevron = Boolean(onPress && !trailing && !actions),
   disabled,
 }: RowProps) {
@@ -82,18 +84,21 @@ export function Row({
       {chevron && <Icon name="chevron-right" color="muted" />}
     </>
   );
-  const look = cramped ? [styles.row, styles.wideRow] : styles.row;
-  return (
+  const look = actions ? [styles.row, styles.words, cramped && styles.wideRow] : styles.row;
+  const main = onPress ? (
+    <Tap onPress={onPress} onPressIn={onPressIn} disabled={disabled} style={look}>
+      {content}
+    </Tap>
+  ) : (
+    <View style={look}>{content}</View>
+  );
+  return actions ? (
     <View style={cramped ? [styles.line, styles.wrapping] : styles.line}>
-      {onPress ? (
-        <Tap onPress={onPress} disabled={disabled} style={look}>
-          {content}
-        </Tap>
-      ) : (
-        <View style={look}>{content}</View>
-      )}
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {main}
+      <View style={styles.actions}>{actions}</View>
     </View>
+  ) : (
+    main
   );
 }
 
@@ -147,7 +152,6 @@ export function CheckRow({checked, single, onChange, disabled, ...row}: CheckRow
 const useStyles = themedStyles(({colors, space, radius}) => ({
   line: {flexDirection: 'row', alignItems: 'center'},
   row: {
-    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 
-const SLOW_MS = 250;
+export const SLOW_MS = 250;
 
 /** Most reads answer before a skeleton could be seen, and drawing one would only hold them up. */
 export function IfSlow({children}: {children: ReactNode}) {

@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useContext, useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
+import {useContext, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {themedStyles} from '@/theme';
 import {PageFoot} from '../layout/pageFoot';
@@ -7,6 +7,7 @@ import {Section} from '../layout/Section';
 import {Empty, LoadFailure, type EmptyProps} from './Empty';
 import {LATE_ROWS} from './Loaded';
 import {ListCell} from './ListCell';
+import {useSettled} from './useSettled';
 
 interface Props<Item> {
   /** A React Query result: pages of rows, or one list. */
@@ -31,8 +32,8 @@ interface Props<Item> {
   scrollKey?: string;
 }
 
-const DRAWN_AHEAD = 700;
-const SETTLE_MS = 400;
+const DRAWN_AHEAD = 900;
+const SCREENS_READ_AHEAD = 4;
 const NO_ANCHOR = {disabled: true};
 
 export function PagedList<Item>({
@@ -65,13 +66,14 @@ export function PagedList<Item>({
     list.current?.scrollToTop({animated: false});
   }, [scrollKey]);
 
-  // The rows in sight come first. Those beyond are drawn once the list has stood still for a moment.
-  const [settledKey, setSettledKey] = useState<string | undefined | null>(null);
-  const hasRows = items.length > 0;
+  const {settled, settle} = useSettled(items.length > 0, scrollKey);
+  const readOn = () => hasNextPage && query.fetchNextPage?.({cancelRefetch: false});
+  const onSettled = useEffectEvent(readOn);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledKey(hasRows ? scrollKey : null), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [hasRows, scrollKey]);
+    if (settled) {
+      onSettled();
+    }
+  }, [settled]);
 
   function renderItem({item, index}: {item: Item; index: number}) {
     const section = sectionOf?.(item);
@@ -80,14 +82,14 @@ export function PagedList<Item>({
     const first = endsAt(items[index - 1]);
     const edges = look === 'grouped' && [first && styles.first, endsAt(items[index + 1]) && styles.last];
     return (
-      <View style={styles.gutter}>
+      <>
         {first && section && (
           <View style={styles.heading}>
             <Section {...section} />
           </View>
         )}
         <View style={[styles[look], edges]}>{renderRow(item)}</View>
-      </View>
+      </>
     );
   }
 
@@ -100,20 +102,21 @@ export function PagedList<Item>({
           keyExtractor={keyOf}
           renderItem={renderItem}
           CellRendererComponent={ListCell}
-          drawDistance={settledKey === scrollKey ? DRAWN_AHEAD : 0}
+          drawDistance={settled ? DRAWN_AHEAD : 0}
           initialScrollIndex={resumeAt > 0 && resumeAt < items.length ? resumeAt : undefined}
           onScroll={() => {
-            setSettledKey(scrollKey);
+            settle();
             firstInSight.current = list.current?.getFirstVisibleIndex() ?? 0;
           }}
           maintainVisibleContentPosition={NO_ANCHOR}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
-          onEndReachedThreshold={2}
-          onEndReached={() => hasNextPage && query.fetchNextPage?.({cancelRefetch: false})}
-          ListHeaderComponent={header ? <View style={[styles.gutter, styles.header]}>{header}</View> : null}
+          contentContainerStyle={styles.gutter}
+          onEndReachedThreshold={settled ? SCREENS_READ_AHEAD : 0}
+          onEndReached={readOn}
+          ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
           ListFooterComponent={
-            <View style={[styles.gutter, styles.footer, {paddingBottom: foot}]}>
+            <View style={[styles.footer, {paddingBottom: foot}]}>
               {isError && <LoadFailure onRetry={query.refetch} />}
               {!isError && items.length === 0 && (data ? empty && <Empty {...empty} /> : LATE_ROWS)}
               {footer}

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRoutes} from '@/navigation/routes';
 import {LoanRow} from '@/parts/loan';
 import {useCounter} from '@/session/hooks';
 import type {LoanSummary} from '@/store';
@@ -12,7 +11,6 @@ const MORE_SHOWN = 25;
 
 export function LoanHistory({loans}: {loans: LoanSummary[]}) {
   const {t} = useTranslation();
-  const navigation = useRoutes();
   const [shown, setShown] = useState(FIRST_SHOWN);
   const openFirst = [...loans.filter(loan => !loan.closedOn), ...loans.filter(loan => loan.closedOn)];
   return (
@@ -20,7 +18,7 @@ export function LoanHistory({loans}: {loans: LoanSummary[]}) {
       <RowGroup>
         {loans.length === 0 && <Row title={t('customers.noLoans')} subtitle={t('customers.noLoansHint')} />}
         {openFirst.slice(0, shown).map(loan => (
-          <LoanRow key={loan.id} byItem loan={loan} onPress={() => navigation.navigate('Loan', {loanId: loan.id})} />
+          <LoanRow key={loan.id} byItem loan={loan} />
         ))}
         {loans.length > shown && (
           <Row

@@ -1,17 +1,15 @@
-import {useState} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/navigation/routes';
 import {customerCards, CustomerRow} from '@/parts/customer';
 import {useMayManage} from '@/parts/ownerDevice';
-import {useCounter, usePagedQuery} from '@/session/hooks';
+import {useCounter, useSearch} from '@/session/hooks';
 import {Page, PagedList, SearchBox, type ButtonProps} from '@/ui';
 
 export function CustomersScreen({navigation}: ScreenProps<'Customers'>) {
   const {t} = useTranslation();
   const {visibleBranchIds} = useCounter();
-  const [search, setSearch] = useState('');
-  const typed = search.trim();
-  const customers = usePagedQuery(customerCards, typed, visibleBranchIds);
+  const {typed, search, found: customers} = useSearch(customerCards, visibleBranchIds);
   const isEmpty = customers.data?.pages[0]?.length === 0;
   const add: ButtonProps = {
     label: t('customers.add'),
@@ -22,24 +20,20 @@ export function CustomersScreen({navigation}: ScreenProps<'Customers'>) {
     label: t('moving.import.title'),
     onPress: () => navigation.navigate('Import'),
   };
+  const open = useCallback((customerId: string) => navigation.navigate('Customer', {customerId}), [navigation]);
+  const openLoan = useCallback((loanId: string) => navigation.navigate('Loan', {loanId}), [navigation]);
   return (
     <Page
       root
       title={t('customers.title')}
       scroll={false}
-      top={<SearchBox label={t('customers.searchLabel')} value={search} onChangeText={setSearch} />}
+      top={<SearchBox label={t('customers.searchLabel')} onSearch={search} />}
       action={!isEmpty && add}>
       <PagedList
         query={customers}
         scrollKey={typed}
         keyOf={customer => customer.id}
-        renderRow={customer => (
-          <CustomerRow
-            customer={customer}
-            onPress={() => navigation.navigate('Customer', {customerId: customer.id})}
-            onOpenLoan={loanId => navigation.navigate('Loan', {loanId})}
-          />
-        )}
+        renderRow={customer => <CustomerRow customer={customer} onOpen={open} onOpenLoan={openLoan} />}
         empty={
           typed
             ? {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {billFor} from '@core/loans';
@@ -9,7 +10,7 @@ import type {LoanSummary} from '@/store';
 import {space} from '@/theme';
 import {IconButton, Inline, Stack, Text} from '@/ui';
 
-export function DueRow({loan}: {loan: LoanSummary}) {
+export const DueRow = memo(function AnyDueLoan({loan}: {loan: LoanSummary}) {
   const {t} = useTranslation();
   const {today} = useCounter();
   const routes = useRoutes();
@@ -17,7 +18,7 @@ export function DueRow({loan}: {loan: LoanSummary}) {
   const {call} = useContact(customerPhone);
   return (
     <>
-      <LoanRow loan={loan} onPress={() => routes.navigate('Loan', {loanId})} />
+      <LoanRow loan={loan} />
       <Inline wrap gap="xs" justify="flex-end" style={styles.foot}>
         <Stack gap="xs" style={styles.figures}>
           {!loan.needsUpdate && (
@@ -50,7 +51,7 @@ export function DueRow({loan}: {loan: LoanSummary}) {
       </Inline>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figures: {flexGrow: 1},

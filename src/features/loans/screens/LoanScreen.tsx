@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {LoanWarnings, WithLoan, type LoanView} from '@/parts/loan';
 import {useCounter} from '@/session/hooks';
-import {Page, Tabs} from '@/ui';
+import {BelowTheFold, Page, Tabs} from '@/ui';
 import {BalanceCard} from '../components/BalanceCard';
 import {InterestWorking} from '../components/InterestWorking';
 import {LoanShortcuts} from '../components/LoanShortcuts';
@@ -15,9 +15,14 @@ import {useLoanMenu} from '../components/useLoanMenu';
 import {latestReceipt} from '../latestReceipt';
 
 const Warnings = ({loan}: {loan: LoanView}) => <LoanWarnings remedies loan={loan} />;
+const Terms = ({loan}: {loan: LoanView}) => (
+  <BelowTheFold>
+    <LoanTerms loan={loan} />
+  </BelowTheFold>
+);
 
 const TABS = {
-  overview: [Warnings, BalanceCard, LoanShortcuts, PledgedItems, LoanTerms],
+  overview: [Warnings, BalanceCard, LoanShortcuts, PledgedItems, Terms],
   interest: [InterestWorking, RedeemLater],
   history: [Timeline],
 };

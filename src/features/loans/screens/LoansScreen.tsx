@@ -59,9 +59,7 @@ export function LoansScreen({route, navigation}: ScreenProps<'Loans'>) {
         scrollKey={filter + order}
         query={loans}
         keyOf={loan => loan.id}
-        renderRow={loan => (
-          <LoanRow loan={loan} note={interestOf(loan)} onPress={() => navigation.navigate('Loan', {loanId: loan.id})} />
-        )}
+        renderRow={loan => <LoanRow loan={loan} note={interestOf(loan)} />}
         empty={
           noneYet
             ? {

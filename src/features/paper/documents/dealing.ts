@@ -1,7 +1,7 @@
 import {cellText, type PaperDocument, type Section, type Stationery} from '@/documents';
 import {fillWording, wordingOf} from '@/documents/wording';
 import {dotted, present} from '@/lib/present';
-import type {Dealing} from '../queries';
+import type {Dealing} from '@/parts/paper';
 import {loanPart} from './lines';
 import {receiptSection} from './receipt';
 import {ticketSection} from './ticket';

@@ -2,14 +2,13 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Language} from '@core/records';
 import type {ScreenProps} from '@/navigation/routes';
-import {DocumentPage, usePaperSetup, useStationery} from '@/parts/paper';
+import {dealingOf, DocumentPage, usePaperSetup, useStationery} from '@/parts/paper';
 import {useCounter, useStoreQuery} from '@/session/hooks';
-import {Sheet} from '@/ui';
+import {IfSlow, Sheet} from '@/ui';
 import {MessageShortcuts} from '../components/MessageShortcuts';
 import {otherLanguageItem} from '../components/otherLanguageItem';
 import {PaperSizeRows} from '../components/PaperSizeRows';
 import {dealingDocument, dealingMessage, isForCustomer, ticketPhotoKeys} from '../documents/dealing';
-import {dealingOf} from '../queries';
 import {useCopies} from '../useCopies';
 import {useVoidItem} from '../useVoidItem';
 
@@ -37,7 +36,7 @@ export function ReceiptScreen({route, navigation}: ScreenProps<'Receipt'>) {
   const voidItem = useVoidItem(dealing);
   const loanId = dealing?.files.length === 1 && dealing.files[0]?.loan.id;
   const phone = dealing && isForCustomer(dealing) && (customer?.phone || customer?.contactPhone);
-  return (
+  const page = (
     <>
       <DocumentPage
         title={t('paper.receipt.title')}
@@ -84,4 +83,5 @@ export function ReceiptScreen({route, navigation}: ScreenProps<'Receipt'>) {
       </Sheet>
     </>
   );
+  return document === undefined ? <IfSlow>{page}</IfSlow> : page;
 }

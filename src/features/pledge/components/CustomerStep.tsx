@@ -1,7 +1,7 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {customerCards, CustomerRow, type CustomerCard} from '@/parts/customer';
-import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
+import {useCounter, useSearch, useStoreQuery} from '@/session/hooks';
 import {Page, PagedList, SearchBox, Stack, type PageProps} from '@/ui';
 import {recentBorrowers} from '../queries';
 
@@ -15,18 +15,16 @@ interface Props {
 export function CustomerStep({frame, notice, onPick, onAdd}: Props) {
   const {t} = useTranslation();
   const {branch, visibleBranchIds} = useCounter();
-  const [typed, setTyped] = useState('');
-  const search = typed.trim();
-  const found = usePagedQuery(customerCards, search, visibleBranchIds);
+  const {typed, search, found, lastAsked} = useSearch(customerCards, visibleBranchIds);
   const borrowers = useStoreQuery(recentBorrowers, branch.id, visibleBranchIds);
-  const recent = (search === '' && borrowers.data) || [];
+  const recent = (typed === '' && borrowers.data) || [];
   const isRecent = (customer: CustomerCard) => recent.some(({id}) => id === customer.id);
   const others = borrowers.isPending ? undefined : found.data?.pages.flat().filter(customer => !isRecent(customer));
   const customers = others && [...recent, ...others];
 
-  function pickOnlyMatch() {
+  function pickOnlyMatch(words: string) {
     const [only, another] = customers ?? [];
-    if (search && only && !another && !found.isPlaceholderData) {
+    if (typed && words === typed && only && !another) {
       onPick(only.id);
     }
   }
@@ -38,16 +36,10 @@ export function CustomerStep({frame, notice, onPick, onAdd}: Props) {
       top={
         <Stack gap="sm">
           {frame.top}
-          <SearchBox
-            autoFocus
-            label={t('pledge.customer.search')}
-            value={typed}
-            onChangeText={setTyped}
-            onSubmitEditing={pickOnlyMatch}
-          />
+          <SearchBox autoFocus label={t('pledge.customer.search')} onSearch={search} onSubmit={pickOnlyMatch} />
         </Stack>
       }
-      action={{label: t('pledge.customer.add'), icon: 'account-plus-outline', onPress: () => onAdd(search)}}>
+      action={{label: t('pledge.customer.add'), icon: 'account-plus-outline', onPress: () => onAdd(lastAsked())}}>
       <PagedList
         query={{...found, data: customers}}
         keyOf={customer => customer.id}
@@ -56,12 +48,12 @@ export function CustomerStep({frame, notice, onPick, onAdd}: Props) {
             ? customer => ({title: t(isRecent(customer) ? 'pledge.customer.recent' : 'pledge.customer.others')})
             : undefined
         }
-        scrollKey={search}
+        scrollKey={typed}
         header={notice}
-        renderRow={customer => <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />}
+        renderRow={customer => <CustomerRow customer={customer} onOpen={onPick} />}
         empty={{
           icon: 'account-search-outline',
-          title: t(search ? 'pledge.customer.noMatch' : 'pledge.customer.none'),
+          title: t(typed ? 'pledge.customer.noMatch' : 'pledge.customer.none'),
           message: t('pledge.customer.addHint'),
         }}
       />

@@ -1,9 +1,9 @@
-import {memo, useCallback, useState} from 'react';
+import {useImperativeHandle, useRef, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {CustomerRow} from '@/parts/customer';
 import {LoanRow} from '@/parts/loan';
-import {useAttempt, useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
+import {useAttempt, useCounter, useSearch, useStoreQuery} from '@/session/hooks';
 import {loansByNumber} from '@/store';
 import {Empty, Page, PagedList, Row, RowGroup, SearchBox, Section} from '@/ui';
 import {findings, type Finding} from '../queries';
@@ -37,11 +37,10 @@ function RecentVisits({onOpen}: {onOpen(visit: Visit): void}) {
 function FindingRow({finding, onOpen}: {finding: Finding; onOpen(visit: Visit): void}) {
   const routes = useRoutes();
   if (finding.kind === 'customer') {
-    const {customer} = finding;
     return (
       <CustomerRow
-        customer={customer}
-        onPress={() => onOpen({kind: 'customer', id: customer.id})}
+        customer={finding.customer}
+        onOpen={id => onOpen({kind: 'customer', id})}
         onOpenLoan={id => onOpen({kind: 'loan', id})}
       />
     );
@@ -52,39 +51,61 @@ function FindingRow({finding, onOpen}: {finding: Finding; onOpen(visit: Visit): 
   return <LoanRow loan={loan} onPress={open} />;
 }
 
-// The old rows stay while a letter is being looked up, and drawing them again would delay the new ones.
-const SteadyRow = memo(FindingRow);
+interface Searchable {
+  search(words: string): unknown;
+}
+
+/** It holds the search itself, so that an answer draws the list again and not the page around it. */
+function Findings({ref, onOpen}: {ref: Ref<Searchable>; onOpen(visit: Visit): void}) {
+  const {t} = useTranslation();
+  const routes = useRoutes();
+  const {typed, search, found} = useSearch(findings, useCounter().visibleBranchIds);
+  useImperativeHandle(ref, () => ({search}));
+  return (
+    <PagedList
+      query={found}
+      scrollKey={typed}
+      header={typed === '' && <RecentVisits onOpen={onOpen} />}
+      keyOf={finding => (finding.kind === 'customer' ? finding.customer : finding.loan).id}
+      sectionOf={({kind}) => ({title: kind === 'customer' ? t('customers.title') : t(`search.by.${kind}`)})}
+      renderRow={finding => <FindingRow finding={finding} onOpen={onOpen} />}
+      empty={
+        typed !== '' && {
+          icon: 'magnify-close',
+          title: t('search.nothing'),
+          message: t('search.nothingHint'),
+          action: {
+            label: t('customers.add'),
+            icon: 'account-plus-outline',
+            onPress: () => routes.navigate('CustomerForm', {typed}),
+          },
+        }
+      }
+    />
+  );
+}
 
 export function SearchScreen({navigation}: ScreenProps<'Search'>) {
   const {t} = useTranslation();
   const {shift, visibleBranchIds} = useCounter();
-  const [search, setSearch] = useState('');
-  const typed = search.trim();
-  const found = usePagedQuery(findings, typed, visibleBranchIds);
-  const [answered, setAnswered] = useState('');
-  if (!found.isPlaceholderData && answered !== typed) {
-    setAnswered(typed);
+  const list = useRef<Searchable>(null);
+
+  function open(visit: Visit) {
+    if (visit.kind === 'loan') {
+      navigation.navigate('Loan', {loanId: visit.id});
+    } else {
+      navigation.navigate('Customer', {customerId: visit.id});
+    }
+    // The new screen reads first. On a full disk the search still works, without its list of recent ones.
+    setTimeout(() => rememberVisit(shift, visit).catch(() => {}), 0);
   }
 
-  const open = useCallback(
-    (visit: Visit) => {
-      if (visit.kind === 'loan') {
-        navigation.navigate('Loan', {loanId: visit.id});
-      } else {
-        navigation.navigate('Customer', {customerId: visit.id});
-      }
-      // The new screen reads first. On a full disk the search still works, without its list of recent ones.
-      setTimeout(() => rememberVisit(shift, visit).catch(() => {}), 0);
-    },
-    [navigation, shift],
-  );
-
   // A scanner types a whole number and Enter faster than the list answers, so this asks the store itself.
-  async function openTicket(number: string) {
+  async function openTicket(number: string, clear: () => void) {
     const matches = await loansByNumber(shift.shop.store.db, number, visibleBranchIds);
     const [only, another] = matches.filter(({kind}) => kind === 'loan');
     if (only && !another) {
-      setSearch('');
+      clear();
       open({kind: 'loan', id: only.loan.id});
     }
   }
@@ -98,32 +119,12 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>) {
           autoFocus
           label={t('common.search')}
           placeholder={t('search.placeholder')}
-          value={search}
-          onChangeText={setSearch}
-          onSubmitEditing={event => openTicket(event.nativeEvent.text)}
+          onSearch={words => list.current?.search(words)}
+          onSubmit={openTicket}
         />
       }
       buttons={[{icon: 'qrcode-scan', label: t('search.scan'), onPress: () => navigation.navigate('Scan')}]}>
-      <PagedList
-        query={found}
-        scrollKey={answered}
-        header={answered === '' && <RecentVisits onOpen={open} />}
-        keyOf={finding => (finding.kind === 'customer' ? finding.customer : finding.loan).id}
-        sectionOf={({kind}) => ({title: kind === 'customer' ? t('customers.title') : t(`search.by.${kind}`)})}
-        renderRow={finding => <SteadyRow finding={finding} onOpen={open} />}
-        empty={
-          answered !== '' && {
-            icon: 'magnify-close',
-            title: t('search.nothing'),
-            message: t('search.nothingHint'),
-            action: {
-              label: t('customers.add'),
-              icon: 'account-plus-outline',
-              onPress: () => navigation.navigate('CustomerForm', {typed}),
-            },
-          }
-        }
-      />
+      <Findings ref={list} onOpen={open} />
     </Page>
   );
 }
