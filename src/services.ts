@@ -143,7 +143,8 @@ export interface OtherApps {
 }
 
 export interface SystemPrinter {
-  print(pdf: FileContent): Promise<void>;
+  /** `unconfirmed`: the dialog has closed, and the phone does not say how. */
+  print(pdf: FileContent): Promise<'printed' | 'cancelled' | 'unconfirmed'>;
 }
 
 export interface PairedPrinter {

@@ -7,6 +7,8 @@ export interface Switches {
   cameraAllowed: boolean;
   notificationsAllowed: boolean;
   printerOn: boolean;
+  printCancelled: boolean;
+  printDialogSilent: boolean;
   storageFull: boolean;
 }
 
@@ -60,6 +62,8 @@ const NEW_PHONE: Kept = {
   cameraAllowed: true,
   notificationsAllowed: true,
   printerOn: true,
+  printCancelled: false,
+  printDialogSilent: false,
   storageFull: false,
   notificationsAsked: false,
   clockError: 0,

@@ -16,7 +16,15 @@ export function recordingApps(handset: Handset) {
     whatsApp: (to, text) => record({kind: 'whatsApp', to, text}),
     settings: () => record({kind: 'settings'}),
   };
-  const systemPrinter: SystemPrinter = {print: pdf => record({kind: 'printed'}, pdf)};
+  const systemPrinter: SystemPrinter = {
+    async print(pdf) {
+      const {printCancelled, printDialogSilent} = handset.state();
+      if (!printCancelled) {
+        handset.record({kind: 'printed'}, pdf);
+      }
+      return printDialogSilent ? 'unconfirmed' : printCancelled ? 'cancelled' : 'printed';
+    },
+  };
   const crashes: CrashReporter = {record: error => handset.record({kind: 'crash', text: error.stack ?? String(error)})};
   return {sharing, otherApps, systemPrinter, crashes};
 }

@@ -8,6 +8,8 @@ const SWITCHES: [keyof Switches, string][] = [
   ['cameraAllowed', 'Allow camera and photos'],
   ['notificationsAllowed', 'Allow notifications'],
   ['printerOn', 'Bluetooth printer on'],
+  ['printCancelled', 'Cancel the print dialog'],
+  ['printDialogSilent', 'Android’s print dialog'],
   ['storageFull', 'Storage full'],
 ];
 const NEWEST_SHOWN = 3;

@@ -74,3 +74,27 @@ test('odd text is unchanged on screen and on paper, and a reprint on any phone s
   await second.tap('Print');
   expect((await readPdf((await second.lastFile('printed')).bytes)).text).toContain('DUPLICATE');
 });
+
+test('the copy after a cancelled print is no duplicate', async ({shop, openPhone}) => {
+  await shop.loan();
+  const phone = await openPhone();
+  async function print(dialog) {
+    await phone.set(dialog);
+    await Promise.all([phone.page.waitForResponse(/pdf/), phone.tap('Print')]);
+    await phone.button('Share').click({trial: true});
+  }
+  async function comeBack() {
+    await phone.tap('Done');
+    await phone.tap('Receipt');
+  }
+  await phone.find('MAIN-00001');
+  await phone.tap('Receipt');
+  await print({printCancelled: true});
+  await comeBack();
+  await print({printDialogSilent: true});
+  await print({printCancelled: false});
+  expect((await readPdf((await phone.lastFile('printed')).bytes)).text).not.toContain('DUPLICATE');
+  expect(await phone.outputs('printed')).toHaveLength(1);
+  await comeBack();
+  await expect(phone.text('DUPLICATE')).toBeVisible();
+});

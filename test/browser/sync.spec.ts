@@ -104,3 +104,16 @@ test('the owner settles what an offline phone left: a refund, a second release, 
   expect((await findCustomer(counter.shop.store.db, customerId))?.fields.name).toBe('Lata Rao');
   await counter.close();
 });
+
+test('a clock set forward offline charges no interest for days that have not passed', async ({shop, openPhone}) => {
+  await shop.loan({startDate: '2026-12-02'});
+  const phone = await openPhone();
+  await phone.airplaneMode(true);
+  await phone.set({clockError: 90 * 86_400_000});
+  await phone.find('MAIN-00001');
+  await phone.tap(/^Take/);
+  await phone.field('Amount').fill('500');
+  await phone.tap('Take ₹500.00');
+  await expect(phone.text('Provisional number')).toBeVisible();
+  await expect(phone.text('₹9,700.00')).toBeVisible();
+});

@@ -17,8 +17,8 @@ export type Outlet = 'pdf' | 'excel' | 'share' | 'print';
 export interface OutputOptions {
   /** `receipt` is the size chosen on this phone. Receipts and labels go to its Bluetooth printer, if it has one. */
   size: 'receipt' | Extract<PaperSize, 'a4' | 'a4Landscape' | 'label'>;
-  /** The document has left the app. */
-  onIssued?(outlet: Outlet): unknown;
+  /** The document has left the app or, if that is not `confirmed`, may have. */
+  onIssued?(outlet: Outlet, outcome: {confirmed: boolean}): unknown;
 }
 
 /** Saves, shares and prints documents, one job at a time. Put `overlay` anywhere in the screen. */
@@ -49,8 +49,8 @@ export function useDocumentOutput({size, onIssued}: OutputOptions) {
 
   async function print(document: PaperDocument, printer: PairedPrinter | null) {
     if (!printer) {
-      await systemPrinter.print(await asPdf(document));
-      return true;
+      const outcome = await systemPrinter.print(await asPdf(document));
+      return outcome !== 'cancelled' && outcome;
     }
     const job = await press(document, setup.roll);
     const status = job && (await thermalPrinters.send(printer.address, job)).status;
@@ -82,8 +82,9 @@ export function useDocumentOutput({size, onIssued}: OutputOptions) {
     setBusy(outlet);
     setStuck(null);
     try {
-      if (await ways[outlet]()) {
-        await onIssued?.(outlet);
+      const issued = await ways[outlet]();
+      if (issued) {
+        await onIssued?.(outlet, {confirmed: issued !== 'unconfirmed'});
       }
     } catch (error) {
       if (!(error instanceof Cancelled)) {
