@@ -1,7 +1,7 @@
 // The kit. Screens are built from these parts and the theme, and from nothing else that draws.
 
 export {KitProvider} from './KitProvider'; // Mounted once: language, theme, gestures, safe areas and toasts.
-export {present, type Optional} from '@/lib/present'; // For lists written as `[always, allowed && sometimes]`.
+export type {Optional} from '@/lib/present'; // For lists written as `[always, allowed && sometimes]`.
 
 export {Text} from './basics/Text'; // All text: `variant`, `color`, `weight`, `tabular`.
 export {Icon, type IconName} from './basics/Icon'; // A Material Design icon.

@@ -1,9 +1,10 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
 import type {LoanSummary} from '@/store';
-import {Avatar, present, Row, useRoom} from '@/ui';
+import {Avatar, Row, useRoom} from '@/ui';
 import {StatusPill} from './StatusPill';
 import {useLoanAhead} from './useLoan';
 

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {goodsAreInShop, itemsHeld} from '@core/loans';
+import {present} from '@/lib/present';
 import {useRoutes} from '@/navigation/routes';
 import {canBeVoided, tellStep, type LoanView} from '@/parts/loan';
 import {useCounter} from '@/session/hooks';
-import {present, type MenuItem, type Optional} from '@/ui';
+import {type MenuItem, type Optional} from '@/ui';
 
 /** A loan's rarer actions, under ⋯. Each opens a route, so one from another feature is a line here. */
 export function useLoanMenu(loan: LoanView): MenuItem[] {
