@@ -113,6 +113,8 @@ export const pushReply = z.object({
   results: z.array(actionResult),
   /** The winners of superseded edits, and every record that the server numbered or otherwise altered. */
   records: z.array(storedChange),
+  /** The cursor after this push, if the request gave one and the device now knows all that lies between the two. */
+  since: z.string().optional(),
   serverTime: z.string(),
   epoch: z.string(),
 });
@@ -126,6 +128,10 @@ export const pullReply = z.object({
   more: z.boolean(),
   /** With `more` on a first page, how many versions are still to come. */
   remaining: z.number().optional(),
+  /** With `remaining`, cursors about a page apart, so that several pages can be asked for at once. */
+  stops: z.array(z.string()).optional(),
+  /** The cursor that this page follows, if the device's own push moved it while the pull was held. */
+  after: z.string().optional(),
   epoch: z.string(),
   serverTime: z.string(),
 });

@@ -21,6 +21,7 @@ import {deviceRoutes} from './routes/devices';
 import {mediaRoutes} from './routes/media';
 import {statusRoutes} from './routes/status';
 import {syncRoutes} from './routes/sync';
+import type {Commit} from './sync/commit';
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -43,7 +44,7 @@ async function openContext({databaseUrl, masterKeys, mailer, bucket, now = Date.
   try {
     const serverKey = await loadServerKey(db, keyring);
     const tokens = await createTokens(serverKey.hash('tokens'), now);
-    const news = await openNews(databaseUrl);
+    const news = await openNews<Commit>(databaseUrl);
     return {db, news, keyring, serverKey, tokens, mailer, bucket, now, limits: {...DEFAULT_LIMITS, ...limits}};
   } catch (error) {
     await db.destroy();
@@ -105,7 +106,8 @@ export async function buildServer(options: ServerOptions) {
   await addGate(app, context);
   await app.register(compress, {
     encodings: ['gzip'],
-    zlibOptions: {level: 1},
+    // Between two chunks zlib waits for the main thread, which may be busy with the next page.
+    zlibOptions: {level: 1, chunkSize: 256 * 1024},
     threshold: 8192,
     globalDecompression: false,
   });

@@ -6,11 +6,12 @@ import type {News} from './db/news';
 import type {Db} from './db/tables';
 import type {Limits} from './limits';
 import type {Mailer} from './mail';
+import type {Commit} from './sync/commit';
 
 /** What every route works with. */
 export interface Context {
   db: Db;
-  news: News;
+  news: News<Commit>;
   keyring: Keyring;
   /** Hashes e-mail addresses and codes, which belong to no business yet. */
   serverKey: DataKey;

@@ -31,7 +31,7 @@ function open(key: CipherKey, sealed: Buffer, label: string) {
 
 function dataKey(material: Buffer) {
   const cipherKey = createSecretKey(material.subarray(0, KEY_BYTES));
-  const hashKey = material.subarray(KEY_BYTES);
+  const hashKey = createSecretKey(material.subarray(KEY_BYTES));
   return {
     seal: (plain: Buffer, label: string) => seal(cipherKey, plain, label),
     open: (sealed: Buffer, label: string) => open(cipherKey, sealed, label),

@@ -8,7 +8,10 @@ import {ApiError} from '../errors';
 import type {Books} from '../sync/versions';
 import type {Caller} from './tokens';
 
-type BusinessRow = Selectable<Tables['businesses']>;
+type BusinessRow = Selectable<Tables['businesses']> & {
+  /** The ids of its signed-in devices. Only an exclusive visit reads them. */
+  signed_in?: string[];
+};
 type DeviceRow = Pick<Tables['devices'], 'branch_id' | 'generation' | 'last_synced_at' | 'revoked_at'>;
 
 export interface Visit extends Books {
@@ -33,6 +36,9 @@ type Admission = Visit | ApiError;
 
 export const isAdmitted = (admission: Admission): admission is Visit => !(admission instanceof ApiError);
 
+const SIGNED_IN =
+  '(select json_agg(id) from devices where business_id = b.id and generation is not null) as signed_in,';
+
 /** One transaction for several devices of a business. */
 export function asDevices<Result>(
   {db, keyring}: Context,
@@ -42,7 +48,7 @@ export function asDevices<Result>(
 ) {
   return inBusiness(db, businessId, async trx => {
     const {rows} = await sql<BusinessRow & DeviceRow & {device_id: string}>`${prepared}
-      select b.id, b.wrapped_key, b.epoch, b.stamp, b.counters, b.restored_at,
+      select b.id, b.wrapped_key, b.epoch, b.stamp, b.counters, b.restored_at, ${sql.raw(exclusive ? SIGNED_IN : '')}
         d.id as device_id, d.branch_id, d.generation, d.last_synced_at, d.revoked_at
       from businesses b join devices d on d.business_id = b.id
       where b.id = ${businessId} and d.id = any(${deviceIds})

@@ -1,6 +1,6 @@
 import {CompiledQuery, Kysely, PostgresDialect, sql, type PostgresDialectConfig} from 'kysely';
 import {Pool, TypeOverrides, types, type PoolConfig} from 'pg';
-import {hastenedPool} from './statements';
+import {hastenedPool, unawaited} from './statements';
 import type {Db, Tables} from './tables';
 
 /**
@@ -55,7 +55,7 @@ function transactionWith<Result>(db: Db, setting: string, value: string, work: (
   // By hand, so that the transaction begins and gets its setting in one round trip.
   return db.connection().execute(async trx => {
     try {
-      await sql`begin; set local ${sql.raw(setting)} = ${sql.lit(value)}`.execute(trx);
+      await sql`begin; set local ${sql.raw(setting)} = ${sql.lit(value)} ${unawaited}`.execute(trx);
       const result = await work(trx);
       await sql`commit`.execute(trx);
       return result;

@@ -5,16 +5,20 @@ import {connectionSettings} from './connection';
 const CHANNEL = 'pledgewell_changed';
 const RECONNECT_MS = 500;
 
-/** Tells held pulls, in this process and in every other on the database, that their business has changed. */
-export async function openNews(databaseUrl: string) {
-  const listeners = new Map<string, Set<() => void>>();
+/**
+ * Tells held pulls, in this process and in every other on the database, that their business has changed. Those in this
+ * process may also be told what has.
+ */
+export async function openNews<Detail>(databaseUrl: string) {
+  const listeners = new Map<string, Set<(detail?: Detail) => void>>();
   const unsent = new Set<string>();
   let client: Client | null = null;
   let sending = false;
   let closed = false;
 
-  const wake = (businessId: string) => listeners.get(businessId)?.forEach(listener => listener());
-  const wakeAll = () => [...listeners.keys()].forEach(wake);
+  const wake = (businessId: string, detail?: Detail) =>
+    listeners.get(businessId)?.forEach(listener => listener(detail));
+  const wakeAll = () => [...listeners.keys()].forEach(businessId => wake(businessId));
 
   async function connect() {
     const next = new Client(connectionSettings(databaseUrl));
@@ -67,12 +71,12 @@ export async function openNews(databaseUrl: string) {
   return {
     isClosed: () => closed,
     /** Call it after the commit: NOTIFY inside a transaction makes every business's commits queue for one lock. */
-    announce(businessId: string) {
-      wake(businessId);
+    announce(businessId: string, detail?: Detail) {
+      wake(businessId, detail);
       unsent.add(businessId);
-      void send();
+      setImmediate(send);
     },
-    listen(businessId: string, listener: () => void) {
+    listen(businessId: string, listener: (detail?: Detail) => void) {
       const group = listeners.get(businessId) ?? new Set();
       listeners.set(businessId, group.add(listener));
       return () => {
@@ -88,4 +92,4 @@ export async function openNews(databaseUrl: string) {
     },
   };
 }
-export type News = Awaited<ReturnType<typeof openNews>>;
+export type News<Detail> = Awaited<ReturnType<typeof openNews<Detail>>>;

@@ -1,4 +1,4 @@
-// Spares the busiest calls PostgreSQL's planning, and every transaction one wait.
+// Spares the busiest calls PostgreSQL's planning, and some of their waits.
 import {sql, type PostgresPool, type PostgresPoolClient} from 'kysely';
 import type {Pool, PoolClient} from 'pg';
 
@@ -6,6 +6,14 @@ const MARK = '/* prepared */';
 
 /** Put it at the very start of a statement whose text is always the same. Each connection then plans that once. */
 export const prepared = sql.raw(MARK);
+
+const UNAWAITED = '/* unawaited */';
+
+/**
+ * Put it at the very end of a statement, inside a transaction, whose answer nobody reads. The next statement follows it
+ * down the line at once, and fails if it does.
+ */
+export const unawaited = sql.raw(UNAWAITED);
 
 const names = new Map<string, string>();
 
@@ -17,19 +25,17 @@ function nameOf(text: string) {
 }
 
 function hastened(client: PoolClient) {
-  let beginning: Promise<unknown> | null = null;
+  const underWay: Promise<unknown>[] = [];
 
   async function query(text: string, values: unknown[]) {
     const answer = client.query({name: nameOf(text), text, values});
-    // The first statement follows `begin` down the line at once, and fails if that does.
-    if (text.startsWith('begin')) {
-      beginning = answer;
+    if (text.endsWith(UNAWAITED)) {
+      underWay.push(answer);
       answer.catch(() => {});
       return {rows: []};
     }
-    const both = Promise.all([beginning, answer]);
-    beginning = null;
-    return (await both)[1];
+    await Promise.all([...underWay.splice(0), answer]);
+    return answer;
   }
   // The type also asks for cursors, which the server never uses.
   return {query, release: (broken?: boolean) => client.release(broken)} as unknown as PostgresPoolClient;

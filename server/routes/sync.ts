@@ -13,12 +13,18 @@ import {failures} from './schemas';
 const changeOfEachType = Object.entries(recordRules).map(([type, {schema}]) =>
   sentChange.extend({type: z.literal(type), fields: schema}).meta({title: type}),
 );
-const pushRequest = z.object({changes: z.array(z.union(changeOfEachType)).max(MAX_CHANGES_PER_PUSH)});
+const cursor = z
+  .union([z.iso.datetime({offset: true}), z.literal('')], 'must be a cursor that the server gave')
+  .optional();
+const pushRequest = z.object({changes: z.array(z.union(changeOfEachType)).max(MAX_CHANGES_PER_PUSH), since: cursor});
 
 /** Checks the envelope alone. Each change is checked later, so that a malformed one is refused by itself. */
-function checkEnvelope(body: {changes?: unknown} | null | undefined) {
+function checkEnvelope(body: {changes?: unknown; since?: unknown} | null | undefined) {
   if (!Array.isArray(body?.changes)) {
     return {error: new ApiError('badRequest', 'The body must be {"changes": [...]}.')};
+  }
+  if (!cursor.safeParse(body.since).success) {
+    return {error: new ApiError('badRequest', 'since must be a cursor that the server gave.')};
   }
   return body.changes.length > MAX_CHANGES_PER_PUSH
     ? {error: new ApiError('tooLarge', `A push holds at most ${MAX_CHANGES_PER_PUSH} changes.`)}
@@ -26,7 +32,8 @@ function checkEnvelope(body: {changes?: unknown} | null | undefined) {
 }
 
 const pullQuery = z.object({
-  since: z.union([z.iso.datetime({offset: true}), z.literal('')], 'must be a cursor that the server gave').optional(),
+  since: cursor,
+  until: cursor.describe('The page ends at this cursor, or before it.'),
   wait: z.coerce.number().min(0).default(0).describe(`Seconds to hold an empty pull, at most ${MAX_WAIT_SECONDS}.`),
 });
 
@@ -39,7 +46,8 @@ export const syncRoutes: Routes = async (app, {context}) => {
     schema: {summary: 'Send changes', body: pushRequest, response: {200: pushReply, 409: pushReply, ...failures}},
     validatorCompiler: () => checkEnvelope,
     async handler(request, reply) {
-      const pushed = await push(callerOf(request), request.body.changes);
+      const {changes, since} = request.body;
+      const pushed = await push(callerOf(request), changes, since ? stampOf(since) : null);
       return reply.status(pushed.results.some(({status}) => status === 'superseded') ? 409 : 200).send(pushed);
     },
   });
@@ -51,10 +59,11 @@ export const syncRoutes: Routes = async (app, {context}) => {
       response: {200: pullReply, ...failures},
     },
     async handler(request, reply) {
-      const {since, wait} = request.query;
+      const {since, until, wait} = request.query;
       const page = await pull({
         caller: callerOf(request),
         after: since ? stampOf(since) : 0,
+        until: until ? stampOf(until) : Infinity,
         waitMs: Math.min(wait, MAX_WAIT_SECONDS) * 1000,
         onHangUp: listener => reply.raw.once('close', listener),
       });

@@ -5,24 +5,26 @@ interface Waiting<Job, Result> {
 }
 
 interface Pace {
-  /** How many businesses are served at once. */
+  /** How many rounds are served at once. */
   lanes: number;
   jobsPerRound: number;
+  /** How many of the lanes one business may fill. By default, one. */
+  lanesEach?: number;
 }
 
 /**
- * Serves each business one round at a time, and the businesses in turn. Jobs that arrive meanwhile share the next
+ * Serves each business's jobs in rounds, and the businesses in turn. Jobs that arrive meanwhile share the next
  * round, so the busier the server is, the less each job costs. A job on a quiet server starts at once.
  */
 export function inRounds<Job, Result>(
-  {lanes, jobsPerRound}: Pace,
+  {lanes, jobsPerRound, lanesEach = 1}: Pace,
   serve: (businessId: string, jobs: Job[]) => Promise<(Result | Error)[]>,
 ) {
   const queues = new Map<string, Waiting<Job, Result>[]>();
-  const serving = new Set<string>();
+  const serving: string[] = [];
 
   async function run(businessId: string, round: Waiting<Job, Result>[]) {
-    serving.add(businessId);
+    serving.push(businessId);
     try {
       const outcomes = await serve(
         businessId,
@@ -34,16 +36,16 @@ export function inRounds<Job, Result>(
     } catch (error) {
       round.forEach(({reject}) => reject(error));
     }
-    serving.delete(businessId);
+    serving.splice(serving.indexOf(businessId), 1);
     startNext();
   }
 
   function startNext() {
     for (const [businessId, queue] of queues) {
-      if (serving.size >= lanes) {
+      if (serving.length >= lanes) {
         return;
       }
-      if (!serving.has(businessId)) {
+      if (serving.filter(id => id === businessId).length < lanesEach) {
         queues.delete(businessId);
         if (queue.length > jobsPerRound) {
           queues.set(businessId, queue.splice(jobsPerRound));

@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {withDefaults} from '@core/records';
 import {Shelf, type KnownChange, type Version, type Wanted} from '@core/sync';
 import type {DataKey} from '../crypto';
-import {prepared} from '../db/statements';
+import {prepared, unawaited} from '../db/statements';
 import type {Db, Tables} from '../db/tables';
 
 /** One business's records, opened inside a transaction. */
@@ -53,9 +53,12 @@ export async function loadShelf(books: Books, wanted: (shelf: Shelf) => Wanted) 
   }
 }
 
+/** PostgreSQL stores one lot while the next is being sealed. */
+const VERSIONS_AT_ONCE = 200;
+
 /**
- * Writes versions and the shelf's counters. The caller holds the business's row, and each action is
- * stamped after that row's last stamp, so nothing can commit behind a cursor, even if the clock is set back.
+ * Writes versions and the shelf's counters, and gives the last stamp. The caller holds the business's row, and each action
+ * is stamped after that row's last stamp, so nothing can commit behind a cursor, even if the clock is set back.
  */
 export async function storeVersions(
   {trx, businessId, key}: Books,
@@ -66,35 +69,47 @@ export async function storeVersions(
   const first = Math.max(after + 1, Math.floor(now * 1000));
   const actionIds = [...new Set(written.map(({change}) => change.actionId))];
   const stamps = new Map(actionIds.map((actionId, place) => [actionId, first + place]));
-  const rows = written.map(({change, current, branches, lookup}, position) => ({
-    id: change.id,
-    action_id: change.actionId,
-    stamp: stamps.get(change.actionId),
-    position,
-    type: change.type,
-    current,
-    branches,
-    lookup: lookup && hashOf(key, lookup).toString('base64'),
-    body: key.seal(Buffer.from(JSON.stringify(change)), change.id).toString('base64'),
-  }));
+  const last = first + actionIds.length - 1;
   const replaced = written.flatMap(({change: {id}, current}) => (current && shelf.versionsOf(id).length > 1 ? id : []));
   if (replaced.length > 0) {
     await sql`
       update versions set current = false, lookup = null
-      where business_id = ${businessId} and id = any(${replaced}::uuid[]) and current`.execute(trx);
+      where business_id = ${businessId} and id = any(${replaced}::uuid[]) and current ${unawaited}`.execute(trx);
   }
-  await sql`${prepared}
-    with stamped as (
-      update businesses set stamp = ${first + actionIds.length - 1}, counters = ${JSON.stringify(shelf.counters)}
-      where id = ${businessId}
-    )
-    insert into versions (business_id, id, action_id, stamp, position, type, current, branches, lookup, body)
-    select ${businessId}::uuid, id, action_id, stamp, position, type, current, branches,
-      decode(lookup, 'base64'), decode(body, 'base64')
-    from json_to_recordset(${JSON.stringify(rows)}) as sent (
-      id uuid, action_id uuid, stamp bigint, position integer, type text, current boolean, branches uuid[],
-      lookup text, body text
-    )
-    on conflict (business_id, id, action_id) do update
-    set stamp = excluded.stamp, position = excluded.position, body = excluded.body`.execute(trx);
+  for (let at = 0; at < written.length; at += VERSIONS_AT_ONCE) {
+    // The bodies travel as one run of bytes, which PostgreSQL need not parse or decode.
+    const bodies: Buffer[] = [];
+    let end = 1;
+    const rows = written.slice(at, at + VERSIONS_AT_ONCE).map(({change, current, branches, lookup}, place) => {
+      const body = key.seal(Buffer.from(JSON.stringify(change)), change.id);
+      bodies.push(body);
+      end += body.length;
+      return {
+        id: change.id,
+        action_id: change.actionId,
+        stamp: stamps.get(change.actionId),
+        position: at + place,
+        type: change.type,
+        current,
+        branches,
+        lookup: lookup && hashOf(key, lookup).toString('base64'),
+        start: end - body.length,
+        size: body.length,
+      };
+    });
+    await sql`${prepared}
+      with stamped as (
+        update businesses set stamp = ${last}, counters = ${JSON.stringify(shelf.counters)} where id = ${businessId}
+      )
+      insert into versions (business_id, id, action_id, stamp, position, type, current, branches, lookup, body)
+      select ${businessId}::uuid, id, action_id, stamp, position, type, current, branches,
+        decode(lookup, 'base64'), substr(${Buffer.concat(bodies)}::bytea, start, size)
+      from json_to_recordset(${JSON.stringify(rows)}) as sent (
+        id uuid, action_id uuid, stamp bigint, position integer, type text, current boolean, branches uuid[],
+        lookup text, start integer, size integer
+      )
+      on conflict (business_id, id, action_id) do update
+      set stamp = excluded.stamp, position = excluded.position, body = excluded.body ${unawaited}`.execute(trx);
+  }
+  return last;
 }

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {pullReply, pushReply} from '@core/protocol';
 import {recordRules} from '@core/records';
+import {query} from '../support/postgres';
 import {startServer, type TestServer} from '../support/server';
 import {call, Client, draft, edited} from './client';
 
@@ -155,6 +156,31 @@ test('a held pull ends when its own branch changes, and otherwise when its time 
   await sleep(100);
   const entry = await owner.add(owner.entry());
   expect((await held).body.changes).toMatchObject([{id: entry.id}]);
+});
+
+test('a held pull gets nothing once its device is signed out, though the server was not told', async () => {
+  const counter = await owner.counter();
+  const held = counter.call('GET', `/sync?since=${(await counter.pull()).since}&wait=50`);
+  await sleep(100);
+  await query(server.databaseUrl, 'update devices set generation = null where id = $1', [counter.session.deviceId]);
+  await owner.add(owner.entry());
+  expect((await held).code).toBe('signedOut');
+});
+
+test('a held pull gets just what a later pull would', async () => {
+  const east = await owner.add(draft('branch', {name: 'East', code: 'EAST'}));
+  const counter = await owner.counter(undefined, {pinHash: 'ab', pinSalt: 'cd'});
+  const path = `/sync?since=${(await counter.pull()).since}`;
+  const held = counter.call('GET', `${path}&wait=50`);
+  await sleep(100);
+  await owner.push([
+    ...owner.action([edited(east, {openingCashFirstDay: 500}), owner.entry({branchId: east.id})]),
+    ...owner.action([edited(counter.clerk, {name: 'Meena'})], {updatedAt: owner.instant(-20)}),
+    ...owner.action([edited(counter.clerk, {branchId: east.id})]),
+  ]);
+  const {body} = await held;
+  expect([body.changes.length, body.history.length]).toEqual([2, 1]);
+  expect(body).toEqual({...(await counter.call('GET', path)).body, serverTime: body.serverTime});
 });
 
 test('a push past a limit is refused clearly', async () => {
