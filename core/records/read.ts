@@ -23,12 +23,25 @@ const defaults = new Map(
   ]),
 );
 
-/** Stored fields, with a default for each one that a later release added. */
-export const withDefaults = ({type, fields}: Contents): Change['fields'] => ({...defaults.get(type), ...fields});
+/** Stored fields, with a default for each one that a later release added. Fields that lack none are not copied. */
+export function withDefaults({type, fields}: Contents): Change['fields'] {
+  const own = defaults.get(type);
+  for (const name in own) {
+    if (!(name in fields)) {
+      return {...own, ...fields};
+    }
+  }
+  return fields;
+}
+
+const fieldNames = new Map(
+  Object.entries(recordRules).map(([type, {schema}]) => [type, new Set(Object.keys(schema.shape))]),
+);
 
 /** Whether a newer release wrote a type or a field that this one does not know. */
 export function isFromNewerRelease({type, fields}: Contents) {
-  return !isRecordType(type) || Object.keys(fields).some(name => !Object.hasOwn(ruleOf(type).schema.shape, name));
+  const known = fieldNames.get(type);
+  return !known || Object.keys(fields).some(name => !known.has(name));
 }
 
 /** The branches whose devices hold a record; the first is the one that writes it. None means every device. */

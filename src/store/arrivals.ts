@@ -1,13 +1,19 @@
 // A first download is only appended while it lasts. Indexing and replaying wait until all of it is there.
 import {sql} from 'kysely';
-import {recordRules, type Change, type RecordType} from '@core/records';
-import {putRows} from './bulk';
+import {recordRules, type RecordType} from '@core/records';
 import {rebuildDerived} from './derive/rebuild';
 import {withoutIndexes} from './indexes';
 import type {Tx} from './tables';
-import {toRow} from './versions';
+import {rowFromJson} from './versions';
 
-export const keepArrivals = (tx: Tx, changes: Change[]) => putRows(tx, 'arrivals', changes.map(toRow));
+/** Takes a pull's reply as it came, and gives the count of its versions. */
+export async function keepArrivals(tx: Tx, reply: string) {
+  await sql`insert into arrivals select ${rowFromJson} from (
+    select version.value from jsonb_each(${reply}) list, jsonb_each(list.value) version
+    where list.key in ('changes', 'history'))`.execute(tx);
+  const {rows} = await sql<{count: number}>`select changes() as count`.execute(tx);
+  return rows[0]?.count ?? 0;
+}
 
 /** `isNewer`, for the versions of one record. */
 const NEWEST = `rowid in (select rowid from (

@@ -2,6 +2,7 @@
 import equal from 'fast-deep-equal';
 import {sql} from 'kysely';
 import {isRecordType, type Change} from '@core/records';
+import {anyOf} from './bulk';
 import {deriveNumbers} from './derive/numbers';
 import type {Tx} from './tables';
 import {toRow} from './versions';
@@ -41,7 +42,20 @@ export async function confirmRecords(tx: Tx, {before, after}: {before: Change[];
       from jsonb_each(${JSON.stringify(loans)}) where loans.id = value ->> 0`.execute(tx);
   }
   await deriveNumbers(tx, before, after);
-  // Whatever shows a loan's receipts listens for its row.
+  // Whatever shows a loan's receipts listens for its rows.
   tx.announce('loans');
+  tx.announce('movements');
   after.forEach(({type}) => isRecordType(type) && tx.announce(type));
+}
+
+export async function nameDevice(tx: Tx, actionIds: Iterable<string>, deviceId: string) {
+  const wanted = anyOf(actionIds);
+  for (const table of ['records', 'history'] as const) {
+    await tx
+      .updateTable(table)
+      .set({deviceId})
+      .where('actionId', 'in', wanted)
+      .where('deviceId', 'is not', deviceId)
+      .execute();
+  }
 }

@@ -1,5 +1,6 @@
 export {admitArrivals, keepArrivals} from './arrivals';
 export {anyOf, groupBy, putRows} from './bulk';
+export {nameDevice} from './confirmations';
 export {highestCount, raiseCounters} from './counters';
 export {rebuildDerived} from './derive/rebuild';
 export {readFact, writeFact} from './facts';
@@ -15,6 +16,7 @@ export * from './queries/ledgerLines';
 export * from './queries/imports';
 export * from './queries/loanDetail';
 export * from './queries/loans';
+export * from './queries/numbers';
 export * from './queries/rates';
 export * from './queries/outlines';
 export * from './queries/records';

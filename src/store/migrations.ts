@@ -90,6 +90,13 @@ const migrations = [
     `create table numbers (key text not null, kind text not null, recordId text not null,
       primary key (key, kind, recordId)) without rowid`,
   ],
+  [
+    'drop trigger movementBooked',
+    'drop trigger movementRemoved',
+    `delete from numbers where (key, kind, recordId) in (
+      select longer.* from numbers stem cross join numbers longer using (kind, recordId)
+      where longer.key > stem.key || '-' and longer.key < stem.key || '.')`,
+  ],
 ];
 
 export class NewerFormatError extends Error {

@@ -21,6 +21,12 @@ export const toRow = (change: Change): VersionRow => ({
   fields: JSON.stringify(change.fields),
 });
 
+/** `toRow`, for a change that SQLite holds as JSON in `value`. */
+export const rowFromJson = sql`value ->> '$.id', value ->> '$.type',
+  coalesce(iif(value ->> '$.type' = 'loan', value ->> '$.id'), value ->> '$.fields.loanId'),
+  value ->> '$.actionId', value ->> '$.updatedAt', value ->> '$.staffId', value ->> '$.approvedBy',
+  value ->> '$.deviceId', nullif(value ->> '$.flags', '[]'), value ->> '$.deleted' is true, value ->> '$.fields'`;
+
 /** Exactly as it was written. */
 export const toChange = (row: VersionRow): Change => ({
   id: row.id,

@@ -7,7 +7,7 @@ import type {ShopClock} from './clock';
 import {clockReporter} from './clockIncident';
 import type {Exchange} from './exchange';
 import type {PhotoQueue} from './photoQueue';
-import {pull} from './pull';
+import {pull, type PullOutcome} from './pull';
 import {pusher} from './push';
 import {discardRefused, retryRefused} from './refused';
 import {ServerError} from './serverError';
@@ -51,7 +51,10 @@ export async function syncEngine({services, identity, store, clock, exchange, ph
 
   async function pullAll(hold?: AbortSignal) {
     const options = {waitSeconds: hold ? HOLD_SECONDS : 0, signal: hold, onArrival};
-    const outcome = await pull(store, identity, exchange, options);
+    let outcome: PullOutcome;
+    do {
+      outcome = await pull(store, identity, exchange, options);
+    } while (outcome === 'overtaken');
     if (outcome !== 'pushFirst') {
       await reportClock();
     }

@@ -33,15 +33,17 @@ export async function isSendingAgain(db: Db) {
   return (await left.limit(1).executeTakeFirst()) !== undefined;
 }
 
-/** Notes the epoch of a reply. False means that it is a new one, and that the rest of the reply must be left unused. */
+/** Notes the epoch of a reply, and gives the place. Null means a new epoch: the rest of the reply must be left unused. */
 export async function acceptEpoch(tx: Tx, identity: Identity, epoch: string) {
   const place = await readPlace(tx);
-  const restored = place.epoch !== null && place.epoch !== epoch;
-  if (restored) {
+  const greeted = {...place, epoch, greetedAs: identity.deviceId};
+  if (place.epoch !== null && place.epoch !== epoch) {
     await queueEverything(tx, identity);
-    await writePlace(tx, {...place, epoch, greetedAs: identity.deviceId, since: null, download: null});
-  } else if (place.greetedAs !== identity.deviceId) {
-    await writePlace(tx, {...place, epoch, greetedAs: identity.deviceId});
+    await writePlace(tx, {...greeted, since: null, download: null});
+    return null;
   }
-  return !restored;
+  if (place.greetedAs !== identity.deviceId) {
+    await writePlace(tx, greeted);
+  }
+  return greeted;
 }

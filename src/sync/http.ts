@@ -18,7 +18,8 @@ export const contentTypeOf = (response: AxiosResponse) => String(response.header
 function errorOf(response: AxiosResponse) {
   try {
     const asBytes = response.config.responseType === 'arraybuffer';
-    return errorReply.parse(asBytes ? JSON.parse(strFromU8(new Uint8Array(response.data))) : response.data).error;
+    const body = asBytes ? strFromU8(new Uint8Array(response.data)) : response.data;
+    return errorReply.parse(typeof body === 'string' ? JSON.parse(body) : body).error;
   } catch {
     return null;
   }

@@ -1,18 +1,21 @@
+import {sql} from 'kysely';
 import type {PullReply} from '@core/protocol';
 import {admitArrivals, anyOf, keepArrivals, writeRecords, type Store, type Tx} from '@/store';
 import {acceptEpoch, isSendingAgain} from './epoch';
-import type {Exchange} from './exchange';
+import type {Exchange, PulledPage} from './exchange';
+import {pager} from './pages';
 import {readPlace, writePlace, type Place} from './place';
 import {dropStrays} from './scope';
 import type {Identity} from './types';
 
-/** `pushFirst`: the server was restored, and must be given what this phone holds before anything is pulled. */
-export type PullOutcome = 'nothingNew' | 'arrived' | 'pushFirst';
+/**
+ * `pushFirst`: the server was restored, and must be given what this phone holds before anything is pulled.
+ * `overtaken`: the page does not start at this phone's cursor, because a push moved one of them.
+ */
+export type PullOutcome = 'nothingNew' | 'arrived' | 'pushFirst' | 'overtaken';
 
-const sizeOf = (page: PullReply) => page.changes.length + page.history.length;
-
-function progressAfter({download, ready}: Place, page: PullReply) {
-  const done = (download?.done ?? 0) + sizeOf(page);
+function progressAfter({download, ready}: Place, page: PulledPage, count: number) {
+  const done = (download?.done ?? 0) + count;
   const total = page.remaining === undefined ? (download?.total ?? 0) : done + page.remaining;
   if (page.more) {
     return {done, total: Math.max(total, done + 1)};
@@ -20,27 +23,40 @@ function progressAfter({download, ready}: Place, page: PullReply) {
   return ready ? null : {done, total: done};
 }
 
-/** A page and its cursor are one transaction, so a cut download goes on from the last whole page. */
-async function applyPage(tx: Tx, place: Place, page: PullReply) {
-  const versions = [...page.history, ...page.changes];
-  if (place.since === null) {
-    await tx.deleteFrom('arrivals').execute();
-  }
+async function writeVersions(tx: Tx, json: string) {
+  const {history, changes}: PullReply = JSON.parse(json);
+  const versions = [...history, ...changes];
   if (versions.length > 0) {
-    await (place.ready ? writeRecords(tx, versions, 'server') : keepArrivals(tx, versions));
+    await writeRecords(tx, versions, 'server');
     // An action that comes back is on the server, whatever became of the reply to its push.
     const actionIds = new Set(versions.map(version => version.actionId));
     await tx.deleteFrom('outbox').where('actionId', 'in', anyOf(actionIds)).execute();
   }
+  return versions.length;
+}
+
+/** A page and its cursor are one transaction, so a cut download goes on from the last whole page. */
+async function applyPage(tx: Tx, identity: Identity, page: PulledPage, from: string | null): Promise<PullOutcome> {
+  const place = await acceptEpoch(tx, identity, page.epoch);
+  if (place?.since !== (page.after ?? from)) {
+    return place ? 'overtaken' : 'pushFirst';
+  }
+  if (place.since === null) {
+    await tx.deleteFrom('arrivals').execute();
+  }
+  const count = await (place.ready ? writeVersions : keepArrivals)(tx, page.json);
   await writePlace(tx, {
     ...place,
     since: page.since,
-    download: progressAfter(place, page),
+    download: progressAfter(place, page, count),
     syncedAt: page.more ? place.syncedAt : Date.parse(page.serverTime),
   });
+  return count > 0 ? 'arrived' : 'nothingNew';
 }
 
 async function finishDownload(tx: Tx) {
+  // The unary plus keeps SQLite from reading every arrival when the outbox is empty.
+  await sql`delete from outbox where +actionId in (select actionId from arrivals)`.execute(tx);
   await admitArrivals(tx);
   await writePlace(tx, {...(await readPlace(tx)), ready: true, download: null});
 }
@@ -62,29 +78,21 @@ export async function pull(
   if (since === null && (await isSendingAgain(store.db))) {
     return 'pushFirst';
   }
+  const pageAfter = pager(exchange, signal);
   let outcome: PullOutcome = 'nothingNew';
   let from = since;
-  let coming: Promise<PullReply> | null = exchange.pull(from, {waitSeconds, signal});
+  let coming: Promise<PulledPage> | null = exchange.pull(from, {waitSeconds, signal});
   while (coming) {
-    const page: PullReply = await coming;
-    // The next page travels while this one is stored. Its failure is met when its turn comes.
-    coming = page.more ? exchange.pull(page.since, {signal}) : null;
-    coming?.catch(() => {});
-    const applied = await store.transact(async tx => {
-      const sameEpoch = await acceptEpoch(tx, identity, page.epoch);
-      const place = await readPlace(tx);
-      const follows = sameEpoch && place.since === from;
-      if (follows) {
-        await applyPage(tx, place, page);
-      }
-      return follows;
-    });
-    if (!applied) {
-      return 'pushFirst';
+    const page: PulledPage = await coming;
+    // The next page travels while this one is stored.
+    coming = page.more ? pageAfter(page) : null;
+    const applied = await store.transact(tx => applyPage(tx, identity, page, from));
+    if (applied === 'pushFirst' || applied === 'overtaken') {
+      return applied;
     }
     from = page.since;
-    if (sizeOf(page) > 0) {
-      outcome = 'arrived';
+    if (applied === 'arrived') {
+      outcome = applied;
       await onArrival();
     }
   }

@@ -1,10 +1,10 @@
 // Empties the outbox. A row leaves it only when the server has said that it holds that action.
 import {MAX_CHANGES_PER_PUSH, type ActionResult, type PushReply} from '@core/protocol';
 import type {Change} from '@core/records';
-import {anyOf, writeRecords, type Store, type Tx} from '@/store';
+import {anyOf, nameDevice, writeRecords, type Store, type Tx} from '@/store';
 import {acceptEpoch} from './epoch';
 import type {Exchange} from './exchange';
-import {readPlace} from './place';
+import {readPlace, writePlace} from './place';
 import {hasStatus} from './serverError';
 import type {Identity} from './types';
 
@@ -17,13 +17,19 @@ interface Queued {
   changes: string;
 }
 
+interface Flight {
+  batch: Queued[];
+  since: string | null;
+  reply: Promise<PushReply>;
+}
+
 function refuse(tx: Tx, actionId: string, {code = 'malformed', reason = ''}: Partial<ActionResult> = {}) {
   const refusal = {refusalCode: code, refusalReason: reason};
   return tx.updateTable('outbox').set(refusal).where('actionId', '=', actionId).execute();
 }
 
 /** Gives the count of actions that the server took. */
-async function settle(tx: Tx, batch: Queued[], sent: Change[], reply: PushReply) {
+async function settle(tx: Tx, batch: Queued[], reply: PushReply, deviceId: string) {
   const results = new Map(reply.results.map(result => [result.actionId, result]));
   const taken: string[] = [];
   for (const {actionId} of batch) {
@@ -37,9 +43,15 @@ async function settle(tx: Tx, batch: Queued[], sent: Change[], reply: PushReply)
   // A pull may have brought these actions back first, and what it brought is no older than this reply.
   const cleared = await tx.deleteFrom('outbox').where('actionId', 'in', anyOf(taken)).returning('actionId').execute();
   const actionIds = new Set(cleared.map(row => row.actionId));
-  const ids = new Set(sent.filter(change => actionIds.has(change.actionId)).map(change => change.id));
-  const confirmed = reply.records.filter(record => ids.has(record.id));
-  await writeRecords(tx, confirmed, 'server');
+  const sent = batch.flatMap((row): Change[] => (actionIds.has(row.actionId) ? JSON.parse(row.changes) : []));
+  const ids = new Set(sent.map(change => change.id));
+  // Work that was saved under an earlier sign-in stands in the name of the one that sent it.
+  await nameDevice(tx, new Set(sent.flatMap(change => (change.deviceId ? [] : change.actionId))), deviceId);
+  await writeRecords(
+    tx,
+    reply.records.filter(record => ids.has(record.id)),
+    'server',
+  );
   return taken.length;
 }
 
@@ -67,12 +79,17 @@ export function pusher(store: Store, identity: Identity, exchange: Exchange) {
     });
   }
 
-  /** False means that nothing was settled, and the batch must be picked afresh. */
-  async function send(batch: Queued[]) {
-    const sent = batch.flatMap((row): Change[] => JSON.parse(row.changes));
-    let reply: PushReply;
+  function dispatch(batch: Queued[], since: string | null): Flight {
+    const reply = exchange.push(`[${batch.map(row => row.changes.slice(1, -1)).join()}]`, since);
+    // Its failure is met when its turn comes.
+    reply.catch(() => {});
+    return {batch, since, reply};
+  }
+
+  /** Null means that the batch must be picked afresh. */
+  async function replyTo({batch, reply}: Flight) {
     try {
-      reply = await exchange.push(sent);
+      await reply;
     } catch (error) {
       // Halving gets through a slow line, and singles out an action for which a whole request is turned away.
       batchCharacters = batch.reduce((total, row) => total + row.changes.length, 0) / 2;
@@ -83,24 +100,37 @@ export function pusher(store: Store, identity: Identity, exchange: Exchange) {
       if (batch.length === 1) {
         await store.transact(tx => refuse(tx, first.actionId, {code: error.code, reason: error.message}));
       }
-      return batch.length === 1;
+      return null;
     }
     batchCharacters = Math.min(Math.max(4 * batchCharacters, 50_000), LARGEST_BATCH_CHARACTERS);
-    return store.transact(async tx => {
-      const sameEpoch = await acceptEpoch(tx, identity, reply.epoch);
-      if (sameEpoch && (await settle(tx, batch, sent, reply)) > 0) {
+    return reply;
+  }
+
+  const take = ({batch, since}: Flight, reply: PushReply) =>
+    store.transact(async tx => {
+      const place = await acceptEpoch(tx, identity, reply.epoch);
+      if (place && (await settle(tx, batch, reply, identity.deviceId)) > 0) {
         serverHasMore = true;
       }
-      return sameEpoch;
+      if (reply.since && place?.since === since) {
+        await writePlace(tx, {...place, since: reply.since, syncedAt: Date.parse(reply.serverTime)});
+      }
     });
-  }
 
   /** An early action was refused for naming something that the server did not have, and may have by now. */
   async function sendAll(kind: 'waiting' | 'early') {
     let after = BEFORE_ALL;
     for (let batch = await nextBatch(kind, after); batch.length > 0; batch = await nextBatch(kind, after)) {
-      if ((await send(batch)) && kind === 'early') {
-        after = Math.max(...batch.map(row => row.position));
+      const {ready, download, since, epoch} = await readPlace(store.db);
+      let flight: Flight | null = dispatch(batch, ready && !download ? since : null);
+      for (let reply = await replyTo(flight); flight && reply; reply = flight && (await replyTo(flight))) {
+        const last = Math.max(...flight.batch.map(row => row.position));
+        // The next batch travels while this reply is stored, unless the server has been restored.
+        const following: Queued[] = reply.epoch === epoch ? await nextBatch(kind, last) : [];
+        const next: Flight | null = following.length > 0 ? dispatch(following, reply.since ?? flight.since) : null;
+        await take(flight, reply);
+        after = kind === 'early' && reply.epoch === epoch ? last : after;
+        flight = next;
       }
     }
   }
@@ -110,7 +140,8 @@ export function pusher(store: Store, identity: Identity, exchange: Exchange) {
       const place = await readPlace(store.db);
       // A restore ends all sessions. New work must not take the numbers of lost records before those are back.
       if (place.epoch !== null && place.greetedAs !== identity.deviceId) {
-        await send([]);
+        const greeting = dispatch([], null);
+        await take(greeting, await greeting.reply);
       }
       await sendAll('waiting');
       while (serverHasMore) {

@@ -119,8 +119,8 @@ test('a first download ends the same, whatever the phone already held of it', as
     fc.asyncProperty(fc.subarray(unnumbered), fc.subarray(unnumbered), orders, async (held, earlier, order) => {
       const store = await openStore(await nodeServices().databases.open('other'));
       await store.transact(tx => writeRecords(tx, held, 'local'));
-      await store.transact(tx => keepArrivals(tx, earlier));
-      await store.transact(tx => keepArrivals(tx, order));
+      await store.transact(tx => keepArrivals(tx, JSON.stringify({history: earlier})));
+      await store.transact(tx => keepArrivals(tx, JSON.stringify({changes: order})));
       await store.transact(admitArrivals);
       expect(await contents(store.db)).toEqual(expected);
       await store.close();

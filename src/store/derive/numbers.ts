@@ -3,39 +3,9 @@ import {countOf, type Series} from '@core/numbers';
 import type {Change} from '@core/records';
 import {anyOf, putRows} from '../bulk';
 import {raiseCounters} from '../counters';
-import {compact, numberKey} from '../searchKeys';
-import type {NumberRow, Tx} from '../tables';
+import {indexedNumbersOn} from '../numberKeys';
+import type {Tx} from '../tables';
 import {loanIdOf} from '../versions';
-
-type Keying = [kind: NumberRow['kind'], fields: string[], keyOf: (number: string) => string];
-
-const KEYINGS = new Map<string, Keying[]>([
-  [
-    'loan',
-    [
-      ['loan', ['loanNo', 'provisionalNo', 'formerNo', 'oldNo'], numberKey],
-      // At the counter people ask for "42", without the branch's code.
-      ['loan', ['loanNo', 'provisionalNo', 'formerNo'], number => `${countOf(number) || ''}`],
-      ['loan', ['oldNo'], number => numberKey(/\d+$/.exec(number)?.[0] ?? '')],
-    ],
-  ],
-  ['item', [['serial', ['serial'], compact]]],
-  ['packet', [['packet', ['packetNo'], numberKey]]],
-]);
-const ON_RECEIPTS: Keying[] = [['receipt', ['receiptNo', 'provisionalNo', 'formerNo'], numberKey]];
-
-function numbersOn({id: recordId, type, fields}: Change) {
-  const rows: NumberRow[] = [];
-  for (const [kind, names, keyOf] of KEYINGS.get(type) ?? ON_RECEIPTS) {
-    for (const name of names) {
-      const key = fields[name] ? keyOf(`${fields[name]}`) : '';
-      if (key) {
-        rows.push({key, kind, recordId});
-      }
-    }
-  }
-  return rows;
-}
 
 /** So that this device's next provisional number follows the last confirmed one. */
 async function countConfirmed(tx: Tx, records: Change[]) {
@@ -59,13 +29,13 @@ async function countConfirmed(tx: Tx, records: Change[]) {
 
 /** Indexes every number that may be on a piece of paper, a packet or the goods. */
 export async function deriveNumbers(tx: Tx, before: Change[], after: Change[]) {
-  const stale = before.flatMap(numbersOn);
+  const stale = before.flatMap(indexedNumbersOn);
   if (stale.length > 0) {
     await sql`delete from numbers where (key, kind, recordId) in
       (select value ->> 'key', value ->> 'kind', value ->> 'recordId' from json_each(${JSON.stringify(stale)}))`.execute(
       tx,
     );
   }
-  await putRows(tx, 'numbers', after.flatMap(numbersOn));
+  await putRows(tx, 'numbers', after.flatMap(indexedNumbersOn));
   await countConfirmed(tx, after);
 }

@@ -4,7 +4,6 @@ import {ACCRUAL_FIELDS, interestDueOn, type Accrual, type LoanState} from '@core
 import {isEventType, isNewer, type LoanEvent, type ShopRecord} from '@core/records';
 import {anyOf} from '../bulk';
 import {storeQuery} from '../query';
-import {compact, numberKey} from '../searchKeys';
 import type {Db, LoanRow} from '../tables';
 import {toRecords, versionsAsJson} from '../versions';
 import {undoneImports} from './imports';
@@ -90,35 +89,6 @@ export const customerLoans = storeQuery(
       .orderBy('loans.madeAt', 'desc')
       .execute();
     return rows.filter(row => branchIds.includes(row.branchId)).map(toSummary);
-  },
-);
-
-const MOST_NUMBER_MATCHES = 200;
-
-/** Loans by any number that they ever had, or by that of a receipt, a packet or a serial. */
-export const loansByNumber = storeQuery(
-  'loansByNumber',
-  ['loans', 'customers'],
-  async (db: Db, typed: string, branchIds: string[]) => {
-    const matches = await db
-      .selectFrom('numbers')
-      .crossJoin('records')
-      .whereRef('records.id', '=', 'numbers.recordId')
-      .select(['numbers.kind', 'records.loanId', 'records.actionId'])
-      .where(({or, and}) => or([and({key: numberKey(typed)}), and({key: compact(typed), kind: 'serial'})]))
-      .orderBy('records.updatedAt', 'desc')
-      .limit(MOST_NUMBER_MATCHES)
-      .execute();
-    // Where a loan's packet or receipt has the same number as the loan itself, the loan's own counts.
-    const ownLast = [...matches, ...matches.filter(({kind}) => kind === 'loan')];
-    const byLoan = new Map(ownLast.map(match => [match.loanId ?? '', match]));
-    const rows = await selectLoans(db).where('loans.id', 'in', anyOf(byLoan.keys())).execute();
-    return rows.flatMap(row => {
-      const match = byLoan.get(row.id);
-      return match && branchIds.includes(row.branchId)
-        ? [{kind: match.kind, actionId: match.actionId, loan: toSummary(row)}]
-        : [];
-    });
   },
 );
 
