@@ -62,9 +62,10 @@ export function shopClock(clock: Clock, memory: ClockMemory | null, keep: (memor
 
   function readAfter(before: ClockMemory): Reading {
     const [phone, uptime] = [clock.now(), Math.floor(clock.uptime.milliseconds())];
-    const counted = before.origin === origin ? uptime - (before.uptime ?? 0) : -1;
+    const sameCount = before.origin === origin;
+    const counted = before.uptime === undefined ? 0 : uptime - (sameCount ? before.uptime : 0);
     const {earliest, reached} =
-      counted >= 0 ? afterCount(phone, counted, before) : afterBreak(phone, before.origin ? uptime : 0, before);
+      sameCount && counted >= 0 ? afterCount(phone, counted, before) : afterBreak(phone, Math.max(0, counted), before);
     return {reached, offset: reached - phone, earliest, origin, uptime};
   }
 

@@ -111,6 +111,14 @@ test('a clock set back while the phone is off loses only the time that it was of
   expect(phone.status().clockErrorMs / DAY).toBeCloseTo(-28);
 });
 
+test('a count that runs back moves the time neither way', async () => {
+  const {phone, clock} = await phoneWithClock(0);
+  world.server.clock.advance(9 * DAY);
+  expect(minutesOff(phone)).toBe(0);
+  clock.uptime.milliseconds = () => 2 * DAY;
+  expect(minutesOff(phone)).toBe(0);
+});
+
 test('time passes while the phone sleeps', async () => {
   const {phone, clock} = await phoneWithClock(0);
   world.server.clock.advance(DAY);
