@@ -50,6 +50,8 @@ export function databasesIn(folder: string): Databases {
       const sqlite = new Sqlite(fileOf(name));
       sqlite.pragma('journal_mode = WAL');
       sqlite.pragma('synchronous = FULL');
+      // As op-sqlite builds it for a phone.
+      sqlite.pragma('temp_store = MEMORY');
       return connect(sqlite, () => sqlite.close());
     },
     async remove(name) {

@@ -46,8 +46,6 @@ export async function openStore(database: Database): Promise<Store> {
   try {
     // A first download is admitted in one transaction, and its log would otherwise keep that size.
     await database.execute('pragma journal_size_limit = 8000000', []);
-    // Sorting for its indexes is shared with two more threads.
-    await database.execute('pragma threads = 2', []);
     await transact(migrate);
   } catch (error) {
     await db.destroy();

@@ -42,7 +42,7 @@ export async function acceptEpoch(tx: Tx, identity: Identity, epoch: string) {
     await writePlace(tx, {...greeted, since: null, download: null});
     return null;
   }
-  if (place.greetedAs !== identity.deviceId) {
+  if (place.epoch === null || place.greetedAs !== identity.deviceId) {
     await writePlace(tx, greeted);
   }
   return greeted;

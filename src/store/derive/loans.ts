@@ -1,4 +1,7 @@
+import equal from 'fast-deep-equal';
+import {sql} from 'kysely';
 import {ACCRUAL_FIELDS, replayLoan} from '@core/loans';
+import {loanNumber} from '@core/numbers';
 import {isFromNewerRelease} from '@core/records';
 import {anyOf, putRows} from '../bulk';
 import {loanFiles, type LoanFile} from '../queries/loans';
@@ -24,7 +27,7 @@ function summarise(file: LoanFile, holderId: string): Derived {
       actionId: loan.actionId,
       branchId,
       customerId: holderId,
-      number: loan.fields.loanNo ?? loan.fields.provisionalNo,
+      number: loanNumber(loan),
       provisionalNo: loan.fields.provisionalNo,
       oldNo: loan.fields.oldNo,
       madeAt: loan.updatedAt,
@@ -54,17 +57,22 @@ function summarise(file: LoanFile, holderId: string): Derived {
   };
 }
 
+/** In one trip to the database: who holds each merged customer's loans, and the spells stored for these loans. */
+async function readHeld(tx: Tx, loanIds: string[]) {
+  const {rows} = await sql<{holders: string; spells: string}>`select
+    (select json_group_object(id, holderId) from customers where mergedInto is not null) as holders,
+    (select json_group_array(json_object('loanId', loanId, 'branchId', branchId, 'since', since, 'until', until,
+      'dueDate', dueDate)) from dueSpells where loanId in ${anyOf(loanIds)}) as spells`.execute(tx);
+  const {holders = '{}', spells = '[]'} = rows[0] ?? {};
+  return {holders: JSON.parse(holders) as Record<string, string>, spells: JSON.parse(spells) as Derived['spells']};
+}
+
 /** Replays each loan, and stores where it stands and what it moved, in place of what was stored for `loanIds`. */
 export async function storeReplays(tx: Tx, files: LoanFile[], loanIds: string[] = []) {
-  const merged = await tx
-    .selectFrom('customers')
-    .select(['id', 'holderId'])
-    .where('mergedInto', 'is not', null)
-    .execute();
-  const holders = new Map(merged.map(({id, holderId}) => [id, holderId]));
+  const held = await readHeld(tx, loanIds);
   const results = files.map(file => {
     const {customerId} = file.loan.fields;
-    return summarise(file, holders.get(customerId) ?? customerId);
+    return summarise(file, held.holders[customerId] ?? customerId);
   });
 
   if (files.length < loanIds.length) {
@@ -74,8 +82,10 @@ export async function storeReplays(tx: Tx, files: LoanFile[], loanIds: string[] 
   const moved = results.flatMap(result => result.moved);
   const spells = results.flatMap(result => result.spells);
   await putRows(tx, 'loans', summaries);
-  await tx.deleteFrom('dueSpells').where('loanId', 'in', anyOf(loanIds)).execute();
-  await putRows(tx, 'dueSpells', spells);
+  if (!equal(spells, held.spells)) {
+    await tx.deleteFrom('dueSpells').where('loanId', 'in', anyOf(loanIds)).execute();
+    await putRows(tx, 'dueSpells', spells);
+  }
   await replaceMovements(tx, loanIds, moved);
 }
 
