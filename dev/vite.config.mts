@@ -2,6 +2,7 @@ import {realpathSync} from 'node:fs';
 import {join, relative} from 'node:path';
 import {defineConfig} from 'vite';
 import {importedPackages} from './vite/importedPackages.mjs';
+import {quietLogger} from './vite/logger.mjs';
 import {expoDeclarations, worklets} from './vite/plugins.mjs';
 
 const root = import.meta.dirname;
@@ -11,7 +12,7 @@ const project = join(root, '..');
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = {'.js': 'jsx'} as const;
 
-export default defineConfig(({mode}) => {
+export default defineConfig(({command, mode}) => {
   const define = {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),
@@ -24,6 +25,7 @@ export default defineConfig(({mode}) => {
     cacheDir: join(project, '.cache/vite'),
     clearScreen: false,
     logLevel: 'warn',
+    customLogger: command === 'serve' ? quietLogger() : undefined,
     define,
     plugins: [worklets(), expoDeclarations()],
     resolve: {

@@ -1,4 +1,5 @@
 import {addDays, dayAt, instantAt} from '@core/dates';
+import {pause} from '@core/pause';
 
 export const TIME_ZONE = 'Asia/Kolkata';
 export const DAYS_OPEN = 200;
@@ -30,6 +31,8 @@ export function openDiary(end: number) {
           now = Math.floor(opening + gap * (index + 1));
           await entry();
         }
+        // The same process serves the page, which is loading meanwhile.
+        await pause();
       }
       now = end;
     },

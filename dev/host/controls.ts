@@ -25,8 +25,7 @@ export function controlRoutes({state, clock, pdf, openDemo}: Controls) {
     clock.move(clockRequest.parse(request.body).milliseconds);
     return state();
   });
-  let demo: Promise<void> | undefined;
-  app.post('/demo', () => (demo ??= openDemo()).then(state));
+  app.post('/demo', () => openDemo().then(state));
   app.post('/pdf', async (request, reply) => {
     const {html, page} = pdfRequest.parse(request.body);
     return reply.type('application/pdf').send(await pdf.render(html, page));

@@ -12,6 +12,8 @@ interface PagesOptions {
 }
 
 const configFile = join(__dirname, '../vite.config.mts');
+/** Vite compiles these and all that they import while the browser is being opened. */
+const ENTRIES = ['page/main.tsx', 'browser/main.tsx', '../src/navigation/Unlocked.tsx'];
 
 export async function buildPages() {
   const {build} = await import('vite');
@@ -28,7 +30,7 @@ export async function servePages({port, source, mounts}: PagesOptions) {
   const config: InlineConfig = {
     configFile,
     plugins: [{name: 'mounts', configureServer: mount, configurePreviewServer: mount}],
-    server: source === 'live' ? listen : {...listen, watch: null, hmr: false},
+    server: source === 'live' ? {...listen, warmup: {clientFiles: ENTRIES}} : {...listen, watch: null, hmr: false},
     preview: listen,
   };
   const server = source === 'built' ? await preview(config) : await (await createServer(config)).listen();
