@@ -1,12 +1,13 @@
 import type {Fields, ShopRecord} from '@core/records';
 import type {Translate} from '@/i18n';
+import type {PlainWords} from '@/i18n/lookedUpOnce';
 import type {LedgerLine} from '@/store';
 
 /** An entry's expense head or its kind; nothing for a plain one. */
 export const kindOfEntry = (t: Translate, {entryKind, expenseHead}: Fields<'ledgerEntry'>) =>
   expenseHead || (entryKind === 'other' ? '' : t(`ledger.entryKind.${entryKind}`));
 
-export function loanLineWords(t: Translate, line: Pick<LedgerLine, 'kind' | 'customerName' | 'loanNumber'>) {
+export function loanLineWords(t: PlainWords, line: Pick<LedgerLine, 'kind' | 'customerName' | 'loanNumber'>) {
   const kind = t(`ledger.kind.${line.kind}`);
   return {title: line.customerName ?? kind, about: `${kind} · ${line.loanNumber}`};
 }

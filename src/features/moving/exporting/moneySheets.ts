@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import type {Day} from '@core/dates';
 import {day, money} from '@/documents/model';
 import {t} from '@/i18n';
+import {lookedUpOnce} from '@/i18n/lookedUpOnce';
 import {inGroupsOf} from '@/lib/inGroups';
 import {dotted} from '@/lib/present';
 import {anyOf, bookedDay, dayBalance, fieldOf, lineReceiptNo, manyRows} from '@/store';
@@ -24,15 +25,17 @@ async function moneyLines({db, branches, people}: Books, date: Day) {
     .where('date', '=', date)
     .where('method', 'is not', null)
     .orderBy('m.madeAt');
+  const word = lookedUpOnce(t);
   return (await manyRows(db, lines)).map(line => ({
     line,
+    entry: word(`ledger.kind.${line.kind}`),
     before: [
       day(date),
       nameIn(branches, line.branchId),
       line.receiptNo,
       line.number,
       line.name,
-      line.method && t(`common.method.${line.method}`),
+      line.method && word(`common.method.${line.method}`),
     ],
     after: [nameIn(people, line.staffId), dotted([line.expenseHead, line.reason, line.note])],
   }));
@@ -59,14 +62,8 @@ export async function moneySheets(books: Books) {
     {
       name: t('moving.sheet.ledger'),
       titles: titled(['entry', 'moneyIn', 'moneyOut']),
-      rowsOf: ({before, line: {kind, amount}, after}) => [
-        [
-          ...before,
-          t(`ledger.kind.${kind}`),
-          money(amount > 0 ? amount : null),
-          money(amount < 0 ? -amount : null),
-          ...after,
-        ],
+      rowsOf: ({before, entry, line: {amount}, after}) => [
+        [...before, entry, money(amount > 0 ? amount : null), money(amount < 0 ? -amount : null), ...after],
       ],
     },
   ]);

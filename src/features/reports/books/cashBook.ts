@@ -3,6 +3,7 @@ import {sum, type Money} from '@core/money';
 import type {Method, ShopRecord} from '@core/records';
 import {day, money, present, type Block} from '@/documents';
 import {lineWords, loanLineWords} from '@/documents/ledgerWords';
+import {lookedUpOnce} from '@/i18n/lookedUpOnce';
 import {dotted} from '@/lib/present';
 import {dayBalance, lineReceiptNo, manyRows, readLedgerLines, selectLedgerLines, type Db} from '@/store';
 import type {Period} from '../periods';
@@ -44,9 +45,10 @@ async function entriesBooked({db, t, branches}: Reading, branchId: string, {from
     manyRows(db, lines.select(lineReceiptNo).orderBy('m.date').orderBy('m.madeAt').orderBy('key')),
     readLedgerLines(db, lines.where('m.loanId', 'is', null)),
   ]);
-  const words = new Map(others.map(line => [line.key, lineWords(t, line, branches)]));
+  const worded = new Map(others.map(line => [line.key, lineWords(t, line, branches)]));
+  const word = lookedUpOnce(t);
   return all.map((line): Entry => {
-    const {title, about} = words.get(line.key) ?? loanLineWords(t, line);
+    const {title, about} = worded.get(line.key) ?? loanLineWords(word, line);
     return {
       day: laterOf(line.date, firstDay),
       particulars: dotted([title, about, line.voided === 1 && t('loans.status.void')]),

@@ -41,12 +41,12 @@ function perhapsOpen({db, branchIds, to}: Reading, started: Period) {
   );
 }
 
-export async function openLoanStretches(reading: Reading) {
+export async function openLoanStretches(reading: Reading, size = LOANS_AT_ONCE) {
   const days = perhapsOpen(reading, {from: EARLIEST_DAY, to: reading.to})
     .select(['startDate as day', howMany])
     .groupBy('startDate')
     .orderBy('startDate');
-  return stretchesOf(LOANS_AT_ONCE, await manyRows(reading.db, days));
+  return stretchesOf(size, await manyRows(reading.db, days));
 }
 
 async function statesThen({db, to}: Reading, ids: string[]) {

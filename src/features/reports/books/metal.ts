@@ -8,10 +8,12 @@ import {inGroupsOf} from '@/lib/inGroups';
 import {anyOf, fieldOf, groupBy, latestMetalRates, manyRows} from '@/store';
 import {loansInSafe} from '../queries';
 import {amount, column, summed, table} from '../table';
-import {LOANS_AT_ONCE, openLoans, openLoanStretches} from './loansAsOn';
+import {openLoans, openLoanStretches} from './loansAsOn';
 import {footnote, inSlices, type Book, type Reading} from './reading';
 
 const NEAR_PCT = 85;
+/** Finding a loan's items means passing over all its records, and other screens wait while SQLite does so. */
+const LOANS_AT_ONCE = 300;
 
 const ASSAYED = ['metal', 'purity', 'weightG', 'stoneWeightG', 'appraisedValue'] as const;
 type Item = Pick<Fields<'item'>, (typeof ASSAYED)[number]>;
@@ -64,7 +66,7 @@ export const nearValue: Book = {
   async read(reading) {
     const {t} = reading;
     const {rates, ratesNote} = await latestRates(reading);
-    const atRisk = await inSlices(reading, await openLoanStretches(reading), async started =>
+    const atRisk = await inSlices(reading, await openLoanStretches(reading, LOANS_AT_ONCE), async started =>
       (await withGoods(reading, await openLoans(reading, started), rates))
         .filter(({state, goods}) => state.standing === 'open' && goods.some(item => item.metal))
         .flatMap(loan => {

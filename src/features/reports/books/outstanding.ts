@@ -3,6 +3,7 @@ import {daysBetween} from '@core/dates';
 import {rateOn} from '@core/loans';
 import {sum} from '@core/money';
 import {day, percent} from '@/documents';
+import {lookedUpOnce} from '@/i18n/lookedUpOnce';
 import {amount, column, summed, table, withTotalsAbove} from '../table';
 import {openLoans, openLoanStretches, type OpenLoan} from './loansAsOn';
 import {inSlices, longTable, mustFit, rowsIn, type Book} from './reading';
@@ -22,6 +23,7 @@ export const outstanding: Book = {
   async read(reading) {
     const stretches = await openLoanStretches(reading);
     mustFit(rowsIn(stretches));
+    const word = lookedUpOnce(reading.t);
     return withTotalsAbove(
       await longTable(reading, stretches, openLoans, {
         empty: reading.t('books.noOpenLoans'),
@@ -31,7 +33,7 @@ export const outstanding: Book = {
           column('date', loan => day(loan.state.startDate)),
           column('dueDate', loan => day(loan.dueDate)),
           column('paidUntil', loan => day(loan.interestPaidUntil)),
-          column('status', loan => reading.t(`loans.status.${loan.status}`)),
+          column('status', loan => word(`loans.status.${loan.status}`)),
           column('rate', loan => percent(rateOn(loan.state, reading.to))),
           ...DEBT_COLUMNS,
         ],

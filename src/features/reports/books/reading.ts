@@ -32,6 +32,8 @@ export interface Book {
 /** A book is held in memory. This many lines of the widest, the pledge register, take 90 MB. */
 export const MOST_ROWS = 100_000;
 const FIRST_LINES = 50;
+/** So few are read in less time than it takes to draw the first lines. */
+const FEW_SLICES = 2;
 
 export class BookTooLong extends Error {
   override name = 'BookTooLong';
@@ -53,7 +55,8 @@ export function stretchesOf(size: number, days: {day: Day; count: number}[]) {
   const stretches: Stretch[] = [];
   for (const {day, count} of days) {
     const last = stretches.at(-1);
-    if (last && last.count + count <= size) {
+    // The first lines are waited for, so the first stretches are short.
+    if (last && last.count + count <= Math.min(size, FIRST_LINES * 2 ** stretches.length)) {
       Object.assign(last, {to: day, count: last.count + count});
     } else {
       stretches.push({from: day, to: day, count});
@@ -97,7 +100,7 @@ export async function longTable<Slice, Row>(
     long.add(rows);
     slicesRead += 1;
     reading.onProgress?.(slicesRead / slices.length);
-    if (slicesRead === 1 && slices.length > 2) {
+    if (slicesRead === 1 && slices.length > FEW_SLICES) {
       const soFar = long.table();
       reading.onFirstLines?.([{...soFar, rows: soFar.rows.slice(0, FIRST_LINES), totals: undefined, empty: undefined}]);
     }
