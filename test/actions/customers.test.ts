@@ -5,14 +5,15 @@ import {createLoan} from '@/features/pledge/actions';
 import {recentVisits, rememberVisit} from '@/features/search/recent';
 import {customerCards} from '@/parts/customer/queries';
 import {NeedsApproval} from '@/session';
-import {recordsOfType, searchCustomers, type Db} from '@/store';
+import {recordsOfType, selectMatchingCustomers, type Db} from '@/store';
 import {forfeitLoan, releaseLoan} from '@/features/loans/actions';
 import {testShops} from '../support/shop';
 
 const openShop = testShops();
 const ravi = {name: 'Ravi Menon', phone: '9000000001'};
 const page = {offset: 0, limit: 50};
-const found = async (db: Db, typed = '') => (await searchCustomers(db, typed, page)).map(row => row.name);
+const found = async (db: Db, typed = '', part = page) =>
+  (await selectMatchingCustomers(db, typed, part).select('name').execute()).map(row => row.name);
 
 test('the same action twice makes one customer', async () => {
   const {owner, db} = await openShop();
@@ -33,6 +34,16 @@ test('a taken number is refused however it is spelled, but family may share it',
   }
   await saveCustomer(owner, uuid(), {name: 'Sita Menon', contactPhone: ravi.phone});
   expect(await found(db, ravi.phone)).toEqual(['Ravi Menon', 'Sita Menon']);
+});
+
+test('a search lists those of that name before other matches, across pages too', async () => {
+  const {owner, db} = await openShop();
+  for (const [at, name] of ['Zoya Ravindran', 'Ravi Rao', 'Anil Ravi', 'Ravi Menon', 'Sita Das'].entries()) {
+    await saveCustomer(owner, uuid(), {name, phone: `900000000${at}`});
+  }
+  expect(await found(db, 'ravi')).toEqual(['Ravi Menon', 'Ravi Rao', 'Anil Ravi', 'Zoya Ravindran']);
+  expect(await found(db, 'ravi', {offset: 1, limit: 2})).toEqual(['Ravi Rao', 'Anil Ravi']);
+  expect(await found(db, '', {offset: 3, limit: 9})).toEqual(['Sita Das', 'Zoya Ravindran']);
 });
 
 test('a missing name or a bad number is refused at its field', async () => {

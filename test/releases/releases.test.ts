@@ -15,7 +15,7 @@ const mainOf = phone => [phone.shop.identity.branchId];
 const ownerAt = ({shop}) => ({shop, staffId: shop.identity.ownerId, branchId: shop.identity.branchId});
 
 async function loansOn(phone) {
-  const customers = await store.searchCustomers(dbOf(phone), '', ALL);
+  const customers = await store.selectMatchingCustomers(dbOf(phone), '', ALL).select('id').execute();
   const loans = await Promise.all(customers.map(({id}) => store.customerLoans(dbOf(phone), id, mainOf(phone))));
   return loans.flat().sort((one, other) => one.number.localeCompare(other.number));
 }

@@ -10,7 +10,7 @@ import {
   NewerFormatError,
   openStore,
   rebuildDerived,
-  searchCustomers,
+  selectMatchingCustomers,
   toChange,
   withdrawAction,
   writeRecords,
@@ -155,7 +155,9 @@ test('a loan is found by any of its numbers, however they are typed', async () =
 test('a customer is found by name, phone or ID, however they are typed', async () => {
   const {made} = await busyShop();
   const names = async (typed: string) =>
-    (await searchCustomers(made.db, typed, {offset: 0, limit: 9})).map(({name}) => name);
+    (await selectMatchingCustomers(made.db, typed, {offset: 0, limit: 9}).select('name').execute()).map(
+      ({name}) => name,
+    );
   for (const typed of ['', 'menon RAVI', '+91 90000-00001', '09000000001', 'ab12345', 'AB-12/345']) {
     expect([typed, await names(typed)]).toEqual([typed, ['Ravi Menon']]);
   }

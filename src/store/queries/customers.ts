@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {sql, type Expression} from 'kysely';
 import {phoneKey} from '@core/phone';
 import {storeQuery, type Page} from '../query';
 import {compact, fold} from '../searchKeys';
@@ -20,23 +20,36 @@ export async function countCustomers(db: Db) {
 }
 
 const MOST_SEARCH_WORDS = 8;
+const LAST_LETTER = '\u{10ffff}';
 
-/** By name. Every typed word must be somewhere in a name, place, phone or ID number; no words match everyone. */
+/**
+ * Every typed word must be somewhere in a name, place, phone or ID number; no words match everyone. They come by name,
+ * and those whose name begins with the first word lead.
+ */
 export function selectMatchingCustomers(db: Db, typed: string, page: Page) {
   const holds = (part: string) => sql<boolean>`instr(searchText, ${part}) > 0`;
   const words = fold(typed).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
   // A number is often typed with separators, or with the 0 that is dialled before it.
   const bare = (word: string) => compact(word).replace(/^0+(?=\d{4})/, '') || word;
-  return selectCustomers(db)
-    .where(({and, or}) => and(words.map(word => or([...new Set([word, bare(word)])].map(holds)))))
-    .orderBy('sortName')
-    .orderBy('searchText')
-    .limit(page.limit)
-    .offset(page.offset);
+  const [first = ''] = words;
+  const begins = sql<boolean>`sortName between ${first} and ${first + LAST_LETTER}`;
+  const matching = (condition: Expression<boolean>) =>
+    db
+      .selectFrom(
+        selectCustomers(db)
+          .select(['id', 'name'])
+          .where(condition)
+          .where(({and, or}) => and(words.map(word => or([...new Set([word, bare(word)])].map(holds)))))
+          .orderBy('sortName')
+          .orderBy('searchText')
+          .limit(page.offset + page.limit)
+          .as('some'),
+      )
+      .selectAll();
+  // Once the first part has filled the page, SQLite does not run the second, which reads every customer.
+  const both = matching(begins).unionAll(matching(sql`not ${begins}`));
+  return db.selectFrom(both.limit(page.limit).offset(page.offset).as('matching'));
 }
-
-export const searchCustomers = (db: Db, typed: string, page: Page) =>
-  selectMatchingCustomers(db, typed, page).selectAll().execute();
 
 /** Everyone whose own number this is. More than one means that two phones registered it offline. */
 export async function customersWithPhone(db: Db, phone: string, country: string) {

@@ -29,6 +29,9 @@ export const loansByNumber = storeQuery(
         ({key, kind}) => kind === row.kind && (key === number || (kind === 'serial' && key === serial)),
       ),
     );
+    if (matches.length === 0) {
+      return [];
+    }
     // Where a loan's packet or receipt has the same number as the loan itself, the loan's own counts.
     const ownLast = [...matches, ...matches.filter(({kind}) => kind === 'loan')];
     const byLoan = new Map(ownLast.map(match => [match.loanId ?? '', match]));
