@@ -1,4 +1,4 @@
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import {addDays, type Day} from '@core/dates';
 import {ACCRUAL_FIELDS, interestDueOn, type Accrual, type LoanState} from '@core/loans';
 import {isEventType, isNewer, type LoanEvent, type ShopRecord} from '@core/records';
@@ -109,25 +109,28 @@ export const openLoanTotals = storeQuery(
   'openLoanTotals',
   ['loans'],
   async (db: Db, branchIds: string[], today: Day, graceDays: number) => {
-    const countDue = (when: RawBuilder<unknown>) => sql<number>`count(*) filter (where standing = 'open' and ${when})`;
-    // One text from one index: thousands of rows would take far longer to cross from SQLite than to work out.
-    const {accruals, needsUpdate, ...counts} = await db
+    // One text for each due date: thousands of rows would take far longer to cross from SQLite than to work out.
+    const groups = await db
       .selectFrom('loans')
-      .select([
-        db.fn.countAll<number>().as('active'),
-        countDue(sql`dueDate < ${overdueBefore(today, graceDays)}`).as('overdue'),
-        countDue(sql`dueDate between ${today} and ${addDays(today, DUE_SOON_DAYS)}`).as('dueSoon'),
-        db.fn.max('needsUpdate').as('needsUpdate'),
-        sql<string | null>`group_concat(accrual)`.as('accruals'),
-      ])
+      .select(['standing', 'dueDate', db.fn.max('needsUpdate').as('needsUpdate')])
+      .select(sql<string>`'[' || group_concat(accrual) || ']'`.as('accruals'))
       .where('branchId', 'in', anyOf(branchIds))
       .where('accrual', 'is not', null)
-      .executeTakeFirstOrThrow();
-    const totals = {...counts, principal: 0, interestDue: 0, needsUpdate: needsUpdate === 1};
-    for (const values of JSON.parse(`[${accruals ?? ''}]`)) {
-      const accrual = toAccrual(values);
-      totals.principal += accrual.principal;
-      totals.interestDue += interestDueOn(accrual, today);
+      .groupBy(['branchId', 'standing', 'dueDate'])
+      .execute();
+    const [late, soon] = [overdueBefore(today, graceDays), addDays(today, DUE_SOON_DAYS)];
+    const totals = {active: 0, overdue: 0, dueSoon: 0, principal: 0, interestDue: 0, needsUpdate: false};
+    for (const {standing, dueDate, needsUpdate, accruals} of groups) {
+      const loans: unknown[][] = JSON.parse(accruals);
+      const owing = standing === 'open' ? loans.length : 0;
+      totals.active += loans.length;
+      totals.overdue += dueDate < late ? owing : 0;
+      totals.dueSoon += dueDate >= today && dueDate <= soon ? owing : 0;
+      totals.needsUpdate ||= needsUpdate === 1;
+      for (const accrual of loans.map(toAccrual)) {
+        totals.principal += accrual.principal;
+        totals.interestDue += interestDueOn(accrual, today);
+      }
     }
     return totals;
   },
