@@ -1,7 +1,7 @@
 import {StyleSheet, type TextStyle} from 'react-native';
 
 /** For a style that follows from a few props. Each combination is made once, so drawing it again costs nothing. */
-export function sharedStyle<Choices extends (string | boolean | undefined)[], Style extends TextStyle>(
+export function sharedStyle<Choices extends (string | number | boolean | undefined)[], Style extends TextStyle>(
   describe: (...choices: Choices) => Style,
 ) {
   const made = new Map<string, Style>();

@@ -110,4 +110,3 @@ export const packetOf = storeQuery(
     return {file, customerName: (await findCustomer(db, file.loan.fields.customerId))?.fields.name ?? ''};
   },
 );
-export {copiesOf} from '@/parts/paper/queries';

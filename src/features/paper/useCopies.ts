@@ -1,8 +1,7 @@
 import {useState} from 'react';
-import type {Outlet} from '@/parts/paper';
+import {copiesOf, type Outlet} from '@/parts/paper';
 import {noteIncident} from '@/session';
 import {useAction, useStoreQuery} from '@/session/hooks';
-import {copiesOf} from './queries';
 
 /**
  * Whether the next copy of a receipt is a duplicate. Saving or sharing it and then printing it, in one visit to

@@ -1,13 +1,15 @@
 import {View} from 'react-native';
-import {themedStyles, useTheme, type Tone} from '@/theme';
+import {sharedStyle, themedStyles, useTheme, type Tone} from '@/theme';
 import {Text} from './Text';
+
+const filled = sharedStyle((backgroundColor: string) => ({backgroundColor}));
 
 export function Pill({label, tone = 'muted'}: {label: string; tone?: Tone}) {
   const styles = useStyles();
   const {colors, tint} = useTheme();
   return (
-    <View style={[styles.pill, {backgroundColor: tint(tone)}]}>
-      <View style={[styles.dot, {backgroundColor: colors[tone]}]} />
+    <View style={[styles.pill, filled(tint(tone))]}>
+      <View style={[styles.dot, filled(colors[tone])]} />
       <Text variant="caption" weight="semibold" color={tone} style={styles.label}>
         {label}
       </Text>

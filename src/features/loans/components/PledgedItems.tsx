@@ -5,7 +5,9 @@ import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
 import {ItemRow, PacketTiles, type LoanView} from '@/parts/loan';
 import {space} from '@/theme';
-import {Breakdown, IconButton, Pill, RowGroup, Section} from '@/ui';
+import {BelowTheFold, Breakdown, IconButton, Pill, RowGroup, Section} from '@/ui';
+
+const ITEMS_IN_SIGHT = 2;
 
 export function PledgedItems({loan: {file, state, day, summary}}: {loan: LoanView}) {
   const {t} = useTranslation();
@@ -13,13 +15,14 @@ export function PledgedItems({loan: {file, state, day, summary}}: {loan: LoanVie
   const routes = useRoutes();
   const shares = state.standing === 'open' ? itemShares(file, state, day) : [];
   const inTheShop = goodsAreInShop(state);
+  const packet = inTheShop && <PacketTiles {...summary} />;
   return (
     <Section title={t('loans.items.title')}>
       <RowGroup>
-        {file.items.map(item => {
+        {file.items.map((item, place) => {
           const share = shares.find(one => one.item === item);
           const released = state.releasedItemIds.includes(item.id);
-          return (
+          const view = (
             <View key={item.id} role="group" aria-label={item.fields.description}>
               <ItemRow
                 item={item}
@@ -49,9 +52,10 @@ export function PledgedItems({loan: {file, state, day, summary}}: {loan: LoanVie
               )}
             </View>
           );
+          return place < ITEMS_IN_SIGHT ? view : <BelowTheFold key={item.id}>{view}</BelowTheFold>;
         })}
       </RowGroup>
-      {inTheShop && <PacketTiles {...summary} />}
+      {file.items.length < ITEMS_IN_SIGHT ? packet : <BelowTheFold>{packet}</BelowTheFold>}
     </Section>
   );
 }
