@@ -14,7 +14,7 @@ export const groupDigits = (digits: string, grouping: Grouping) => digits.replac
 
 /** ₹1,00,000.00. A currency that is spelled in letters stands apart: Rs 500.00. */
 export function formatMoney(amount: Money, {currency, grouping}: MoneyStyle) {
-  const sign = amount < 0 ? '-' : '';
+  const sign = amount < 0 ? '−' : '';
   const size = Math.abs(amount);
   const whole = String(Math.floor(size / HUNDREDTHS));
   const fraction = String(size % HUNDREDTHS).padStart(2, '0');

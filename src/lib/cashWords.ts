@@ -3,8 +3,7 @@ import type {Money} from '@core/money';
 import type {Translate} from '@/i18n';
 import type {Format} from '@/lib/format';
 
-export const signedMoney = (format: Format, amount: Money) =>
-  `${amount < 0 ? '−' : '+'}${format.money(Math.abs(amount))}`;
+export const signedMoney = (format: Format, amount: Money) => (amount < 0 ? '' : '+') + format.money(amount);
 
 export function dayName(t: Translate, format: Format, day: Day, today: Day) {
   if (day === today) {

@@ -92,8 +92,8 @@ test('offline: from notice and hold to forfeit, sale and the surplus paid back',
   await other.open('Ledger');
   await expectBalances(other, '₹34,000.00', '₹1,10,000.00');
   await other.open('Reports');
-  await expectLine(other, 'Forfeited', '-₹65,000.00');
-  await expectLine(other, 'Gain or loss on sales, after that interest', '-₹800.00');
+  await expectLine(other, 'Forfeited', '−₹65,000.00');
+  await expectLine(other, 'Gain or loss on sales, after that interest', '−₹800.00');
   await other.open('Forfeited stock');
   await other.row('Watch').click();
   await fromMenu(other, 'Activity');

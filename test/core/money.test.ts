@@ -70,7 +70,7 @@ test('reading a rate or a weight', () => {
 
 test('writing an amount', () => {
   expect(formatMoney(1234567890, rupees)).toBe('₹1,23,45,678.90');
-  expect(formatMoney(-1234567805, {currency: '$', grouping: 'western'})).toBe('-$12,345,678.05');
+  expect(formatMoney(-1234567805, {currency: '$', grouping: 'western'})).toBe('−$12,345,678.05');
 });
 
 test('an amount in words', () => {

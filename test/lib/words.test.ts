@@ -65,7 +65,7 @@ test('figures follow the shop and the language', () => {
     '₹1.25L',
     '₹1.5Cr',
   ]);
-  expect(western.shortMoney(-150_000_000)).toBe('-$1.5M');
+  expect(western.shortMoney(-150_000_000)).toBe('−$1.5M');
   expect(indian.dayAndTime('2027-02-01T20:00:00Z')).toBe('2 Feb 2027, 1:30\u00a0AM');
   expect(western.day('2027-03-02')).toBe('2 मार्च 2027');
 });
