@@ -4,6 +4,19 @@ import {recordsOfAction} from '@/store';
 import {expect, FIRST_DAY, test} from '../support/browser';
 import {choose, pickDay} from '../support/browser/ledger';
 
+test('a new shop is told how to take its first payment, and a quiet week is called that', async ({
+  shop,
+  world,
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await phone.open('Payments');
+  await expect(phone.text('No payments yet')).toBeVisible();
+  await shop.act(takePayment, {loanId: await shop.loan(), amount: 100_00, method: 'cash'});
+  await world.passDays(10);
+  await expect(phone.text('No payments in this period')).toBeVisible();
+});
+
 test('payments are listed by day, narrowed by dates, method and person, and open their receipts', async ({
   shop,
   world,

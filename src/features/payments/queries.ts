@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import type {Day} from '@core/dates';
 import type {Money} from '@core/money';
 import type {Method} from '@core/records';
-import {fieldOf, storeQuery, type Db, type Page} from '@/store';
+import {EARLIEST_DAY, fieldOf, storeQuery, type Db, type Page} from '@/store';
 
 export interface PaymentFilter {
   branchId: string;
@@ -33,6 +33,10 @@ export const paymentTotals = storeQuery('paymentTotals', ['movements'], (db: Db,
     .select([standingCount, standingTotal, by('cash'), by('bank'), by('card')])
     .executeTakeFirstOrThrow();
 });
+
+export const hasPayments = storeQuery('hasPayments', ['movements'], async (db: Db, branchId: string) =>
+  Boolean(await matching(db, {branchId, from: EARLIEST_DAY}).select('date').limit(1).executeTakeFirst()),
+);
 
 /** Newest first. Each payment carries its whole day's total, however much of that day is on the page. */
 export const paymentsPage = storeQuery(

@@ -6,13 +6,13 @@ import {present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useKeptChoice} from '@/lib/useKeptChoice';
 import type {ScreenProps} from '@/navigation/routes';
-import {useCounter, usePagedQuery} from '@/session/hooks';
+import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
 import {EARLIEST_DAY} from '@/store';
 import {Chip, DayBox, FilterChips, Inline, Page, PagedList, Pair, Stack, type EmptyProps} from '@/ui';
 import {NarrowingSheet, type Narrowing} from '../components/NarrowingSheet';
 import {PaymentRow} from '../components/PaymentRow';
 import {PaymentTotals} from '../components/PaymentTotals';
-import {paymentsPage} from '../queries';
+import {hasPayments, paymentsPage} from '../queries';
 
 const PERIODS = ['all', 'today', 'week', 'month', 'dates'] as const;
 
@@ -33,6 +33,7 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
   };
   const filter = {branchId: branch.id, ...spans[period], ...narrowing};
   const payments = usePagedQuery(paymentsPage, filter);
+  const everPaid = useStoreQuery(hasPayments, branch.id).data;
 
   const {method, staffId} = narrowing;
   const narrowedBy = present([
@@ -43,19 +44,18 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
     setPeriod('all');
     narrow({});
   }
-  const empty: EmptyProps =
-    period === 'all' && narrowedBy.length === 0
-      ? {
-          icon: 'receipt-text-outline',
-          title: t('payments.none'),
-          message: t('payments.noneHint'),
-          action: {label: t('payments.findLoan'), onPress: () => navigation.navigate('Search')},
-        }
-      : {
-          icon: 'filter-outline',
-          title: t('payments.noMatch'),
-          action: {label: t('payments.showAll'), onPress: showAll},
-        };
+  const empty: EmptyProps = !everPaid
+    ? {
+        icon: 'receipt-text-outline',
+        title: t('payments.none'),
+        message: t('payments.noneHint'),
+        action: {label: t('payments.findLoan'), onPress: () => navigation.navigate('Search')},
+      }
+    : {
+        icon: 'filter-outline',
+        title: t(narrowedBy.length > 0 ? 'payments.noMatch' : 'payments.noneInPeriod'),
+        action: {label: t('payments.showAll'), onPress: showAll},
+      };
 
   const header = (
     <Stack>
@@ -108,7 +108,7 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
         sectionOf={({day}) => ({title: dayName(t, format, day.date, today), note: format.money(day.total)})}
         renderRow={payment => <PaymentRow payment={payment} />}
         header={header}
-        empty={empty}
+        empty={everPaid !== undefined && empty}
       />
       {choosing && <NarrowingSheet value={narrowing} onChange={narrow} onClose={() => setChoosing(false)} />}
     </Page>
