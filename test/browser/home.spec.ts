@@ -64,12 +64,16 @@ test('an alert opens the due list after the PIN, and a reminder sent offline is 
   await world.passDays(2);
   await phone.tap('Back');
   await phone.tap('Alerts, 2');
+  await expect(phone.heading('New')).toBeVisible();
   await expect(phone.row('1 loan falls due soon')).toBeVisible();
   await expect(phone.row('the oldest for over a day')).toBeVisible();
   await phone.airplaneMode(false);
   await expect(phone.row('the oldest for over a day')).toBeHidden();
   await phone.tap('Back');
-  await expect(phone.button('Alerts')).toBeVisible();
+  await phone.tap('Alerts');
+  await expect(phone.heading('Earlier')).toBeVisible();
+  await expect(phone.heading('New')).toBeHidden();
+  await phone.tap('Back');
   await shop.device.sync();
   expect((await loanSummary(shop.db, loanId))?.state.lastReminderOn).toBe('2027-01-29');
 });

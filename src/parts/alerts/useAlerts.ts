@@ -14,5 +14,5 @@ export function useAlerts() {
     waitingSince !== null && clock.now() - waitingSince >= DAY_MS ? waiting : 0,
   );
   const unseen = (seen && recent.data?.filter(({id}) => !seen.includes(id)).length) ?? 0;
-  return {recent, attention, longUnsent, newCount: unseen + attention + Math.min(longUnsent, 1)};
+  return {recent, seen, attention, longUnsent, newCount: unseen + attention + Math.min(longUnsent, 1)};
 }

@@ -1,5 +1,6 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {dayName} from '@/lib/cashWords';
 import {useCrashReport} from '@/lib/useCrashReport';
 import {useFormat} from '@/lib/useFormat';
 import {useServices} from '@/lib/useServices';
@@ -7,28 +8,30 @@ import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {ReminderInvitation, useAlerts, useReminders} from '@/parts/alerts';
 import {useCounter} from '@/session/hooks';
 import {seenAlertsFact, writeFact, type Alert} from '@/store';
-import {Notice, Page, PagedList, Row, RowGroup} from '@/ui';
+import type {Tone} from '@/theme';
+import {Icon, Notice, Page, PagedList, Row, RowGroup, type IconName} from '@/ui';
 import {digestText} from '../planReminders';
 
-function AlertRow({alert}: {alert: Alert}) {
+function AlertRow({alert, isNew}: {alert: Alert; isNew: boolean}) {
   const {t} = useTranslation();
   const format = useFormat();
   const routes = useRoutes();
-  const {nameOf} = useCounter();
+  const {nameOf, today} = useCounter();
+  const mark = (name: IconName, tone: Tone) => <Icon name={name} size={22} color={isNew ? tone : 'muted'} />;
   switch (alert.kind) {
     case 'reminders':
       return (
         <Row
-          icon="calendar-clock-outline"
+          leading={alert.overdue > 0 ? mark('clock-alert-outline', 'danger') : mark('calendar-clock-outline', 'info')}
           title={digestText(alert)}
-          subtitle={format.day(alert.day)}
+          subtitle={dayName(t, format, alert.day, today)}
           onPress={() => routes.navigate('Due')}
         />
       );
     case 'forfeit':
       return (
         <Row
-          icon="gavel"
+          leading={mark('gavel', 'warning')}
           title={t('alerts.forfeited', {number: alert.number})}
           subtitle={format.dayAndTime(alert.at)}
           onPress={() => routes.navigate('Loan', {loanId: alert.loanId})}
@@ -37,7 +40,7 @@ function AlertRow({alert}: {alert: Alert}) {
     case 'pinLockout':
       return (
         <Row
-          icon="lock-alert-outline"
+          leading={mark('lock-alert-outline', 'danger')}
           title={t('alerts.lockedOut', {name: nameOf(alert.staffId)})}
           subtitle={format.dayAndTime(alert.at)}
         />
@@ -51,8 +54,15 @@ export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
   const report = useCrashReport();
   const {shift} = useCounter();
   const {permission} = useReminders();
-  const {recent, attention, longUnsent} = useAlerts();
-  const listed = recent.data;
+  const {recent, seen, attention, longUnsent} = useAlerts();
+  // Opening the list marks all of it as seen, so what was new is remembered from before.
+  const [seenBefore, setSeenBefore] = useState(seen);
+  if (seen && !seenBefore) {
+    setSeenBefore(seen);
+  }
+  const listed = seenBefore && recent.data;
+  const isNew = ({id}: Alert) => !seenBefore?.includes(id);
+  const newFirst = listed && [...listed.filter(isNew), ...listed.filter(alert => !isNew(alert))];
 
   useEffect(() => {
     if (listed) {
@@ -95,10 +105,11 @@ export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
   return (
     <Page title={t('alerts.title')} scroll={false}>
       <PagedList
-        query={recent}
+        query={{...recent, data: newFirst}}
         header={header}
         keyOf={alert => alert.id}
-        renderRow={alert => <AlertRow alert={alert} />}
+        sectionOf={alert => ({title: t(isNew(alert) ? 'alerts.new' : 'alerts.earlier')})}
+        renderRow={alert => <AlertRow alert={alert} isNew={isNew(alert)} />}
         empty={quiet && {icon: 'bell-check-outline', title: t('alerts.none'), message: t('alerts.noneHint')}}
       />
     </Page>
