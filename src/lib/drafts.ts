@@ -31,15 +31,34 @@ async function readAll({preferences, crypto, clock}: Keeper, businessId: string)
   return Object.fromEntries(Object.entries(drafts).filter(([, {savedAt}]) => clock.now() - savedAt < KEPT_FOR_MS));
 }
 
-export const readDraft = (keeper: Keeper, key: DraftKey) =>
-  inTurn(async () => (await readAll(keeper, key.businessId))[nameOf(key)]?.values);
+const writeAll = async ({preferences, crypto}: Keeper, businessId: string, drafts: Partial<Drafts>) =>
+  preferences.setItem(placeOf(businessId), await crypto.seal(JSON.stringify(drafts)));
+
+/** Whether a draft that was kept under another form's name suits this form too. */
+export type Suits = (form: string, values: unknown) => boolean;
+
+/** A form with no draft of its own takes over the newest of that person's that suits it. */
+export const readDraft = (keeper: Keeper, key: DraftKey, suits?: Suits) =>
+  inTurn(async () => {
+    const drafts = await readAll(keeper, key.businessId);
+    const person = nameOf({...key, form: ''});
+    const [other] = Object.entries(drafts)
+      .filter(([name, {values}]) => name.startsWith(person) && suits?.(name.slice(person.length), values))
+      .sort(([, a], [, b]) => b.savedAt - a.savedAt);
+    if (nameOf(key) in drafts || !other) {
+      return drafts[nameOf(key)]?.values;
+    }
+    const [name, draft] = other;
+    await writeAll(keeper, key.businessId, {...drafts, [name]: undefined, [nameOf(key)]: draft});
+    return draft.values;
+  });
 
 /** Null removes the draft. */
 export const writeDraft = (keeper: Keeper, key: DraftKey, values: unknown) =>
   inTurn(async () => {
     const draft = values === null ? undefined : {savedAt: keeper.clock.now(), values};
     const drafts = {...(await readAll(keeper, key.businessId)), [nameOf(key)]: draft};
-    await keeper.preferences.setItem(placeOf(key.businessId), await keeper.crypto.seal(JSON.stringify(drafts)));
+    await writeAll(keeper, key.businessId, drafts);
   });
 
 export const eraseDrafts = ({preferences}: Keeper, businessId: string) =>

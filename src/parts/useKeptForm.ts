@@ -1,6 +1,6 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
-import {readDraft, writeDraft} from '@/lib/drafts';
+import {readDraft, writeDraft, type Suits} from '@/lib/drafts';
 import {useServices} from '@/lib/useServices';
 import {useCounter} from '@/session/hooks';
 
@@ -10,12 +10,14 @@ const PAUSE_MS = 300;
 export function useKeptForm<Values extends FieldValues>(
   {reset, subscribe}: Pick<UseFormReturn<Values>, 'reset' | 'subscribe'>,
   form: string,
+  suits?: Suits,
 ) {
   const services = useServices();
   const {shop, staffId} = useCounter().shift;
   const {businessId} = shop.identity;
   const [restored, setRestored] = useState(false);
   const unwritten = useRef<Values | null>(null);
+  const read = useEffectEvent(() => readDraft(services, {businessId, staffId, form}, suits));
 
   useEffect(() => {
     const key = {businessId, staffId, form};
@@ -28,7 +30,7 @@ export function useKeptForm<Values extends FieldValues>(
         unwritten.current = null;
       }
     }
-    void readDraft(services, key)
+    void read()
       .catch(() => null)
       .then(draft => {
         if (draft && mayRestore) {

@@ -75,7 +75,7 @@ test('Enter leads through a pledge, and the field in use stays above the keyboar
   await phone.tap('Back');
   await phone.tap('New loan');
   await type(phone, 'Name, phone or ID number', '9000000002');
-  await phone.tap('New customer');
+  await phone.tap('Add customer');
   await type(phone, 'Name', 'Meena Iyer');
   await phone.tap('Save and lend');
   await pledge('Ring');
@@ -140,6 +140,41 @@ test('bad input is explained at its field, and what was typed outlasts a restart
   await phone.tap('New loan');
   await expect(phone.heading('Recent')).toBeVisible();
   await expect(phone.button('Start afresh')).toBeHidden();
+});
+
+test("a loan begun on a customer's page comes back from Home and from there, but not for another customer", async ({
+  shop,
+  openPhone,
+}) => {
+  await shop.customer();
+  await shop.customer({name: 'Meena Iyer', phone: '9000000002'});
+  const phone = await openPhone();
+  async function lendTo(name: string) {
+    await phone.find(name);
+    await phone.tap('New loan');
+  }
+  async function goHome() {
+    await expect(async () => {
+      await phone.tap('Back');
+      await expect(phone.button('Quote')).toBeVisible({timeout: 300});
+    }).toPass({intervals: [0]});
+  }
+  await lendTo('Ravi Menon');
+  await phone.field('Description').fill('Gold chain');
+  await goHome();
+
+  await lendTo('Meena Iyer');
+  await phone.field('Weight').click();
+  await expect(phone.field('Description')).toBeEmpty();
+  await goHome();
+
+  await phone.tap('New loan');
+  await expect(phone.field('Description')).toHaveValue('Gold chain');
+  await expect(phone.text('Ravi Menon')).toBeVisible();
+  await goHome();
+
+  await lendTo('Ravi Menon');
+  await expect(phone.field('Description')).toHaveValue('Gold chain');
 });
 
 test('an old loan of 90 days, released at once, settles three months of interest', async ({shop, openPhone}) => {

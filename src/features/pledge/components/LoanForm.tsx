@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Suits} from '@/lib/drafts';
 import {useServices} from '@/lib/useServices';
 import {useRoutes} from '@/navigation/routes';
 import {useKeptForm} from '@/parts/useKeptForm';
@@ -24,18 +25,19 @@ interface Props {
   basis: FormBasis;
   start: Partial<LoanValues>;
   draftName: string;
+  draftSuits: Suits;
   /** A customer whom another screen hands in, such as one who was just added. */
   handedCustomerId?: string;
   onAnother(carried: Partial<LoanValues>): void;
 }
 
-export function LoanForm({title, route, basis, start, draftName, handedCustomerId, onAnother}: Props) {
+export function LoanForm({title, route, basis, start, draftName, draftSuits, handedCustomerId, onAnother}: Props) {
   const {t} = useTranslation();
   const navigation = useRoutes();
   const {crypto} = useServices();
   const entry = useLoanEntry(basis, start);
   const {form, set, shown} = entry;
-  const draft = useKeptForm(form, draftName);
+  const draft = useKeptForm(form, draftName, draftSuits);
   const customer = useStoreQuery(findCustomer, shown.customerId).data;
   const step = STEPS.indexOf(shown.step);
   const goTo = (index: number) => set('step', STEPS[index] ?? 'customer');

@@ -30,6 +30,11 @@ export function LoanFormScreen({route}: Pick<ScreenProps<'NewLoan' | 'OldLoan'>,
   const query = useStoreQuery(formBasis, origin.copyOfLoanId ?? null);
   const isOld = route.name === 'OldLoan';
   const title = t(isOld ? 'pledge.old.title' : 'pledge.title');
+  // A blank form goes on with a loan that was begun elsewhere, and a customer's form with one begun for them.
+  const draftSuits = (name: string, values: unknown) =>
+    name.startsWith(route.name) &&
+    !name.includes('copyOfLoanId') &&
+    Object.entries(origin).every(([key, id]) => key === 'customerId' && id === (values as LoanValues).customerId);
   return (
     <LoadedPage title={title} query={query}>
       {basis => (
@@ -45,6 +50,7 @@ export function LoanFormScreen({route}: Pick<ScreenProps<'NewLoan' | 'OldLoan'>,
           }}
           // A draft belongs to its origin, so one customer's never replaces a form that was opened for another.
           draftName={route.name + JSON.stringify(origin)}
+          draftSuits={draftSuits}
           handedCustomerId={params.customerId}
           onAnother={terms => setPage({origin: {}, carried: terms, round: round + 1})}
         />
