@@ -41,8 +41,11 @@ for (const typed of ['MAIN-00001', 'ravi']) {
     world,
     openPhone,
   }) => {
+    // It is the last to fall due of his five.
     await shop.loan();
-    await shop.loan({principal: 3_000_00});
+    for (const principal of [1_000_00, 2_000_00, 3_000_00, 4_000_00]) {
+      await shop.loan({principal, termMonths: 2});
+    }
     await world.passDays(30);
     const phone = await openPhone({as: await shop.hire()});
     for (const [action, confirm, receipt] of [
@@ -84,7 +87,7 @@ test('without the Enter key, a pledge takes at most six taps, or ten for a new c
     await phone.row('Ravi Menon').click();
   });
   const newcomer = await pledge(async () => {
-    await phone.tap('New customer');
+    await phone.tap('Add customer');
     await write(phone, 'Name', 'Meena Iyer');
     await write(phone, 'Phone', '9000000002');
     await phone.tap('Save and lend');

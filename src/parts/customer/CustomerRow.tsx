@@ -11,8 +11,6 @@ import {useLoanAhead} from '../loan/useLoan';
 import {Portrait} from '../photos';
 import type {CustomerCard} from './queries';
 
-const LOANS_SHOWN = 3;
-
 interface Props {
   customer: CustomerCard;
   onOpen(customerId: string): unknown;
@@ -26,12 +24,12 @@ export const CustomerRow = memo(function AnyCustomer({customer, onOpen, onOpenLo
   const {money} = useFormat();
   const readAhead = useLoanAhead();
   const detailed = useCounter().isOn('customerDetails');
-  const {id, fields, open, closedCount} = customer;
+  const {id, fields, open, closedCount, loansShown} = customer;
   const phone = fields.phone || fields.contactPhone;
   const namesakeHint = detailed ? dotted([fields.relativeName, fields.place]) : '';
   const warned = detailed && fields.warning !== '';
   const others = dotted([
-    open.length > LOANS_SHOWN && t('customers.moreOpen', {count: open.length - LOANS_SHOWN}),
+    open.length > loansShown && t('customers.moreOpen', {count: open.length - loansShown}),
     closedCount > 0 && t('customers.closed', {count: closedCount}),
   ]);
   const person = (
@@ -65,18 +63,18 @@ export const CustomerRow = memo(function AnyCustomer({customer, onOpen, onOpenLo
     </>
   );
   // Keyed by place, so that a recycled row keeps their views.
-  const loans = open.slice(0, LOANS_SHOWN).map((loan, place) => {
+  const loans = open.slice(0, loansShown).map((loan, place) => {
     const facts = (
       <>
-        <View style={styles.grow}>
+        <View style={styles.loanWords}>
           <Text variant="label" tabular>
             {loan.needsUpdate ? t('loans.row.needsUpdate') : money(loan.principal)}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="caption" color="muted" numberOfLines={1}>
             {`${loan.number} · ${loan.firstItem}`}
           </Text>
         </View>
-        <StatusPill loan={loan} />
+        <StatusPill brief loan={loan} />
       </>
     );
     return onOpenLoan ? (
@@ -114,12 +112,15 @@ const useStyles = themedStyles(({colors, space, radius}) => ({
     paddingVertical: space.md,
   },
   grow: {flex: 1},
+  loanWords: {flexGrow: 1, flexBasis: '62%'},
   loan: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     marginHorizontal: space.lg,
-    marginBottom: space.sm,
+    marginTop: -space.xs,
+    marginBottom: space.md,
     padding: space.sm,
     paddingLeft: space.md,
     borderRadius: radius.md,

@@ -13,6 +13,9 @@ import {
 const SHOWN = ['id', 'number', 'principal', 'standing', 'dueDate', 'needsUpdate', 'firstItem'] as const;
 type OpenLoan = Pick<LoanRow, (typeof SHOWN)[number]>;
 
+/** A long list gives each customer a few loans. Once a search has narrowed it, any loan is one tap away. */
+const loansShownAmong = (customers: number) => (customers > 3 ? 3 : 20);
+
 /** In one statement, since a search waits for it at each letter. `ids` is a subquery whose column is named `value`. */
 async function readCards(db: Db, ids: Expression<unknown>, branchIds: string[]) {
   const theirLoans = sql`from loans where customerId = chosen.value and branchId in ${anyOf(branchIds)}`;
@@ -27,6 +30,7 @@ async function readCards(db: Db, ids: Expression<unknown>, branchIds: string[]) 
     fields: toRecord<'customer'>(row).fields,
     open: JSON.parse(row.open) as OpenLoan[],
     closedCount: row.closedCount,
+    loansShown: loansShownAmong(rows.length),
   }));
 }
 
