@@ -5,10 +5,15 @@ import {groupDigits} from '@core/money';
 import {METHODS} from '@core/records';
 import type {Translate} from '@/i18n';
 import type {Format} from '@/lib/format';
+import type {useCounter} from '@/session/hooks';
 
 /** Branches, people or schemes, each under its name. */
 export const namedOptions = (records: readonly {id: string; fields: {name: string}}[]) =>
   records.map(({id, fields}) => ({value: id, label: fields.name}));
+
+/** The branches that this person sees, from the one that they are in. */
+export const branchOptions = ({branch, branches, visibleBranchIds}: ReturnType<typeof useCounter>) =>
+  namedOptions([branch, ...branches.filter(({id}) => id !== branch.id && visibleBranchIds.includes(id))]);
 
 export const countryOptions = (t: Translate) =>
   COUNTRY_CODES.map(value => ({value, label: t(`auth.country.${value}`)}));

@@ -13,8 +13,8 @@ function themeFor(mode: keyof typeof palettes) {
     size,
     fonts,
     type: typeScale,
-    /** The soft ground on which that tone's own text keeps a contrast of 4.5. */
-    tint: (tone: Tone) => (tone === 'muted' ? colors.inset : faded(colors[tone], dark ? 0.1 : 0.08)),
+    /** The soft ground on which that tone's own text keeps a contrast of 4.5. Its bright shade fades without going grey. */
+    tint: (tone: Tone) => (tone === 'muted' ? colors.inset : faded(palettes.dark[tone], dark ? 0.1 : 0.13)),
     shadow: {card: `0 2px 10px ${shade(0.04)}`, floating: `0 6px 18px ${shade(0.24)}`},
   };
 }

@@ -23,8 +23,8 @@ interface Props<Item> {
   renderRow(item: Item): ReactNode;
   /** Neighbours with one title stand under one heading. */
   sectionOf?(item: Item): {title: string; note?: string};
-  /** `spaced` is for rows that are cards themselves, and `bare` for a trail. */
-  look?: 'grouped' | 'spaced' | 'bare';
+  /** `cards` gives each row a card, `spaced` is for rows that draw their own, and `bare` for a trail. */
+  look?: 'grouped' | 'cards' | 'spaced' | 'bare';
   header?: ReactNode;
   footer?: ReactNode;
   empty: EmptyProps | false;
@@ -137,6 +137,13 @@ const useStyles = themedStyles(({colors, space, radius}) => ({
   grouped: {backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderTopWidth: 0},
   first: {borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card},
   last: {marginBottom: space.md, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card},
+  cards: {
+    marginBottom: space.sm,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
   spaced: {paddingBottom: space.md},
   bare: {},
 }));

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
 import {useSaved} from '@/parts/useSaved';
 import {useAction, useCounter, useStoreQuery} from '@/session/hooks';
-import {Breakdown, Card, Confirmation, Loaded, Notice, Page, Row, RowGroup, Section} from '@/ui';
+import {Breakdown, Card, Confirmation, Loaded, Notice, Page, Row, RowGroup, Section, Text} from '@/ui';
 import {deleteCustomer} from '../actions';
 import {IdProof} from '../components/IdProof';
 import {LoanHistory, RedeemingRecord} from '../components/LoanHistory';
@@ -57,8 +57,8 @@ function Profile({profile, onEdit, onDelete}: {profile: CustomerProfile; onEdit(
       </Section>
       <IdProof key={customer.id} customer={customer} onAdd={onEdit} />
       <RedeemingRecord loans={loans} />
-      <RowGroup>
-        {deletable ? (
+      {deletable ? (
+        <RowGroup>
           <Row
             icon="trash-can-outline"
             color="danger"
@@ -66,10 +66,12 @@ function Profile({profile, onEdit, onDelete}: {profile: CustomerProfile; onEdit(
             chevron={false}
             onPress={onDelete}
           />
-        ) : (
-          <Row icon="delete-off-outline" color="muted" title={t('customers.hasLoans')} />
-        )}
-      </RowGroup>
+        </RowGroup>
+      ) : (
+        <Text variant="small" color="muted" align="center">
+          {t('customers.hasLoans')}
+        </Text>
+      )}
     </>
   );
 }

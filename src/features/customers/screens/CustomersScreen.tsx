@@ -30,6 +30,7 @@ export function CustomersScreen({navigation}: ScreenProps<'Customers'>) {
       top={<SearchBox label={t('customers.searchLabel')} onSearch={search} />}
       action={!isEmpty && add}>
       <PagedList
+        look="cards"
         query={customers}
         scrollKey={typed}
         keyOf={customer => customer.id}

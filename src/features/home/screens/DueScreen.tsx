@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/navigation/routes';
-import {namedOptions} from '@/parts/shopChoices';
+import {branchOptions} from '@/parts/shopChoices';
 import {useCounter, usePagedQuery, useStoreQuery} from '@/session/hooks';
 import {FilterChips, Page, PagedList} from '@/ui';
 import {DueRow} from '../components/DueRow';
@@ -9,7 +9,8 @@ import {DUE_FILTERS, dueCounts, dueLoans, dueSpans, type DueFilter} from '../que
 
 export function DueScreen({navigation}: ScreenProps<'Due'>) {
   const {t} = useTranslation();
-  const {branch, branches, visibleBranchIds, today, settings} = useCounter();
+  const counter = useCounter();
+  const {branch, today, settings} = counter;
   const [filter, setFilter] = useState<DueFilter>('all');
   // The owner's alerts count every branch, so the list that they open reaches every branch too.
   const [branchId, setBranchId] = useState(branch.id);
@@ -21,7 +22,7 @@ export function DueScreen({navigation}: ScreenProps<'Due'>) {
     label: t(`home.due.filter.${value}`),
     count: counts?.[value],
   }));
-  const places = namedOptions(branches.filter(({id}) => visibleBranchIds.includes(id)));
+  const places = branchOptions(counter);
   return (
     <Page
       title={t('home.due.title')}
@@ -38,6 +39,7 @@ export function DueScreen({navigation}: ScreenProps<'Due'>) {
         </>
       }>
       <PagedList
+        look="cards"
         query={loans}
         keyOf={loan => loan.id}
         renderRow={loan => <DueRow loan={loan} />}

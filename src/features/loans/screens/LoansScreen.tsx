@@ -56,6 +56,7 @@ export function LoansScreen({route, navigation}: ScreenProps<'Loans'>) {
       top={<FilterChips label={t('loans.filter.label')} options={chips} value={filter} onChange={choose} />}
       action={!noneYet && newLoan}>
       <PagedList
+        look="cards"
         scrollKey={filter + order}
         query={loans}
         keyOf={loan => loan.id}

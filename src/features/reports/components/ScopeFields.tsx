@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {addMonths, earlierOf, laterOf} from '@core/dates';
-import {namedOptions} from '@/parts/shopChoices';
+import {branchOptions} from '@/parts/shopChoices';
 import {useCounter} from '@/session/hooks';
 import {DayBox, FilterChips, Pair} from '@/ui';
 import {financialYear, financialYearName, presetPeriod, PRESETS} from '../periods';
@@ -77,8 +77,7 @@ export function YearChips({scope, setWhen}: ScopeChoice) {
 
 export function BranchChips({place, setPlace}: ScopeChoice) {
   const {t} = useTranslation();
-  const {branches, visibleBranchIds} = useCounter();
-  const own = namedOptions(branches.filter(({id}) => visibleBranchIds.includes(id)));
+  const own = branchOptions(useCounter());
   if (own.length < 2) {
     return null;
   }
