@@ -88,8 +88,8 @@ test("gold is valued at today's rate, and a serial that is already in pledge war
   await phone.field('Principal').fill('60000');
   await expect(phone.text("This is more than 70% of the items' value.")).toBeVisible();
   await choose(phone, 'Bank');
-  await phone.field('Packet number').fill('41');
-  await phone.field('Place in the safe').fill('Tray 2');
+  await phone.field('Packet').fill('41');
+  await phone.field('Kept in').fill('Tray 2');
   await phone.tap('Lend ₹60,000.00');
   await synced(shop, 'packet').toMatchObject([{packetNo: '41', place: 'Tray 2'}]);
   await synced(shop, 'item').toContainEqual(expect.objectContaining({purity: '22K', appraisedValue: 64_120_00}));

@@ -62,7 +62,7 @@ export function BranchFormScreen({route}: ScreenProps<'BranchForm'>) {
 
   return (
     <Page
-      title={t(stored ? 'branches.edit' : 'branches.new')}
+      title={t(stored ? 'branches.edit' : 'branches.add')}
       action={{label: t('common.save'), busy: save.busy, onPress: submit}}>
       <DraftNotice {...draft} />
       <FormText control={control} name="name" label={t('branches.name')} autoCapitalize="words" autoFocus={!stored} />

@@ -32,7 +32,7 @@ export function BranchesScreen({navigation}: ScreenProps<'Branches'>) {
               mayManage &&
               id !== current.id && (
                 <Button
-                  variant="secondary"
+                  variant="plain"
                   label={t('branches.switch')}
                   spokenLabel={t('branches.switchTo', {name})}
                   onPress={() => switching.run({id, name})}

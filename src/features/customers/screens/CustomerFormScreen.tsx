@@ -49,7 +49,7 @@ function CustomerForm({route, navigation, stored}: Props & {stored?: ShopRecord<
 
   return (
     <Page
-      title={t(customer ? 'customers.edit' : 'customers.new')}
+      title={t(customer ? 'customers.edit' : 'customers.add')}
       action={{label: t(thenLend ? 'customers.saveAndLend' : 'customers.save'), busy: save.busy, onPress: submit}}>
       <DraftNotice {...draft} />
       <FormText

@@ -39,8 +39,9 @@ export function CustomerStep({frame, notice, onPick, onAdd}: Props) {
           <SearchBox autoFocus label={t('pledge.customer.search')} onSearch={search} onSubmit={pickOnlyMatch} />
         </Stack>
       }
-      action={{label: t('pledge.customer.add'), icon: 'account-plus-outline', onPress: () => onAdd(lastAsked())}}>
+      action={{label: t('customers.add'), icon: 'account-plus-outline', onPress: () => onAdd(lastAsked())}}>
       <PagedList
+        look="cards"
         query={{...found, data: customers}}
         keyOf={customer => customer.id}
         sectionOf={

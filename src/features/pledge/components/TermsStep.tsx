@@ -173,11 +173,12 @@ export function TermsStep({frame, entry, children, busy, inSeries, onSave}: Prop
           <FormText
             control={control}
             name="packetNo"
-            label={t('pledge.terms.packetNo')}
+            optional
+            label={t('loans.items.packet')}
             autoCapitalize="characters"
             {...entry.thenTo('place')}
           />
-          <FormText control={control} name="place" label={t('pledge.terms.place')} enterKeyHint="done" />
+          <FormText control={control} name="place" optional label={t('loans.items.place')} enterKeyHint="done" />
         </Pair>
       )}
     </Page>

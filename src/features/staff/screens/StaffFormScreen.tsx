@@ -69,7 +69,7 @@ export function StaffFormScreen({route}: ScreenProps<'StaffForm'>) {
 
   return (
     <Page
-      title={t(stored ? 'staff.edit' : 'staff.new')}
+      title={t(stored ? 'staff.edit' : 'staff.add')}
       action={{label: t('common.save'), busy: save.busy, onPress: submit}}>
       <DraftNotice {...draft} />
       <FormText control={control} name="name" label={t('staff.name')} autoCapitalize="words" autoFocus={!stored} />
