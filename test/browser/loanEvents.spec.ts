@@ -137,7 +137,10 @@ test('one payment over three loans has one receipt, and is voided as one, with a
   await phone.tap('Void the entry');
   await expect(phone.field('Reason')).toBeInViewport();
   await giveReason(phone, 'Notes were fake', 'Void the entry');
-  await phone.page.getByRole('dialog', {name: 'Approval needed'}).getByLabel('PIN', {exact: true}).fill(OWNER.pin);
+  await expect(
+    phone.page.getByRole('dialog', {name: 'Approval needed'}).getByLabel('PIN', {exact: true}),
+  ).toBeFocused();
+  await phone.page.keyboard.type(OWNER.pin);
   await expectTexts(phone, 'Voided: Payment of ₹1,100.00', /approved by Lakshmi Rao/);
   await phone.row('₹100.00 interest').click();
   await expectReceipt(phone, 'VOID');

@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import type {ShopRecord} from '@core/records';
 import {useServices} from '@/lib/useServices';
 import {checkPin, lockoutLeft} from '@/session';
@@ -45,6 +46,12 @@ export function PinEntry({person, branchId, onRight}: Props) {
       },
     },
   );
+  // Above another sheet, the focus can be had only once this one's window is open.
+  const cells = useRef<TextInput>(null);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => cells.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, []);
 
   if (lockout.data) {
     const values = {name: person.fields.name, wait: minutesAndSeconds(lockout.data)};
@@ -52,6 +59,7 @@ export function PinEntry({person, branchId, onRight}: Props) {
   }
   return (
     <CodeEntry
+      ref={cells}
       label={t('auth.pin.label')}
       length={person.fields.pinLength}
       value={pin}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAccess, useStoreQuery, useSyncFact} from '@/session/hooks';
-import {themedStyles} from '@/theme';
+import {PINNED_GROWTH, themedStyles} from '@/theme';
 import {Button, Icon, Inline, Text} from '@/ui';
 import {holdsNewerRecords} from '../queries';
 
@@ -34,7 +34,12 @@ export function StatusStrip({onSignIn, children}: {onSignIn(): void; children: R
         <View role="status" aria-live="polite" style={[styles.strip, {paddingTop: insets.top}]}>
           <Inline style={styles.line}>
             <Icon name={ICONS[trouble]} size={16} color="warning" />
-            <Text variant="caption" weight="medium" color="warning" style={styles.words}>
+            <Text
+              variant="caption"
+              weight="medium"
+              color="warning"
+              maxFontSizeMultiplier={PINNED_GROWTH}
+              style={styles.words}>
               {t(`auth.strip.${trouble}`)}
             </Text>
             {trouble === 'sessionLost' && <Button variant="plain" label={t('auth.signIn')} onPress={onSignIn} />}

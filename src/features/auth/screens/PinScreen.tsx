@@ -40,7 +40,7 @@ export function PinScreen({settings, branch, people, onPick, onUnlock}: Props) {
           <Text role="heading" variant="headline">
             {t('auth.pin.who')}
           </Text>
-          <Text color="muted">{`${settings.name} · ${branch.fields.name}`}</Text>
+          <Text color="muted" numberOfLines={2}>{`${settings.name} · ${branch.fields.name}`}</Text>
         </Stack>
         <PeopleList
           people={people}
@@ -66,7 +66,7 @@ export function PinScreen({settings, branch, people, onPick, onUnlock}: Props) {
     <GlowPage centred>
       <Stack align="center" gap="sm">
         <Avatar name={person.fields.name} size={80} />
-        <Text role="heading" variant="headline" align="center">
+        <Text role="heading" variant="headline" align="center" numberOfLines={2}>
           {t('auth.pin.greeting', {name: person.fields.name})}
         </Text>
         <Text color="muted">{t('auth.pin.enter')}</Text>
