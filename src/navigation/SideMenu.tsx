@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCounter} from '@/session/hooks';
-import {space, themedStyles} from '@/theme';
-import {Avatar, Button, Card, Icon, Inline, Section, Stack, Tap, Text, useHasRoom} from '@/ui';
+import {PINNED_GROWTH, space, themedStyles} from '@/theme';
+import {Avatar, Button, Card, Icon, IconButton, Inline, Section, Stack, Tap, Text, useHasRoom} from '@/ui';
 import {menu, type MenuRow} from './menu';
 
 type Props = Pick<DrawerContentComponentProps, 'navigation'>;
@@ -33,6 +33,7 @@ function Places({navigation}: Props) {
   const styles = useStyles();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const LockButton = useHasRoom() ? Button : IconButton;
   const {person, branch, may, isOn, lock} = useCounter();
   const isShown = ({permission, extra}: MenuRow) => (!permission || may(permission)) && (!extra || isOn(extra));
   const stack = navigation.getState().routes[0]?.state;
@@ -58,14 +59,14 @@ function Places({navigation}: Props) {
       <Inline style={styles.person}>
         <Avatar name={person.fields.name} />
         <View style={styles.fill}>
-          <Text weight="semibold" numberOfLines={1}>
+          <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={PINNED_GROWTH}>
             {person.fields.name}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={PINNED_GROWTH}>
             {`${branch.fields.name} · ${t(`auth.role.${person.fields.role}`)}`}
           </Text>
         </View>
-        <Button variant="tonal" icon="lock-outline" label={t('navigation.lock')} onPress={closeAndLock} />
+        <LockButton variant="tonal" icon="lock-outline" label={t('navigation.lock')} onPress={closeAndLock} />
       </Inline>
       <ScrollView>
         <Stack gap="xs" style={{paddingHorizontal: space.md, paddingBottom: insets.bottom + space.sm}}>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Fields} from '@core/records';
 import {nameIn} from '@/lib/nameIn';
-import {dotted} from '@/lib/present';
+import {present} from '@/lib/present';
 import {useCounter} from '@/session/hooks';
 
 /** Words a person's role, and where they work. */
@@ -10,6 +10,6 @@ export function usePosting() {
   const {branches} = useCounter();
   return ({role, branchId}: Fields<'staff'>) => {
     const place = role === 'owner' ? t('staff.allBranches') : nameIn(branches, branchId);
-    return dotted([t(`auth.role.${role}`), place]);
+    return present([t(`auth.role.${role}`), place]);
   };
 }

@@ -1,6 +1,7 @@
 // How a customer pays, for any form that takes money: spread `tenderInputs` into its schema and `CASH_TENDER` into its values.
 import {FormProvider, useFormContext, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 import {parseAmount, type Money} from '@core/money';
 import {field, METHODS} from '@core/records';
@@ -40,8 +41,8 @@ function Fields({total}: {total: Money}) {
 
   return (
     <>
-      <Inline align="flex-end">
-        <Stack grow>
+      <Inline wrap align="flex-end" justify="flex-end">
+        <Stack grow style={styles.method}>
           <FormPicker control={control} name="method" label={t('loans.tender.method')} options={options} />
         </Stack>
         <Button
@@ -83,3 +84,5 @@ export function TenderFields<Values extends Typed, Output>({form, total}: Props<
 export function TenderIfOwed<Values extends Typed, Output>({form, total}: Props<Values, Output>) {
   return total > 0 || form.formState.errors.secondAmount ? <TenderFields form={form} total={total} /> : null;
 }
+
+const styles = StyleSheet.create({method: {minWidth: '45%'}});

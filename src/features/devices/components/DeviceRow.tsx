@@ -29,7 +29,7 @@ export function DeviceRow({device, onRevoke}: {device: DeviceList['devices'][num
         !isThis &&
         onRevoke && (
           <Button
-            variant="plain"
+            variant="plainDanger"
             label={t('devices.revoke')}
             spokenLabel={t('devices.revokeNamed', {name})}
             onPress={onRevoke}

@@ -7,7 +7,7 @@ import {Row, RowGroup} from '@/ui';
 import {singleSettings, type SingleSettingName} from '../singleSettings';
 import {SettingSheet} from './SettingSheet';
 
-const LONGEST_BESIDE = 20;
+const LONGEST_BESIDE = 16;
 
 /** A card of settings with their values, and any further rows. For the owner, each opens a sheet. */
 export function SettingRows({names, children}: {names: SingleSettingName[]; children?: ReactNode}) {

@@ -47,6 +47,7 @@ export function SettingListScreen({route}: ScreenProps<'SettingList'>) {
     name: 'entry',
     label: t(`settings.list.${name}`),
     onSubmitEditing: () => add(),
+    trailing: <Button variant="plain" icon="plus" label={t('common.add')} onPress={add} />,
   } as const;
 
   const buttons = (entry: Entry, index: number) => (
@@ -81,7 +82,6 @@ export function SettingListScreen({route}: ScreenProps<'SettingList'>) {
       ]}>
       <Text color="muted">{t(`settings.hint.${name}`)}</Text>
       {mayManage && (isMoney ? <FormAmount {...box} /> : <FormText {...box} autoCapitalize="sentences" />)}
-      {mayManage && <Button variant="secondary" icon="plus" label={t('common.add')} onPress={add} />}
       <RowGroup>
         {entries.map((entry, index) => (
           // An empty list stands for the usual one, so the last entry stays.

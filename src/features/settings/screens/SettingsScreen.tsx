@@ -18,6 +18,8 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
 
   return (
     <Page root title={t('navigation.settings')}>
+      {/* Whatever this person can change comes first. */}
+      {!mayManage && <ThisPhone />}
       {may('manageSettings') ? <OwnerDeviceNotice /> : <Notice icon="lock-outline" message={t('settings.ownerOnly')} />}
       <RowGroup>
         {mayManage && (
@@ -91,7 +93,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           </RowGroup>
         </Section>
       )}
-      <ThisPhone />
+      {mayManage && <ThisPhone />}
       <Account />
     </Page>
   );

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {dotted} from '@/lib/present';
 import type {ScreenProps} from '@/navigation/routes';
 import {OwnerDeviceNotice, useMayManage} from '@/parts/ownerDevice';
 import {useAction, useCounter} from '@/session/hooks';
@@ -55,16 +56,22 @@ export function StaffMemberScreen({route, navigation}: ScreenProps<'StaffMember'
           <Text role="heading" variant="figure">
             {name}
           </Text>
-          <Text variant="small" color="muted">
-            {postingOf(person.fields)}
-          </Text>
+          <Inline wrap>
+            <Text variant="small" color="muted" numberOfLines={3}>
+              {dotted(postingOf(person.fields))}
+            </Text>
+            <ActivePill active={active} />
+          </Inline>
         </Stack>
-        <ActivePill active={active} />
       </Inline>
       <DayFigures staffId={staffId} />
       <RowGroup>
         <Row icon="history" title={t('activity.title')} onPress={() => navigation.navigate('Activity', {staffId})} />
         {mayManage && <Row icon="lock-reset" title={t('staff.pin.reset')} onPress={() => setSheet('pin')} />}
+      </RowGroup>
+      <Rights {...person.fields} />
+      <RecentUnlocks staffId={staffId} />
+      <RowGroup>
         {mayManage && active && (
           <Row
             icon="account-off-outline"
@@ -85,8 +92,6 @@ export function StaffMemberScreen({route, navigation}: ScreenProps<'StaffMember'
           />
         )}
       </RowGroup>
-      <Rights {...person.fields} />
-      <RecentUnlocks staffId={staffId} />
       {sheet === 'pin' && <ResetPinSheet person={person} onClose={close} />}
       <Confirmation
         danger

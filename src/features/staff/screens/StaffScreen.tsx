@@ -44,8 +44,8 @@ export function StaffScreen({navigation}: ScreenProps<'Staff'>) {
             key={id}
             leading={<Avatar name={fields.name} />}
             title={fields.name}
-            subtitle={postingOf(fields)}
-            trailing={!fields.active && <ActivePill active={false} />}
+            subtitle={postingOf(fields).join('\n')}
+            trailing={<ActivePill active={fields.active} />}
             onPress={() => navigation.navigate('StaffMember', {staffId: id})}
           />
         ))}
