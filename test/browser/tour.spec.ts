@@ -1,8 +1,9 @@
 import {readFileSync} from 'node:fs';
+import {hi} from '@/i18n/hi';
 import {LOGINS} from '../../dev/demo/logins';
 import {expect, test} from '../support/browser';
 import {leaveConflicts} from '../support/browser/demoShop';
-import {layoutFlaws, seriousAxeFindings} from '../support/browser/flaws';
+import {expectFieldAboveKeyboard, layoutFlaws, seriousAxeFindings} from '../support/browser/flaws';
 import {tourOn} from '../support/browser/tour';
 import {WALKS} from '../support/browser/tourStops';
 
@@ -18,18 +19,33 @@ test('every screen fits a small phone, is put into words, and can be read aloud'
   await dev.openDemo();
   await leaveConflicts(world);
   const {page} = await newPhone({viewport: {width: 360, height: 640}});
-  const tour = tourOn(page);
+  const english = tourOn(page);
   await page.goto(`${dev.origin}/phone.html?device=demo-1`);
-  await tour.unlock(LOGINS.owner);
+  await english.unlock(LOGINS.owner);
 
-  for (const [turn, [name, stops]] of Object.entries(WALKS).entries()) {
-    await test.step(name, async () => {
-      await page.emulateMedia({colorScheme: turn % 2 ? 'dark' : 'light'});
-      await tour.goHome();
-      for (const stop of stops) {
-        await tour.reach(stop);
-        expect.soft([...(await layoutFlaws(page)), ...(await seriousAxeFindings(page))], stop.join(' › ')).toEqual([]);
-      }
-    });
+  async function walkAll(tour: typeof english, look: (where: string) => Promise<void>) {
+    for (const [turn, [name, stops]] of Object.entries(WALKS).entries()) {
+      await test.step(name, async () => {
+        await page.emulateMedia({colorScheme: turn % 2 ? 'dark' : 'light'});
+        await tour.goHome();
+        for (const stop of stops) {
+          await tour.reach(stop);
+          await look(stop.join(' › '));
+        }
+      });
+    }
+    await tour.goHome();
   }
+
+  await walkAll(english, async where => {
+    expect.soft([...(await layoutFlaws(page)), ...(await seriousAxeFindings(page))], where).toEqual([]);
+    await expectFieldAboveKeyboard(page, where);
+  });
+
+  // A browser has no text size. This width leaves the words as little room as text that is enlarged by 30%.
+  await english.reach(['Settings', 'Open menu', 'Settings', 'हिन्दी']);
+  await page.setViewportSize({width: 280, height: 640});
+  await walkAll(tourOn(page, hi), async where => {
+    expect.soft(await layoutFlaws(page), `In Hindi, with little room: ${where}`).toEqual([]);
+  });
 });

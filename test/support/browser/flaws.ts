@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import axe from 'axe-core';
 import {en} from '@/i18n/en';
 
@@ -32,17 +32,37 @@ export const layoutFlaws = (page: Page) =>
         if (new RegExp(unfilled).test(text.data)) {
           flaws.push(`Not put into words: ${text.data}`);
         }
-        for (const amount of text.data.matchAll(/₹[\d,.]+\d/g)) {
-          range.setStart(text, amount.index);
-          range.setEnd(text, amount.index + amount[0].length);
-          if (new Set([...range.getClientRects()].map(line => line.top)).size > 1) {
-            flaws.push(`An amount is broken in two: ${text.data}`);
+        for (const whole of text.data.matchAll(/[−+]?₹[\d,.]+\d|[\p{L}\p{M}]{4,}/gu)) {
+          range.setStart(text, whole.index);
+          range.setEnd(text, whole.index + whole[0].length);
+          const lines = [...range.getClientRects()];
+          if (lines.some(line => line.top > lines[0].top + lines[0].height / 2)) {
+            flaws.push(`Broken in two: ${whole[0]}`);
           }
         }
       }
     }
     return flaws;
   }, UNFILLED);
+
+const KEYBOARD_HEIGHT = 270;
+
+/** A browser has no keyboard, so the window gives up its height while the last field has the focus. */
+export async function expectFieldAboveKeyboard(page: Page, where: string) {
+  const field = page.locator('[role="dialog"], body').last().getByRole('textbox').last();
+  const isInSight = () =>
+    field.evaluate(input => {
+      const {right, top, height} = input.getBoundingClientRect();
+      return document.elementFromPoint(right - 8, top + height / 2) === input;
+    });
+  if (await field.isVisible()) {
+    const {width, height} = page.viewportSize()!;
+    await field.focus();
+    await page.setViewportSize({width, height: height - KEYBOARD_HEIGHT});
+    await expect.poll(isInSight, `Under the keyboard: ${where}`).toBe(true);
+    await page.setViewportSize({width, height});
+  }
+}
 
 export async function seriousAxeFindings(page: Page) {
   if (!(await page.evaluate(() => 'axe' in window))) {
