@@ -22,6 +22,8 @@ async function write(phone: Phone, label: string, text: string) {
   if (!(await field.evaluate(input => input === document.activeElement))) {
     await field.click();
   }
+  // In a browser, a focused amount is selected one tick later, and a digit typed before that would be typed over.
+  await phone.page.evaluate(() => new Promise(done => setTimeout(done)));
   await phone.page.keyboard.type(text);
 }
 

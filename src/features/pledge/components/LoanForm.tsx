@@ -40,6 +40,7 @@ export function LoanForm({title, route, basis, start, draftName, draftSuits, han
   const draft = useKeptForm(form, draftName, draftSuits);
   const customer = useStoreQuery(findCustomer, shown.customerId).data;
   const step = STEPS.indexOf(shown.step);
+  const firstStep = STEPS.indexOf(start.step ?? 'customer');
   const goTo = (index: number) => set('step', STEPS[index] ?? 'customer');
 
   function pick(customerId: string) {
@@ -57,10 +58,18 @@ export function LoanForm({title, route, basis, start, draftName, draftSuits, han
     }
   }, [handedCustomerId]);
 
+  // A draft that was left by going back stands at the first step, which a customer's own page has already answered.
+  const resume = useEffectEvent(() => goTo(Math.max(step, firstStep)));
+  useEffect(() => {
+    if (draft.restored) {
+      resume();
+    }
+  }, [draft.restored]);
+
   // Back, in the header or on the phone, goes to the step before.
   useEffect(() =>
     navigation.addListener('beforeRemove', event => {
-      if (event.data.action.type === 'GO_BACK' && step > STEPS.indexOf(start.step ?? 'customer')) {
+      if (event.data.action.type === 'GO_BACK' && step > firstStep) {
         event.preventDefault();
         goTo(step - 1);
       } else if (equal({...form.getValues(), ...UNTYPED}, {...form.formState.defaultValues, ...UNTYPED})) {
