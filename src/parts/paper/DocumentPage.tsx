@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PaperDocument} from '@/documents';
 import {DocumentView} from '@/documents/view';
@@ -15,9 +15,16 @@ interface Props extends OutputOptions, Omit<PageProps, 'action' | 'scroll' | 'to
   unfinished?: ReactNode;
   empty?: EmptyProps;
   excel?: boolean;
+  /** For what the shop reads itself: the screen begins with the figures, and only the paper has the letterhead. */
+  inHouse?: boolean;
   /** More `Shortcut`s beside the page's own. */
   shortcuts?: ReactNode;
 }
+
+const withoutLetterhead = (document: PaperDocument): PaperDocument => ({
+  ...document,
+  sections: document.sections.map(section => ({...section, letterhead: undefined})),
+});
 
 /** Its children stand above the document, and scroll with it. */
 export function DocumentPage({
@@ -26,6 +33,7 @@ export function DocumentPage({
   unfinished,
   empty,
   excel,
+  inHouse,
   shortcuts,
   size,
   onIssued,
@@ -34,8 +42,9 @@ export function DocumentPage({
 }: Props) {
   const {t} = useTranslation();
   const {send, busy, making, overlay} = useDocumentOutput({size, onIssued});
+  const shown = useMemo(() => (document && inHouse ? withoutLetterhead(document) : document), [document, inHouse]);
 
-  if (!document) {
+  if (!document || !shown) {
     return (
       <Page {...page}>
         {children}
@@ -81,7 +90,7 @@ export function DocumentPage({
           onPress: () => send('print', document),
         }
       }>
-      <DocumentView document={document} header={header} />
+      <DocumentView document={shown} header={header} />
       {overlay}
     </Page>
   );

@@ -17,6 +17,7 @@ export function DaySummaryScreen({route, navigation}: ScreenProps<'DaySummary'>)
   const count = () => navigation.navigate('DayClose', {day});
   return (
     <DocumentPage
+      inHouse
       title={t('cash.summary.title')}
       size="a4"
       document={document}

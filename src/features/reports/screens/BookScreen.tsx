@@ -36,6 +36,7 @@ function BookPage({name}: {name: BookName}) {
 
   return (
     <DocumentPage
+      inHouse
       excel
       title={cover.title}
       size={book.size}

@@ -19,7 +19,7 @@ function AuditReport({audit, title}: {audit: ShopRecord<'safeAudit'>; title: str
     () => query.data && reportDocument(paper, {title, when: paper.format.day(date), where: ''}, query.data),
     [query.data, paper, title, date],
   );
-  return <DocumentPage excel title={title} size="a4" document={document} source={query} />;
+  return <DocumentPage inHouse excel title={title} size="a4" document={document} source={query} />;
 }
 
 export function SafeAuditReportScreen({route}: ScreenProps<'SafeAuditReport'>) {
