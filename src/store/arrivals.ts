@@ -1,5 +1,6 @@
 // A first download is only appended while it lasts. Indexing and replaying wait until all of it is there.
 import {sql} from 'kysely';
+import type {OnProgress} from '@core/pause';
 import {recordRules, type RecordType} from '@core/records';
 import {rebuildDerived} from './derive/rebuild';
 import {withoutIndexes} from './indexes';
@@ -40,12 +41,12 @@ const SWAP = [
 ];
 
 /** Leaves the store as if `writeRecords` had been given each arrival. */
-export async function admitArrivals(tx: Tx) {
+export async function admitArrivals(tx: Tx, onProgress?: OnProgress) {
   await withoutIndexes(tx, ['records'], async () => {
     for (const statement of [...MERGE, ...SWAP]) {
       await sql.raw(statement).execute(tx);
     }
   });
-  await rebuildDerived(tx);
+  await rebuildDerived(tx, onProgress);
   Object.keys(recordRules).forEach(type => tx.announce(type as RecordType));
 }

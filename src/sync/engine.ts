@@ -50,7 +50,7 @@ export async function syncEngine({services, identity, store, clock, exchange, ph
   }
 
   async function pullAll(hold?: AbortSignal) {
-    const options = {waitSeconds: hold ? HOLD_SECONDS : 0, signal: hold, onArrival};
+    const options = {waitSeconds: hold ? HOLD_SECONDS : 0, signal: hold, onArrival, onReplay: board.setReplayed};
     let outcome: PullOutcome;
     do {
       outcome = await pull(store, identity, exchange, options);

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import type {OnProgress} from '@core/pause';
 import type {PullReply} from '@core/protocol';
 import {admitArrivals, anyOf, keepArrivals, writeRecords, type Store, type Tx} from '@/store';
 import {acceptEpoch, isSendingAgain} from './epoch';
@@ -54,10 +55,10 @@ async function applyPage(tx: Tx, identity: Identity, page: PulledPage, from: str
   return count > 0 ? 'arrived' : 'nothingNew';
 }
 
-async function finishDownload(tx: Tx) {
+async function finishDownload(tx: Tx, onReplay: OnProgress) {
   // The unary plus keeps SQLite from reading every arrival when the outbox is empty.
   await sql`delete from outbox where +actionId in (select actionId from arrivals)`.execute(tx);
-  await admitArrivals(tx);
+  await admitArrivals(tx, onReplay);
   await writePlace(tx, {...(await readPlace(tx)), ready: true, download: null});
 }
 
@@ -65,6 +66,7 @@ interface PullOptions {
   waitSeconds?: number;
   signal?: AbortSignal;
   onArrival(): Promise<void>;
+  onReplay: OnProgress;
 }
 
 /** Pulls until this phone has all that the server has. */
@@ -72,7 +74,7 @@ export async function pull(
   store: Store,
   identity: Identity,
   exchange: Exchange,
-  {waitSeconds, signal, onArrival}: PullOptions,
+  {waitSeconds, signal, onArrival, onReplay}: PullOptions,
 ): Promise<PullOutcome> {
   const {since, ready, holdsStrays} = await readPlace(store.db);
   if (since === null && (await isSendingAgain(store.db))) {
@@ -97,7 +99,7 @@ export async function pull(
     }
   }
   if (!ready) {
-    await store.transact(finishDownload);
+    await store.transact(tx => finishDownload(tx, onReplay));
   }
   if (holdsStrays) {
     await store.transact(dropStrays);

@@ -14,7 +14,7 @@ interface Counts {
 }
 
 /** The part of the status that the database holds. */
-async function storedStatus(db: Db): Promise<Omit<SyncStatus, 'connection' | 'clockErrorMs'>> {
+async function storedStatus(db: Db): Promise<Omit<SyncStatus, 'connection' | 'clockErrorMs' | 'replayedPct'>> {
   const {rows} = await sql<Counts>`select count(*) - count(refusalCode) as waiting, count(refusalCode) as refused,
     min(queuedAt) filter (where refusalCode is null and position > 0) as oldest,
     (select count(*) from photos where uploaded = 0) as photosWaiting from outbox`.execute(db);
@@ -31,11 +31,13 @@ export async function statusBoard(store: Store, clock: ShopClock) {
   let stored = await storedStatus(store.db);
   let reading = Promise.resolve();
   let readQueued = false;
+  let replayedPct = 0;
 
   const present = (): SyncStatus => ({
     ...stored,
     connection: failing.size > 0 ? 'offline' : 'online',
     clockErrorMs: clock.errorMs(),
+    replayedPct,
   });
   const status = observable(present());
 
@@ -75,6 +77,10 @@ export async function statusBoard(store: Store, clock: ShopClock) {
     fresh: () => reading,
     setConnected(connected: boolean) {
       failing[connected ? 'delete' : 'add']('network');
+      publish();
+    },
+    setReplayed(done: number) {
+      replayedPct = Math.floor(100 * done);
       publish();
     },
     async track<Result>(lane: 'push' | 'pull', job: () => Promise<Result>, abort?: AbortSignal) {

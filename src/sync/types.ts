@@ -25,6 +25,8 @@ export interface SyncStatus {
   lastSyncedAt: number | null;
   /** Set while more than one page is on its way. */
   download: {done: number; total: number} | null;
+  /** How far the replay that ends a first download has come, in whole per cent. */
+  replayedPct: number;
   /** The first download has finished. */
   ready: boolean;
   /** How far the phone's clock is ahead (or, below zero, behind). 0 while it is near enough. */

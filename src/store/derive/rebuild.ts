@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import type {OnProgress} from '@core/pause';
 import {withoutIndexes} from '../indexes';
 import {filesOf, recordsOfLoans} from '../queries/loans';
 import type {Tx} from '../tables';
@@ -31,7 +32,7 @@ async function deriveAllButLoans(tx: Tx) {
 }
 
 /** Oldest first, so that the rows which are read and written together lie together. */
-async function deriveEveryLoan(tx: Tx) {
+async function deriveEveryLoan(tx: Tx, onProgress?: OnProgress) {
   const {rows} = await sql<{loanId: string}>`
     select loanId from records where loanId is not null group by loanId order by min(rowid)`.execute(tx);
   for (let first = 0; first < rows.length; first += LOANS_AT_ONCE) {
@@ -39,14 +40,15 @@ async function deriveEveryLoan(tx: Tx) {
     const recordsByLoan = await recordsOfLoans(tx, loanIds);
     await storeReplays(tx, await filesOf(tx, recordsByLoan));
     await deriveNumbers(tx, [], recordsByLoan.flat());
+    onProgress?.((first + loanIds.length) / rows.length);
   }
 }
 
 /** Works every derived row out again from the records, replaying each loan once. */
-export async function rebuildDerived(tx: Tx) {
+export async function rebuildDerived(tx: Tx, onProgress?: OnProgress) {
   for (const table of ['loans', 'movements', 'dayTotals', 'dueSpells', 'customers', 'numbers'] as const) {
     await tx.deleteFrom(table).execute();
   }
   await deriveAllButLoans(tx);
-  await withoutIndexes(tx, ['loans', 'movements'], () => deriveEveryLoan(tx));
+  await withoutIndexes(tx, ['loans', 'movements'], () => deriveEveryLoan(tx, onProgress));
 }

@@ -9,21 +9,25 @@ export function DownloadScreen() {
   const {t} = useTranslation();
   const format = useFormat();
   const account = useAccount();
-  const {download, connection} = useSyncStatus();
+  const {download, replayedPct, connection} = useSyncStatus();
   const signOut = useAttempt<void, void>(() => account.signOut());
   return (
     <OpeningScreen>
       <Text role="heading" variant="title" align="center">
         {t('auth.download.title')}
       </Text>
-      {download && (
+      {download && download.done < download.total && (
         <>
           <Meter label={t('auth.download.title')} part={download.done} whole={download.total} />
           <Text align="center" tabular>
-            {download.done < download.total
-              ? t('auth.download.progress', {done: format.count(download.done), total: format.count(download.total)})
-              : t('auth.download.workingOut')}
+            {t('auth.download.progress', {done: format.count(download.done), total: format.count(download.total)})}
           </Text>
+        </>
+      )}
+      {download && download.done === download.total && (
+        <>
+          <Meter label={t('auth.download.workingOut')} part={replayedPct} whole={100} />
+          <Text align="center">{t('auth.download.workingOut')}</Text>
         </>
       )}
       <Text color="muted" align="center">
