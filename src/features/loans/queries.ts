@@ -53,9 +53,14 @@ function matching(filter: LoanFilter, {branchId, today, graceDays}: LoanScope) {
 export const loanCounts = storeQuery('loanCounts', ['loans'], async (db: Db, scope: LoanScope) => {
   const counted = db.selectFrom('loans').select(db.fn.countAll<number>().as('count'));
   const counts = await db
-    .selectNoFrom(LOAN_FILTERS.filter(filter => filter !== 'all').map(filter => counted.where(matching(filter, scope)).as(filter)))
+    .selectNoFrom(
+      LOAN_FILTERS.filter(filter => filter !== 'all').map(filter => counted.where(matching(filter, scope)).as(filter)),
+    )
     .executeTakeFirstOrThrow();
-  const all = [counts.open, counts.released, counts.forfeited, counts.void].reduce<number>((sum, part) => sum + (part ?? 0), 0);
+  const all = [counts.open, counts.released, counts.forfeited, counts.void].reduce<number>(
+    (sum, part) => sum + (part ?? 0),
+    0,
+  );
   return new Map(LOAN_FILTERS.map(filter => [filter, {...counts, all}[filter] ?? 0]));
 });
 

@@ -18,6 +18,8 @@ interface Props {
   onOpenLoan?(loanId: string): unknown;
 }
 
+export const customerShape = ({open, loansShown}: CustomerCard) => Math.min(open.length, loansShown);
+
 export const CustomerRow = memo(function AnyCustomer({customer, onOpen, onOpenLoan}: Props) {
   const styles = useStyles();
   const {t} = useTranslation();

@@ -1,3 +1,3 @@
-export {CustomerRow} from './CustomerRow';
+export {CustomerRow, customerShape} from './CustomerRow';
 export {customerCards, type CustomerCard} from './queries';
 export {useContact} from './useContact';

@@ -16,7 +16,8 @@ import {useShop} from './contexts';
 type PagedQuery<Args extends unknown[], Row> = StoreQuery<[...Args, Page], Row[]>;
 
 // Most lists are never scrolled, and a search reads its first page again for each letter.
-const FIRST_PAGE: Page = {offset: 0, limit: 12};
+const FIRST_ROWS = 30;
+const FIRST_FINDINGS = 12;
 const PAGE_SIZE = 50;
 
 const named = (query: Pick<StoreQuery<never, unknown>, 'key' | 'reads'>, args: unknown[]) => ({
@@ -29,11 +30,11 @@ const named = (query: Pick<StoreQuery<never, unknown>, 'key' | 'reads'>, args: u
 const whole = <Args extends unknown[], Result>(db: Db, query: StoreQuery<Args, Result>, args: Args) =>
   queryOptions({...named(query, args), queryFn: () => query(db, ...args)});
 
-const inPages = <Args extends unknown[], Row>(db: Db, query: PagedQuery<Args, Row>, args: Args) =>
+const inPages = <Args extends unknown[], Row>(db: Db, query: PagedQuery<Args, Row>, args: Args, firstRows: number) =>
   infiniteQueryOptions({
-    ...named(query, [...args, 'pages']),
+    ...named(query, [...args, 'pages', firstRows]),
     queryFn: ({pageParam}) => query(db, ...args, pageParam),
-    initialPageParam: FIRST_PAGE,
+    initialPageParam: {offset: 0, limit: firstRows},
     getNextPageParam: (rows, _, {offset, limit}) =>
       rows.length < limit ? null : {offset: offset + limit, limit: PAGE_SIZE},
   });
@@ -71,7 +72,7 @@ export function useReadAhead<Args extends unknown[], Result>(query: StoreQuery<A
 
 /** A list. The query's last parameter is the page, and the old rows stay until a new filter answers. */
 export function usePagedQuery<Args extends unknown[], Row>(query: PagedQuery<Args, Row>, ...args: Args) {
-  const options = inPages(useShop().store.db, query, args);
+  const options = inPages(useShop().store.db, query, args, FIRST_ROWS);
   return useInfiniteQuery({...options, enabled: useWhileInFront(options.queryKey), placeholderData: keepPreviousData});
 }
 
@@ -81,13 +82,16 @@ export function useSearch<Args extends unknown[], Row>(query: PagedQuery<[string
   const client = useQueryClient();
   const [typed, setTyped] = useState('');
   const latest = useRef('');
+  const optionsFor = (words: string) =>
+    inPages<[string, ...Args], Row>(store.db, query, [words, ...args], FIRST_FINDINGS);
   async function search(words: string) {
     latest.current = words;
-    await client.prefetchInfiniteQuery(inPages<[string, ...Args], Row>(store.db, query, [words, ...args]));
+    await client.prefetchInfiniteQuery(optionsFor(words));
     if (latest.current === words) {
       setTyped(words);
     }
   }
-  const found = usePagedQuery<[string, ...Args], Row>(query, typed, ...args);
+  const options = optionsFor(typed);
+  const found = useInfiniteQuery({...options, enabled: useWhileInFront(options.queryKey)});
   return {search, found, typed, lastAsked: () => latest.current};
 }

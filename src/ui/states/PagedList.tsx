@@ -21,6 +21,8 @@ interface Props<Item> {
   keyOf(item: Item): string;
   /** Rows are recycled, so they keep no state of their own. */
   renderRow(item: Item): ReactNode;
+  /** Rows of one shape are about as tall, so the list knows how many fill the screen and which views to reuse. */
+  shapeOf?(item: Item): string | number;
   /** Neighbours with one title stand under one heading. */
   sectionOf?(item: Item): {title: string; note?: string};
   /** `cards` gives each row a card, `spaced` is for rows that draw their own, and `bare` for a trail. */
@@ -40,6 +42,7 @@ export function PagedList<Item>({
   query,
   keyOf,
   renderRow,
+  shapeOf,
   sectionOf,
   look = 'grouped',
   header,
@@ -100,6 +103,7 @@ export function PagedList<Item>({
           ref={list}
           data={items}
           keyExtractor={keyOf}
+          getItemType={shapeOf}
           renderItem={renderItem}
           CellRendererComponent={ListCell}
           drawDistance={settled ? DRAWN_AHEAD : 0}

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 
 const BETWEEN_LETTERS_MS = 400;
 
@@ -9,7 +9,7 @@ const BETWEEN_LETTERS_MS = 400;
 export function useSettled(hasRows: boolean, contentKey: string | undefined) {
   const [settledKey, setSettledKey] = useState<string | undefined | null>(null);
   const firstKey = useRef(contentKey);
-  useEffect(() => {
+  useLayoutEffect(() => {
     const settle = () => setSettledKey(hasRows ? contentKey : null);
     if (contentKey === firstKey.current) {
       const frame = requestAnimationFrame(settle);

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/navigation/routes';
-import {customerCards, CustomerRow} from '@/parts/customer';
+import {customerCards, CustomerRow, customerShape} from '@/parts/customer';
 import {useMayManage} from '@/parts/ownerDevice';
 import {useCounter, useSearch} from '@/session/hooks';
 import {Page, PagedList, SearchBox, type ButtonProps} from '@/ui';
@@ -34,6 +34,7 @@ export function CustomersScreen({navigation}: ScreenProps<'Customers'>) {
         query={customers}
         scrollKey={typed}
         keyOf={customer => customer.id}
+        shapeOf={customerShape}
         renderRow={customer => <CustomerRow customer={customer} onOpen={open} onOpenLoan={openLoan} />}
         empty={
           typed

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {customerCards, CustomerRow, type CustomerCard} from '@/parts/customer';
+import {customerCards, CustomerRow, customerShape, type CustomerCard} from '@/parts/customer';
 import {useCounter, useSearch, useStoreQuery} from '@/session/hooks';
 import {Page, PagedList, SearchBox, Stack, type PageProps} from '@/ui';
 import {recentBorrowers} from '../queries';
@@ -51,6 +51,7 @@ export function CustomerStep({frame, notice, onPick, onAdd}: Props) {
         }
         scrollKey={typed}
         header={notice}
+        shapeOf={customerShape}
         renderRow={customer => <CustomerRow customer={customer} onOpen={onPick} />}
         empty={{
           icon: 'account-search-outline',

@@ -1,7 +1,7 @@
 import {useImperativeHandle, useRef, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRoutes, type ScreenProps} from '@/navigation/routes';
-import {CustomerRow} from '@/parts/customer';
+import {CustomerRow, customerShape} from '@/parts/customer';
 import {LoanRow} from '@/parts/loan';
 import {useAttempt, useCounter, useSearch, useStoreQuery} from '@/session/hooks';
 import {loansByNumber} from '@/store';
@@ -67,6 +67,7 @@ function Findings({ref, onOpen}: {ref: Ref<Searchable>; onOpen(visit: Visit): vo
       scrollKey={typed}
       header={typed === '' && <RecentVisits onOpen={onOpen} />}
       keyOf={finding => (finding.kind === 'customer' ? finding.customer : finding.loan).id}
+      shapeOf={finding => (finding.kind === 'customer' ? customerShape(finding.customer) : 'loan')}
       sectionOf={({kind}) => ({title: kind === 'customer' ? t('customers.title') : t(`search.by.${kind}`)})}
       renderRow={finding => <FindingRow finding={finding} onOpen={onOpen} />}
       empty={
