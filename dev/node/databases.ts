@@ -1,5 +1,6 @@
 import {mkdirSync, rmSync} from 'node:fs';
 import {join} from 'node:path';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import type {Database, Databases, SqlValue} from '@/services';
 
@@ -52,7 +53,13 @@ export function databasesIn(folder: string): Databases {
       sqlite.pragma('synchronous = FULL');
       // As op-sqlite builds it for a phone.
       sqlite.pragma('temp_store = MEMORY');
-      return connect(sqlite, () => sqlite.close());
+      const {execute, close} = connect(sqlite, () => sqlite.close());
+      return {
+        close,
+        // A phone's SQLite has a thread of its own, so a request made just before a transaction leaves during it.
+        execute: (sql, params) =>
+          sql.startsWith('begin') ? nextTurn().then(() => execute(sql, params)) : execute(sql, params),
+      };
     },
     async remove(name) {
       ['', '-wal', '-shm'].forEach(ending => rmSync(fileOf(name) + ending, {force: true}));

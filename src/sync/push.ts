@@ -1,5 +1,4 @@
 // Empties the outbox.
-import {pause} from '@core/pause';
 import type {PushReply} from '@core/protocol';
 import type {Store} from '@/store';
 import {acceptEpoch} from './epoch';
@@ -79,11 +78,8 @@ export function pusher(store: Store, identity: Identity, exchange: Exchange) {
         return sendAll(kind, kind === 'early' ? after : BEFORE_ALL);
       }
       after = Math.max(...flight.batch.map(row => row.position));
+      // The next batch travels while this reply is stored.
       const next: Flight | null = await launch(kind, after, reply.since ?? flight.since);
-      if (next) {
-        // Lets it leave, so that it travels while this reply is stored.
-        await pause();
-      }
       await take(flight, reply);
       flight = next;
     }
