@@ -39,6 +39,7 @@ export function useBook({name, scope, paper: {t, format, style}, idsShown, read}
       const onProgress = progress.whileWanted(() => !signal.aborted);
       const onFirstLines = (blocks: Block[]) => signal.aborted || setBeginning({hash, blocks});
       onProgress(0);
+      setBeginning(undefined);
       try {
         return await read({...scope, db, t, format, settings, branches, people, idsShown, onProgress, onFirstLines});
       } catch (error) {

@@ -6,7 +6,7 @@ import {day, grams, percent, present} from '@/documents';
 import {inGroupsOf} from '@/lib/inGroups';
 import {maskId} from '@/lib/maskId';
 import {dotted} from '@/lib/present';
-import {anyOf, findRecords, loanFiles, manyRows} from '@/store';
+import {anyOf, fieldOf, loanFiles, manyRows} from '@/store';
 import {loansMadeIn, loansStartedIn} from '../queries';
 import {amount, column, summed, withTotalsAbove} from '../table';
 import {REPLAYS_AT_ONCE, withCustomers, type Loans} from './loansAsOn';
@@ -32,28 +32,33 @@ async function slicesOf({db}: Reading, loans: Loans) {
   );
 }
 
+const PAWNER_FIELDS = ['relativeName', 'address', 'place', 'idType', 'idNumber'] as const;
+
 async function pledges(reading: Reading, ids: string[]) {
   const {db, to, idsShown} = reading;
-  const loans = withCustomers(db.selectFrom('loans').where('loans.id', 'in', anyOf(ids)));
-  const [summaries, found] = await Promise.all([manyRows(db, loans.select('customerId')), loanFiles(db, ids)]);
+  const loans = withCustomers(db.selectFrom('loans').where('loans.id', 'in', anyOf(ids)))
+    .leftJoin('records', 'records.id', 'customers.id')
+    .select(PAWNER_FIELDS.map(name => fieldOf<string | null>(name).as(name)));
+  const [pawned, found] = await Promise.all([manyRows(db, loans), loanFiles(db, ids)]);
   const files = new Map(found.map(file => [file.loan.id, file]));
-  const customerIds = summaries.map(loan => loan.customerId);
-  const customers = new Map((await findRecords(db, 'customer', customerIds)).map(({id, fields}) => [id, fields]));
-  return summaries.flatMap(summary => {
-    const [file, customer] = [files.get(summary.id), customers.get(summary.customerId)];
+  return pawned.flatMap(({id, number, customerName, customerPhone, relativeName, address, place, idType, idNumber}) => {
+    const file = files.get(id);
     if (!file) {
       return [];
     }
-    const idNumber = customer?.idNumber ?? '';
+    const {state, steps, movements} = replayLoan(file, to);
     const milligrams = sum(file.items.map(({fields}) => Math.round((fields.weightG ?? 0) * 1000)));
     return {
-      ...summary,
-      ...replayLoan(file, to),
+      number,
+      customerPhone,
+      state,
+      steps,
+      movements,
       terms: file.loan.fields,
       madeAt: file.loan.updatedAt,
-      pawner: present([summary.customerName, customer?.relativeName && `(${customer.relativeName})`]).join(' '),
-      address: present([customer?.address.trim(), customer?.place]).join(', '),
-      identity: present([customer?.idType, idsShown ? idNumber : maskId(idNumber)]).join('\n'),
+      pawner: present([customerName, relativeName && `(${relativeName})`]).join(' '),
+      address: present([address?.trim(), place]).join(', '),
+      identity: present([idType, idsShown ? idNumber : maskId(idNumber ?? '')]).join('\n'),
       articles: file.items.map(item => article(reading, item)).join('\n'),
       weightG: milligrams > 0 ? milligrams / 1000 : null,
       value: sum(file.items.map(({fields}) => fields.appraisedValue)),
