@@ -37,6 +37,8 @@ export interface Table {
   columns: Column[];
   rows: Cell[][];
   totals?: Cell[];
+  /** On a narrow screen, each row is a bar: its share of the last column's total. */
+  bars?: boolean;
   /** Said in place of a table without rows. */
   empty?: string;
 }

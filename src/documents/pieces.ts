@@ -19,19 +19,25 @@ export type Piece =
   | {kind: 'row'; row: Row}
   | {kind: 'entry'; entry: Entry; place: number}
   | {kind: 'line'; cells: Cell[]; kinds: ColumnKind[]; role: 'headings' | 'row' | 'totals'}
-  | {kind: 'card'; cells: Cell[]; columns: Column[]; role: 'row' | 'totals'}
+  | {kind: 'card'; cells: Cell[]; columns: Column[]; role: 'row' | 'totals'; share?: number}
   | {kind: 'footer'; text: string}
   | Whole<'headline' | 'figures' | 'text' | 'signatures'>;
 
+function lastAmount(cells: Cell[] = []) {
+  const last = cells.at(-1);
+  return typeof last === 'object' && last?.kind === 'money' ? last.value : 0;
+}
+
 function tablePieces(table: Table, mostColumns: number): Piece[] {
-  const {columns, rows, totals, empty} = table;
+  const {columns, rows, totals, empty, bars} = table;
   if (rows.length === 0 && empty) {
     return [{kind: 'text', text: empty, small: true}];
   }
   const kinds = columnKinds(table);
   const fits = columns.length <= mostColumns;
+  const shareOf = (cells: Cell[]) => (bars ? lastAmount(cells) / (lastAmount(totals) || 1) : undefined);
   const piece = (cells: Cell[], role: 'row' | 'totals'): Piece =>
-    fits ? {kind: 'line', cells, kinds, role} : {kind: 'card', cells, columns, role};
+    fits ? {kind: 'line', cells, kinds, role} : {kind: 'card', cells, columns, role, share: shareOf(cells)};
   const headings: Piece = {kind: 'line', cells: columns.map(({title}) => title), kinds, role: 'headings'};
   return [
     ...(fits ? [headings] : []),

@@ -1,6 +1,8 @@
 import {Image} from 'expo-image';
 import {memo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {dotted} from '@/lib/present';
+import {Meter} from '@/ui';
 import {isBlank, pictureUri, type Row} from '../model';
 import type {Piece} from '../pieces';
 import {HeadView} from './HeadView';
@@ -12,7 +14,8 @@ function Boxes({figures}: {figures: (Row & {note?: string})[]}) {
   const {styles, text, thermal} = usePen();
   const {width, fontScale} = useWindowDimensions();
   const wouldBreak = (value: Row['value']) =>
-    !thermal && typeof value !== 'string' && text(value).length > width / fontScale / 21;
+    !thermal &&
+    (typeof value === 'string' ? value.split(/\s/) : [text(value)]).some(word => word.length > width / fontScale / 21);
   return (
     <View style={styles.grid}>
       {figures.map(({label, value, note, strong}, at) => (
@@ -69,11 +72,39 @@ function CardView({cells, columns, role}: Of<'card'>) {
   );
 }
 
+function BarView({cells, columns, role, share = 0}: Of<'card'>) {
+  const {styles, text} = usePen();
+  const between = columns.map(({title}, at) => `${title} ${text(cells[at])}`.replaceAll(' ', '\u00a0')).slice(1, -1);
+  const weight = share > 0 ? styles.strong : styles.label;
+  return (
+    <View style={[styles.card, styles.lineAbove]}>
+      <View style={styles.row}>
+        <Words cell={cells[0]} style={weight} />
+        <Words cell={cells.at(-1)} style={[weight, styles.rowValue]} />
+      </View>
+      {share > 0 && role === 'row' && <Meter label={text(cells[0])} part={share} whole={1} />}
+      {share > 0 && <Words cell={dotted(between)} style={[styles.small, styles.paragraph]} />}
+    </View>
+  );
+}
+
 /** A longer figure is set smaller, or it would break in two on a narrow phone. */
 const LONGEST_LARGE_FIGURE = 12;
 
+function MainFigure({value}: Pick<Row, 'value'>) {
+  const {styles, text, thermal} = usePen();
+  const {width} = useWindowDimensions();
+  const longest = thermal ? LONGEST_LARGE_FIGURE : (LONGEST_LARGE_FIGURE * width) / 360;
+  return (
+    <Words
+      cell={value}
+      style={[text(value).length > longest ? styles.serial : styles.large, thermal && styles.centred]}
+    />
+  );
+}
+
 export const PieceView = memo(function AnyPiece({piece, onLogoDrawn}: {piece: Piece; onLogoDrawn?(): void}) {
-  const {styles, thermal, text} = usePen();
+  const {styles, thermal} = usePen();
   const aligned = thermal && styles.centred;
   switch (piece.kind) {
     case 'head':
@@ -89,10 +120,7 @@ export const PieceView = memo(function AnyPiece({piece, onLogoDrawn}: {piece: Pi
       return (
         <View style={styles.headline}>
           <Words cell={piece.label} style={[styles.label, aligned]} />
-          <Words
-            cell={piece.value}
-            style={[text(piece.value).length > LONGEST_LARGE_FIGURE ? styles.serial : styles.large, aligned]}
-          />
+          <MainFigure value={piece.value} />
           <Words cell={piece.note} style={[styles.small, aligned]} />
         </View>
       );
@@ -117,7 +145,7 @@ export const PieceView = memo(function AnyPiece({piece, onLogoDrawn}: {piece: Pi
     case 'line':
       return <LineView {...piece} />;
     case 'card':
-      return <CardView {...piece} />;
+      return piece.share === undefined ? <CardView {...piece} /> : <BarView {...piece} />;
     case 'text':
       return <Words cell={piece.text} style={[piece.small ? styles.small : styles.prose, styles.paragraph]} />;
     case 'signatures':

@@ -72,9 +72,12 @@ export const ageing: Book = {
     const pastDue = loans.filter(({late}) => late > 0).sort((a, b) => b.late - a.late);
     mustFit(pastDue.length);
     return [
-      table(t, bands, {
-        columns: [column('pastDue', band => band.name), summed('loans', band => band.count), ...DEBT_COLUMNS],
-      }),
+      {
+        bars: true,
+        ...table(t, bands, {
+          columns: [column('pastDue', band => band.name), summed('loans', band => band.count), ...DEBT_COLUMNS],
+        }),
+      },
       table(t, pastDue, {
         title: t('books.ageing.list'),
         empty: t('books.ageing.none'),
