@@ -2,6 +2,7 @@ import {translator} from '@/i18n';
 import {en} from '@/i18n/en';
 import {hi} from '@/i18n/hi';
 import {createFormat} from '@/lib/format';
+import {idTypeName} from '@/lib/idTypes';
 import {monogram} from '@/lib/monogram';
 
 const flatten = (words: object, path = ''): [string, string][] =>
@@ -35,6 +36,12 @@ test.each([
   ['मियाद पार', /मियाद निकल/],
 ])('Hindi says %s everywhere, and never %s', (_, otherWord) => {
   expect(flatten(hi).filter(([, text]) => otherWord.test(text))).toEqual([]);
+});
+
+test('a kind of ID is named in the language of the paper, unless it came from an import', () => {
+  const inHindi = translator({language: 'hi', currency: '₹', grouping: 'indian'});
+  expect(idTypeName(inHindi, 'Voter ID')).toBe('मतदाता पहचान पत्र');
+  expect(idTypeName(inHindi, 'Union card')).toBe('Union card');
 });
 
 test.each(['<b>Ravi</b> & "Sons"', '{{name}} {{count}}', '$t(common.save) $& $1', 'முருகன் 💍'])(

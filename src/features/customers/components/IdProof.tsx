@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ShopRecord} from '@core/records';
+import {idTypeName} from '@/lib/idTypes';
 import {maskId} from '@/lib/maskId';
 import {Photo} from '@/parts/photos';
-import {useAction, useCounter} from '@/session/hooks';
+import {useAction} from '@/session/hooks';
 import {Breakdown, Button, Card, Inline, Section, Text} from '@/ui';
 import {revealId} from '../actions';
-import {idTypeOptions} from '../idTypes';
 
 type Customer = ShopRecord<'customer'>;
 
@@ -15,15 +15,13 @@ export const hasId = ({fields}: Customer) => fields.idNumber !== '' || fields.id
 /** Masked until someone who may see IDs asks, which goes on record. */
 export function IdCard({customer, shown, onShow}: {customer: Customer; shown: boolean; onShow(shown: boolean): void}) {
   const {t} = useTranslation();
-  const {settings} = useCounter();
   const reveal = useAction(revealId, {onDone: () => onShow(true)});
   const {idType, idNumber, idPhotoKeys} = customer.fields;
-  const type = idTypeOptions(t, settings.country, idType).find(({value}) => value === idType);
   return (
     <Card>
       <Breakdown
         lines={[
-          idType && type && {label: t('customers.idType'), value: type.label},
+          idType && {label: t('customers.idType'), value: idTypeName(t, idType)},
           idNumber && {label: t('customers.idNumber'), value: shown ? idNumber : maskId(idNumber)},
           !shown && idPhotoKeys.length > 0 && {label: t('customers.idPhotos'), value: String(idPhotoKeys.length)},
         ]}

@@ -4,6 +4,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES, LIMITS, type ShopRecord} from '@core/records';
 import {useServices} from '@/lib/useServices';
+import {idTypeOptions} from '@/lib/idTypes';
 import type {ScreenProps} from '@/navigation/routes';
 import {FormPhoto} from '@/parts/photos';
 import {useKeptForm} from '@/parts/useKeptForm';
@@ -14,7 +15,6 @@ import {saveCustomer} from '../actions';
 import {hasId, IdCard} from '../components/IdProof';
 import {PhoneFields} from '../components/PhoneFields';
 import {changedDetails, customerForm, startingValues} from '../form';
-import {idTypeOptions} from '../idTypes';
 
 type Props = ScreenProps<'CustomerForm'>;
 

@@ -3,6 +3,7 @@ import {sum} from '@core/money';
 import type {Provenance, ShopRecord} from '@core/records';
 import {netWeightG} from '@core/valuation';
 import {money, rows, type Block, type Stationery} from '@/documents';
+import {idTypeName} from '@/lib/idTypes';
 import {maskId} from '@/lib/maskId';
 import {dotted, present} from '@/lib/present';
 import type {Customer} from '../queries';
@@ -26,7 +27,7 @@ export function customerRows({t}: Stationery, customer: Customer | null): Block 
     {label: t('paper.relative'), value: relativeName},
     {label: t('paper.phone'), value: phone || contactPhone},
     {label: t('paper.address'), value: address || place},
-    {label: idType || t('paper.id'), value: maskId(idNumber)},
+    {label: idTypeName(t, idType) || t('paper.id'), value: maskId(idNumber)},
   ]);
 }
 

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {idTypeName} from '@/lib/idTypes';
 import {maskId} from '@/lib/maskId';
 import {useFormat} from '@/lib/useFormat';
 import type {ScreenProps} from '@/navigation/routes';
@@ -18,7 +19,7 @@ function Particulars({customer: {fields, loans}}: {customer: PairedCustomer}) {
       <Breakdown
         lines={[
           line(t('sync.merge.phone'), fields.phone),
-          line(fields.idType || t('sync.merge.id'), maskId(fields.idNumber)),
+          line(idTypeName(t, fields.idType) || t('sync.merge.id'), maskId(fields.idNumber)),
           line(t('sync.merge.loans'), format.count(loans)),
           line(t('sync.merge.registered'), fields.createdAt ? format.dayAndTime(fields.createdAt) : ''),
           fields.address !== '' && {label: t('sync.merge.address'), note: fields.address, value: ''},
