@@ -1,6 +1,6 @@
 import {Image} from 'expo-image';
 import {View} from 'react-native';
-import {QrCode} from '@/ui';
+import {QrCode, useHasRoom} from '@/ui';
 import {pictureUri, type Section} from '../model';
 import {usePen, Words} from './Words';
 
@@ -9,8 +9,9 @@ const CODE_SIZE = {screen: 84, thermal: 217};
 export function HeadView({section, onLogoDrawn}: {section: Section; onLogoDrawn?(): void}) {
   const {styles, thermal} = usePen();
   const {letterhead, title, number, lines, stamp, code} = section;
-  const band = thermal ? styles.stacked : styles.beside;
-  const words = thermal ? styles.across : styles.fill;
+  const stacked = !useHasRoom() || thermal;
+  const band = stacked ? styles.stacked : styles.beside;
+  const words = stacked ? styles.across : styles.fill;
   const aligned = thermal && styles.centred;
   const small = (texts: string[]) =>
     texts.map((text, at) => <Words key={at} cell={text} style={[styles.small, aligned]} />);

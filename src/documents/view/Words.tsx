@@ -18,7 +18,7 @@ export function Words({cell, style}: Props) {
     return null;
   }
   const words = text(cell);
-  const growth = mostGrowth(StyleSheet.flatten(style)?.fontSize ?? 0, typeof cell === 'string' ? undefined : words);
+  const growth = mostGrowth(StyleSheet.flatten(style)?.fontSize ?? 0, words);
   // The paper is the same width whatever the phone's text size.
   return (
     <Text style={style} allowFontScaling={!thermal} maxFontSizeMultiplier={growth}>

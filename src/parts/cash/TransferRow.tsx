@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {nameIn} from '@/lib/nameIn';
-import {dotted} from '@/lib/present';
+import {present} from '@/lib/present';
 import {useFormat} from '@/lib/useFormat';
 import {useCounter} from '@/session/hooks';
 import type {Transfer} from '@/store';
@@ -30,7 +30,7 @@ export function TransferRow({transfer, onPress}: {transfer: Transfer; onPress?()
     <Row
       icon={incoming ? 'arrow-bottom-left' : 'arrow-top-right'}
       title={t(incoming ? 'cash.transfer.from' : 'cash.transfer.to', {branch: other})}
-      subtitle={`${format.dayAndTime(updatedAt)}\n${dotted([nameOf(staffId), note])}`}
+      subtitle={present([format.dayAndTime(updatedAt), nameOf(staffId), note]).join('\n')}
       value={format.money(amount)}
       trailing={<Pill label={t(`cash.transfer.${stage}`)} tone={TONES[stage]} />}
       onPress={onPress}

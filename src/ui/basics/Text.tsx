@@ -7,7 +7,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   weight?: keyof Theme['fonts'];
   align?: 'left' | 'center' | 'right';
-  /** For an amount: digits of one width, which large text never breaks over two lines. */
+  /** Digits of one width, so that amounts line up. Always so in `display` and `figure`. */
   tabular?: boolean;
 }
 
@@ -37,7 +37,6 @@ export const Text = memo(function AnyText({
   ...rest
 }: TextProps) {
   const look = lookOf(variant, useTheme().colors[color], weight, align, tabular);
-  const figure = tabular && typeof rest.children === 'string' ? rest.children : undefined;
-  const growth = mostGrowth(typeScale[variant].fontSize, figure);
+  const growth = mostGrowth(typeScale[variant].fontSize, rest.children);
   return <NativeText maxFontSizeMultiplier={growth} style={style ? [look, style] : look} {...rest} />;
 });

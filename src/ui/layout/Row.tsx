@@ -50,7 +50,7 @@ export function Row({
   const below =
     (value?.length ?? 0) * LETTER_WIDTH > room * (leading || icon ? 0.33 : 0.42) || (cramped && Boolean(subtitle));
   // A value alone shares the title's line, which leaves the subtitle the whole width.
-  const byTitle = !below && Boolean(value && subtitle) && !trailing;
+  const byTitle = !below && Boolean(value && subtitle) && !trailing && !chevron;
   const heading = (
     <Text weight={subtitle ? 'semibold' : 'medium'} color={color} numberOfLines={4} style={byTitle && styles.words}>
       {title}
@@ -162,7 +162,7 @@ const useStyles = themedStyles(({colors, space, radius}) => ({
   // A button with a label drops to a line of its own.
   wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   wideRow: {flexBasis: '68%'},
-  words: {flex: 1},
+  words: {flex: 1, minWidth: 0},
   titleLine: {flexDirection: 'row', gap: space.md},
   end: {maxWidth: '55%', alignItems: 'flex-end', gap: 2},
   below: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 2},

@@ -43,7 +43,7 @@ export function PairingCode({code, qrText, expiresAt, branchId, earlierIds}: Ope
     <Card>
       <Stack align="center">
         <QrCode text={qrText} label={t('devices.pair.qr')} />
-        <Text variant="display" selectable>
+        <Text variant="display" align="center" selectable>
           {code.replace(/^.{5}/, '$&-')}
         </Text>
         <Text variant="small" color="muted" align="center">

@@ -30,8 +30,8 @@ export function PairDeviceScreen() {
         value={branchId}
         onChange={setBranchId}
       />
-      <Notice message={t('devices.pair.how')} />
       {pairing && <PairingCode key={pairing.code} {...pairing} />}
+      <Notice message={t('devices.pair.how')} />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/lib/useFormat';
 import {useRoutes} from '@/navigation/routes';
-import {Avatar, Breakdown, Card, FigureTiles, HeadlineCard, Row, RowGroup, Section, Text} from '@/ui';
+import {Avatar, Breakdown, Card, FigureTiles, HeadlineCard, Row, RowGroup, Section, Text, useHasRoom} from '@/ui';
 import {stepFor} from '../periods';
 import type {Summary} from '../queries';
 import {linesApart, principalLines} from '../summary';
@@ -10,6 +10,7 @@ import {TrendChart} from './TrendChart';
 
 export function SummaryView({summary}: {summary: Summary}) {
   const {t} = useTranslation();
+  const roomy = useHasRoom();
   const format = useFormat();
   const navigation = useRoutes();
   const {scope, parts, topCustomers} = summary;
@@ -55,7 +56,7 @@ export function SummaryView({summary}: {summary: Summary}) {
             {topCustomers.map(({customerId, name, count, borrowed}) => (
               <Row
                 key={customerId}
-                leading={<Avatar name={name} />}
+                leading={roomy ? <Avatar name={name} /> : undefined}
                 title={name}
                 subtitle={t('reports.loanCount', {count})}
                 value={format.money(borrowed)}
