@@ -4,7 +4,7 @@ import {themedStyles, useTheme} from '@/theme';
 import {PageFoot} from '@/ui/layout/pageFoot';
 import type {PaperDocument} from '../model';
 import {piecesOf, type Piece} from '../pieces';
-import {penFor} from './pen';
+import {useScreenPen} from './pen';
 import {PieceView} from './PieceView';
 import {PenProvider} from './Words';
 
@@ -18,15 +18,12 @@ const FIRST_PIECES = 12;
 /** A document as a scrolling sheet of paper, in a `Page` with `scroll={false}`. */
 export function DocumentView({document, header}: {document: PaperDocument; header?: ReactNode}) {
   const styles = useStyles();
-  const {colors, tint, size} = useTheme();
+  const {size} = useTheme();
   const paddingBottom = useContext(PageFoot);
   const {width, fontScale} = useWindowDimensions();
   const mostColumns = Math.max(2, Math.floor((Math.min(width, size.content) - GUTTERS) / (COLUMN_WIDTH * fontScale)));
 
-  const pen = useMemo(() => {
-    const ink = {...colors, paper: colors.card, tint: tint('accent'), rule: colors.border, stamp: colors.danger};
-    return penFor(document.style, ink, 'screen');
-  }, [document.style, colors, tint]);
+  const pen = useScreenPen(document.style);
   const sheets = useMemo(
     () => document.sections.map(section => piecesOf(section, mostColumns)),
     [document, mostColumns],

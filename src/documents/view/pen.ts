@@ -1,7 +1,8 @@
+import {useMemo} from 'react';
 import {StyleSheet, type TextStyle} from 'react-native';
 import {createFormat, type FormatSettings} from '@/lib/format';
-import {fonts} from '@/theme';
-import type {Ink} from '@/theme/paper';
+import {fonts, themedStyles} from '@/theme';
+import {BLACK_INK, type Ink} from '@/theme/paper';
 import {cellText, type Cell} from '../model';
 
 function stylesFor(ink: Ink, scale: number, thermal: boolean) {
@@ -71,15 +72,21 @@ function stylesFor(ink: Ink, scale: number, thermal: boolean) {
 /** A printer's dots are finer than a screen's points. */
 const THERMAL_SCALE = 1.55;
 
-/** What every piece of one document is drawn with. */
-export function penFor(style: FormatSettings, ink: Ink, medium: 'screen' | 'thermal') {
-  const thermal = medium === 'thermal';
+function penFor(style: FormatSettings, styles: ReturnType<typeof stylesFor>, thermal: boolean) {
   const format = createFormat(style);
-  return {
-    thermal,
-    styles: stylesFor(ink, thermal ? THERMAL_SCALE : 1, thermal),
-    text: (cell: Cell | undefined) => cellText(cell, format),
-  };
+  return {thermal, styles, text: (cell: Cell | undefined) => cellText(cell, format)};
 }
 
+/** What every piece of one document is drawn with. */
 export type Pen = ReturnType<typeof penFor>;
+
+export const thermalPen = (style: FormatSettings) => penFor(style, stylesFor(BLACK_INK, THERMAL_SCALE, true), true);
+
+export function useScreenPen(style: FormatSettings) {
+  const styles = useStyles();
+  return useMemo(() => penFor(style, styles, false), [style, styles]);
+}
+
+const useStyles = themedStyles(({colors, tint}) =>
+  stylesFor({...colors, paper: colors.card, tint: tint('accent'), rule: colors.border, stamp: colors.danger}, 1, false),
+);

@@ -9,7 +9,7 @@ import type {PaperDocument} from '../model';
 import type {Piece} from '../pieces';
 import {stripsOf} from '../rollLength';
 import {ROLL_DOTS, type Roll} from '../sizes';
-import {penFor, type Pen} from './pen';
+import {thermalPen, type Pen} from './pen';
 import {PieceView} from './PieceView';
 import {PenProvider} from './Words';
 
@@ -56,7 +56,7 @@ export function useThermalPress() {
 
   /** The printer's bytes for a document, or null if the screen was left before they were ready. */
   async function press(document: PaperDocument, roll: Roll) {
-    const pen = penFor(document.style, BLACK_INK, 'thermal');
+    const pen = thermalPen(document.style);
     const width = ROLL_DOTS[roll];
     const slips: Uint8Array[][] = [];
     try {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Suits} from '@/lib/drafts';
 import {useServices} from '@/lib/useServices';
 import {useRoutes} from '@/navigation/routes';
+import {useReceiptAhead} from '@/parts/paper';
 import {useKeptForm} from '@/parts/useKeptForm';
 import {useAction, useStoreQuery} from '@/session/hooks';
 import {findCustomer} from '@/store';
@@ -80,7 +81,7 @@ export function LoanForm({title, route, basis, start, draftName, draftSuits, han
 
   const [loanId] = useState(() => crypto.uuid());
   const afterwards = useRef<Afterwards>('receipt');
-  const save = useAction(createLoan, {
+  const save = useAction(useReceiptAhead(createLoan), {
     form,
     onDone(actionId) {
       draft.forget();
