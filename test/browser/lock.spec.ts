@@ -25,6 +25,21 @@ test('five wrong PINs lock that person for five minutes, across a restart', asyn
   await expect(phone.heading('Sample Bankers')).toBeVisible();
 });
 
+test('picking the owner’s name shows nothing of theirs, before or after a clerk unlocks', async ({shop, openPhone}) => {
+  const clerk = await shop.hire();
+  const phone = await openPhone({locked: true});
+  await phone.row(OWNER.name).click();
+  const figure = phone.page.getByText('Principal out');
+  await expect(figure).toBeAttached();
+  await expect(figure).toBeHidden();
+
+  await phone.tap('Someone else');
+  await phone.unlock(clerk);
+  await phone.tap('Open menu');
+  await expect(phone.page.getByRole('navigation')).toContainText(clerk.name);
+  await expect(phone.button('Staff')).toBeHidden();
+});
+
 test('the lock returns after five idle minutes, and keeps a form for the same person only', async ({
   shop,
   world,

@@ -33,3 +33,27 @@ test('a slow read shows its result although changes keep coming, and ends on the
   stop();
   await store.close();
 });
+
+test('a form that saved does not read again while its receipt is being read ahead', async () => {
+  const store = await openStore(await nodeServices().databases.open('shop'));
+  const client = new QueryClient({defaultOptions: {queries: {gcTime: Infinity}}});
+  keepFresh(client, store);
+  const form = new QueryObserver(client, {
+    queryKey: ['form'],
+    meta: {reads: ['facts']},
+    staleTime: Infinity,
+    queryFn: async () => (await readFact(store.db, 'standing')) ?? 'open',
+  });
+  await form.refetch();
+  const released = new Promise<void>(seen => form.subscribe(({data}) => data === 'released' && seen()));
+
+  await store.transact(tx => writeFact(tx, 'standing', 'released'));
+  let finishRead = (_: string) => {};
+  void client.prefetchQuery({queryKey: ['receipt'], queryFn: () => new Promise(finish => (finishRead = finish))});
+  await pause(20);
+  expect(form.getCurrentResult().data).toBe('open');
+  finishRead('receipt');
+  await released;
+  form.destroy();
+  await store.close();
+});
