@@ -1,4 +1,5 @@
 import {expect, OWNER, test, type Phone} from '../support/browser';
+import {expectFieldAboveKeyboard} from '../support/browser/flaws';
 import {missingFrom, readPdf} from '../support/pdf';
 
 test('a new shop lends offline, and a second device takes the payment, releases and saves the receipt', async ({
@@ -13,9 +14,10 @@ test('a new shop lends offline, and a second device takes the payment, releases 
     return world.codeFor(email);
   }
 
-  const phone = await newPhone();
+  const phone = await newPhone({viewport: {width: 320, height: 600}});
   await test.step('the owner signs in and sets the shop up', async () => {
     const code = await askForCode(phone);
+    await expectFieldAboveKeyboard(phone.page, 'the sign-in code');
     await phone.field('Code from the e-mail').fill(code === '000000' ? '111111' : '000000');
     await expect(phone.text(/^That code is wrong/)).toBeVisible();
     await phone.field('Code from the e-mail').fill(code);

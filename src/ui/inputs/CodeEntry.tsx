@@ -1,10 +1,10 @@
-import type {Ref} from 'react';
+import {useState, type Ref} from 'react';
 import {View, type TextInput} from 'react-native';
 import {CodeField} from 'react-native-confirmation-code-field';
 import {latinDigits} from '@core/money';
 import {themedStyles} from '@/theme';
 import {Text} from '../basics/Text';
-import {Stack} from '../layout/Stack';
+import {useBoxInSight} from '../layout/fieldInSight';
 import {FieldError, useBoxStyles} from './Labelled';
 
 interface Props {
@@ -39,6 +39,8 @@ export function CodeEntry({
 }: Props) {
   const box = useBoxStyles();
   const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  const inSight = useBoxInSight(focused);
   function edit(text: string) {
     const code = latinDigits(text)
       .toUpperCase()
@@ -50,12 +52,14 @@ export function CodeEntry({
     }
   }
   return (
-    <Stack gap="sm" align="center">
+    <View ref={inSight} collapsable={false} style={styles.entry}>
       <CodeField
         ref={ref}
         aria-label={label}
         value={value}
         onChangeText={edit}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         onSubmitEditing={() => onSubmit?.()}
         cellCount={length}
         // Room for the spaces and dashes of a pasted code.
@@ -83,11 +87,12 @@ export function CodeEntry({
         )}
       />
       <FieldError error={error} />
-    </Stack>
+    </View>
   );
 }
 
 const useStyles = themedStyles(({colors, space, radius}) => ({
+  entry: {alignItems: 'center', gap: space.sm},
   cells: {alignSelf: 'stretch', justifyContent: 'center', gap: space.sm},
   unseen: {color: 'transparent'},
   cell: {flex: 1, maxWidth: 52, minHeight: 56, paddingLeft: 0, justifyContent: 'center'},

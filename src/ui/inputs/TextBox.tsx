@@ -1,11 +1,11 @@
-import {useContext, useEffect, useRef, useState, type ReactNode, type Ref} from 'react';
+import {useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme} from '@/theme';
 import {Icon, type IconName} from '../basics/Icon';
 import {IconButton} from '../basics/IconButton';
 import {Text} from '../basics/Text';
-import {TypingIn} from '../layout/PageScroll';
+import {useBoxInSight} from '../layout/fieldInSight';
 import {useRoom} from '../layout/room';
 import {Labelled, useBoxStyles, type LabelProps} from './Labelled';
 
@@ -37,15 +37,8 @@ export function BareBox({
   const styles = useBoxStyles();
   const {colors, dark, space} = useTheme();
   const [focused, setFocused] = useState(false);
-  const box = useRef<View>(null);
+  const box = useBoxInSight(focused);
   const tooLongForLarge = input.value.length > useRoom() / 19;
-  const setTypingIn = useContext(TypingIn);
-  useEffect(() => {
-    if (focused && setTypingIn) {
-      setTypingIn(box.current);
-      return () => setTypingIn(null);
-    }
-  }, [focused, setTypingIn]);
   return (
     <View
       ref={box}

@@ -3,11 +3,13 @@ import {ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import Svg, {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
 import {themedStyles, useTheme} from '@/theme';
+import {TypingIn, useFieldInSight} from './fieldInSight';
 import {KeyboardSafe} from './KeyboardSafe';
 
 export function GlowPage({children, centred}: {children: ReactNode; centred?: boolean}) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const {scrollProps, content, typeIn} = useFieldInSight(0);
   return (
     <View style={styles.page}>
       <View aria-hidden style={styles.glow}>
@@ -23,10 +25,10 @@ export function GlowPage({children, centred}: {children: ReactNode; centred?: bo
       </View>
       <KeyboardSafe>
         <SafeAreaView style={styles.fill}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, centred && styles.centred]}>
-            {children}
+          <ScrollView scrollEventThrottle={100} contentContainerStyle={styles.tall} {...scrollProps}>
+            <View ref={content} collapsable={false} style={[styles.content, centred && styles.centred]}>
+              <TypingIn.Provider value={typeIn}>{children}</TypingIn.Provider>
+            </View>
           </ScrollView>
         </SafeAreaView>
       </KeyboardSafe>
@@ -37,6 +39,7 @@ export function GlowPage({children, centred}: {children: ReactNode; centred?: bo
 const useStyles = themedStyles(({colors, space}) => ({
   page: {flex: 1, backgroundColor: colors.page},
   fill: {flex: 1},
+  tall: {flexGrow: 1},
   glow: {position: 'absolute', top: 0, left: 0, right: 0, height: 380},
   content: {flexGrow: 1, width: '100%', maxWidth: 480, alignSelf: 'center', gap: space.lg, padding: space.xl},
   centred: {justifyContent: 'center'},

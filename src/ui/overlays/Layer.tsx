@@ -6,7 +6,6 @@ import {useInFront} from '@/lib/useInFront';
 import {Covered} from './covered';
 import {InterruptionOutlet} from './Interruption';
 import {ToastOutlet} from './ToastOutlet';
-import {TypingIn} from '../layout/PageScroll';
 
 interface Props {
   label: string;
@@ -31,7 +30,7 @@ export function Layer({label, onBack, children}: Props) {
       <GestureHandlerRootView style={styles.fill}>
         <SafeAreaProvider>
           <InterruptionOutlet />
-          <TypingIn.Provider value={null}>{children}</TypingIn.Provider>
+          {children}
           <ToastOutlet />
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -9,7 +9,7 @@ import {faded, PINNED_GROWTH, space, themedStyles} from '@/theme';
 import {Button, type ButtonProps} from '../basics/Button';
 import {IconButton} from '../basics/IconButton';
 import {Text} from '../basics/Text';
-import {TypingIn, useFieldInSight} from '../layout/PageScroll';
+import {TypingIn, useFieldInSight} from '../layout/fieldInSight';
 import {KeyboardSafe} from '../layout/KeyboardSafe';
 import {Inline} from '../layout/Stack';
 import type {Optional} from '@/lib/present';
