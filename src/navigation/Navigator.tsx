@@ -33,7 +33,7 @@ const drawMenu = ({navigation}: DrawerContentComponentProps) => <SideMenu naviga
 
 export function Navigator() {
   const {dark, colors, space} = useTheme();
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const theme = useMemo(() => {
     const {accent: primary, page, text, border, danger: notification} = colors;
     return {...DefaultTheme, dark, colors: {primary, background: page, card: page, text, border, notification}};
@@ -45,7 +45,7 @@ export function Navigator() {
         screenOptions={{
           headerShown: false,
           drawerType: 'front',
-          drawerStyle: {width: Math.min(320, width - space.xl)},
+          drawerStyle: {width: Math.min(320 * Math.max(fontScale, 1), width - space.xl)},
           swipeEdgeWidth: 0,
         }}>
         <Drawer.Screen name="Pages" component={Pages} />

@@ -2,6 +2,7 @@ import {ScrollView, View} from 'react-native';
 import {PINNED_GROWTH, themedStyles} from '@/theme';
 import {Tap} from '../basics/Tap';
 import {Text} from '../basics/Text';
+import {useHasRoom} from '../layout/room';
 import type {Choice, Option} from './choice';
 
 const captionOf = ({label, count}: Option) => (count === undefined ? label : `${label} (${count})`);
@@ -33,6 +34,7 @@ export function Tabs<Value extends string>({label, options, value, onChange}: Ch
 
 export function Segments<Value extends string>({label, options, value, onChange}: Choice<Value>) {
   const styles = useStyles();
+  const evenly = useHasRoom();
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       {options.map(option => (
@@ -41,7 +43,7 @@ export function Segments<Value extends string>({label, options, value, onChange}
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.segment}>
+          style={[styles.segment, evenly && styles.even]}>
           <View style={[styles.face, option.value === value && styles.chosenFace]}>
             <Text
               variant="label"
@@ -68,7 +70,8 @@ const useStyles = themedStyles(({colors, size, space, radius, shadow, dark}) => 
   },
   chosenTab: {borderColor: colors.accent},
   segments: {flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.inset},
-  segment: {flex: 1, minHeight: size.target, padding: space.xs},
+  segment: {flexGrow: 1, flexShrink: 1, minHeight: size.target, padding: space.xs},
+  even: {flexBasis: 0},
   face: {flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.md},
   chosenFace: {backgroundColor: dark ? colors.outline : colors.card, boxShadow: shadow.card},
 }));

@@ -19,7 +19,11 @@ export function BrandMark({size = 44, named = true}: {size?: number; named?: boo
           </Svg>
         </Gradient>
       </View>
-      {named && <Text variant="figure">{t('common.appName')}</Text>}
+      {named && (
+        <Text variant="figure" allowFontScaling={false}>
+          {t('common.appName')}
+        </Text>
+      )}
     </Inline>
   );
 }

@@ -4,6 +4,7 @@ import {sum} from '@core/money';
 import type {ShopRecord} from '@core/records';
 import {day, grams, percent, present} from '@/documents';
 import {inGroupsOf} from '@/lib/inGroups';
+import {idTypeName} from '@/lib/idTypes';
 import {maskId} from '@/lib/maskId';
 import {dotted} from '@/lib/present';
 import {anyOf, fieldOf, loanFiles, manyRows} from '@/store';
@@ -58,7 +59,7 @@ async function pledges(reading: Reading, ids: string[]) {
       madeAt: file.loan.updatedAt,
       pawner: present([customerName, relativeName && `(${relativeName})`]).join(' '),
       address: present([address?.trim(), place]).join(', '),
-      identity: present([idType, idsShown ? idNumber : maskId(idNumber ?? '')]).join('\n'),
+      identity: present([idTypeName(reading.t, idType ?? ''), idsShown ? idNumber : maskId(idNumber ?? '')]).join('\n'),
       articles: file.items.map(item => article(reading, item)).join('\n'),
       weightG: milligrams > 0 ? milligrams / 1000 : null,
       value: sum(file.items.map(({fields}) => fields.appraisedValue)),

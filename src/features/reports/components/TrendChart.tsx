@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import {useFormat} from '@/lib/useFormat';
 import {themedStyles, useTheme} from '@/theme';
@@ -28,6 +28,7 @@ export function TrendChart({scope, parts}: Pick<Summary, 'scope' | 'parts'>) {
   const {colors} = useTheme();
   const [series, setSeries] = useState<(typeof SERIES)[number]>('interest');
   const [width, setWidth] = useState(0);
+  const axisWidth = AXIS_WIDTH * useWindowDimensions().fontScale;
 
   const bars = parts.map(part => ({name: partName(format, stepFor(scope), part), value: part[series]}));
   const values = bars.map(bar => bar.value);
@@ -35,7 +36,7 @@ export function TrendChart({scope, parts}: Pick<Summary, 'scope' | 'parts'>) {
   const [high, low] = [Math.max(0, ...values), Math.min(0, ...values)];
   const step = axisStep(high - low);
   const [above, below] = [Math.max(1, Math.ceil(high / step)), Math.ceil(Math.abs(low) / step)];
-  const slot = (width - AXIS_WIDTH) / bars.length;
+  const slot = (width - axisWidth) / bars.length;
   const barWidth = Math.min(slot * 0.64, WIDEST_BAR);
   const spoken = bars.filter(bar => bar.value !== 0).map(bar => `${bar.name} ${format.money(bar.value)}`);
   const named = bars.length <= 3 ? bars : [...bars.slice(0, 1), ...bars.slice(-1)];
@@ -64,7 +65,7 @@ export function TrendChart({scope, parts}: Pick<Summary, 'scope' | 'parts'>) {
               <BarChart
                 key={`${series} ${width} ${values}`}
                 data={values.map(value => ({value, frontColor: value < 0 ? colors.danger : colors.accent}))}
-                width={width - AXIS_WIDTH}
+                width={width - axisWidth}
                 barWidth={barWidth}
                 spacing={slot - barWidth}
                 initialSpacing={(slot - barWidth) / 2}
@@ -78,7 +79,7 @@ export function TrendChart({scope, parts}: Pick<Summary, 'scope' | 'parts'>) {
                 noOfSectionsBelowXAxis={below}
                 mostNegativeValue={-below * step}
                 formatYLabel={label => format.shortMoney(Math.round(Number(label)))}
-                yAxisLabelWidth={AXIS_WIDTH}
+                yAxisLabelWidth={axisWidth}
                 yAxisTextStyle={styles.axis}
                 yAxisThickness={0}
                 xAxisColor={colors.outline}
@@ -89,7 +90,7 @@ export function TrendChart({scope, parts}: Pick<Summary, 'scope' | 'parts'>) {
                 disablePress
               />
             )}
-            <Inline justify={bars.length <= 3 ? 'space-around' : 'space-between'} style={styles.names}>
+            <Inline wrap justify={bars.length <= 3 ? 'space-around' : 'space-between'} style={{marginLeft: axisWidth}}>
               {named.map(({name}) => (
                 <Text key={name} variant="caption" color="muted">
                   {name}
@@ -106,6 +107,5 @@ export function TrendChart({scope, parts}: Pick<Summary, 'scope' | 'parts'>) {
 const useStyles = themedStyles(({colors, space, type}) => ({
   chart: {overflow: 'hidden'},
   axis: {...type.caption, color: colors.muted},
-  names: {marginLeft: AXIS_WIDTH},
   nothing: {paddingVertical: space.xxl},
 }));
