@@ -13,7 +13,9 @@ const COLUMN_WIDTH = 96;
 const GUTTERS = 64;
 /** A whole receipt is drawn at once. Beyond that, pieces are drawn as they come into view. */
 const MOST_AT_ONCE = 40;
-const FIRST_PIECES = 12;
+const FIRST_PIECES = 7;
+/** A book's line is a card of up to 27 texts, and the screen does not answer while a batch of them is drawn. */
+const PIECES_PER_BATCH = 3;
 
 /** A document as a scrolling sheet of paper, in a `Page` with `scroll={false}`. */
 export function DocumentView({document, header}: {document: PaperDocument; header?: ReactNode}) {
@@ -67,6 +69,7 @@ export function DocumentView({document, header}: {document: PaperDocument; heade
           data={pieces}
           keyExtractor={(_, at) => String(at)}
           initialNumToRender={FIRST_PIECES}
+          maxToRenderPerBatch={PIECES_PER_BATCH}
           windowSize={9}
           ListHeaderComponent={top}
           renderItem={({item, index}) => drawPiece(item, index)}

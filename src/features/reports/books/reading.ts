@@ -29,7 +29,7 @@ export interface Book {
   read(reading: Reading): Promise<Block[]>;
 }
 
-/** A book is held in memory. This many lines of the widest, the pledge register, take 90 MB. */
+/** A book is held in memory. A line of the widest, the pledge register, takes nearly 1 KB. */
 export const MOST_ROWS = 100_000;
 const FIRST_LINES = 50;
 /** So few are read in less time than it takes to draw the first lines. */
