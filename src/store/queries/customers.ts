@@ -31,6 +31,8 @@ export function selectMatchingCustomers(db: Db, typed: string, page: Page) {
   const words = fold(typed).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
   // A number is often typed with separators, or with the 0 that is dialled before it.
   const bare = (word: string) => compact(word).replace(/^0+(?=\d{4})/, '') || word;
+  // Either spelling holds these digits, and one `glob` rules most customers out at half the cost of trying both.
+  const digits = /[1-9]\d*/.exec(words.join(' '))?.[0];
   const [first = ''] = words;
   const begins = sql<boolean>`sortName between ${first} and ${first + LAST_LETTER}`;
   const matching = (condition: Expression<boolean>) =>
@@ -38,8 +40,9 @@ export function selectMatchingCustomers(db: Db, typed: string, page: Page) {
       .selectFrom(
         selectCustomers(db)
           .select(['id', 'name'])
-          .where(condition)
+          .$if(digits !== undefined, query => query.where(sql<boolean>`searchText glob ${`*${digits}*`}`))
           .where(({and, or}) => and(words.map(word => or([...new Set([word, bare(word)])].map(holds)))))
+          .where(condition)
           .orderBy('sortName')
           .orderBy('searchText')
           .limit(page.offset + page.limit)
