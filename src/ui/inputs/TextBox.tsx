@@ -1,4 +1,4 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {useDeferredValue, useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme} from '@/theme';
@@ -102,6 +102,8 @@ interface SearchProps extends Pick<InputProps, 'autoFocus' | 'placeholder'> {
 export function SearchBox({label, onSearch, onSubmit, ...input}: SearchProps) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
+  // The button is drawn while the search runs, and not before it starts.
+  const filled = useDeferredValue(text !== '');
   function change(next: string) {
     setText(next);
     onSearch(next.trim());
@@ -120,9 +122,7 @@ export function SearchBox({label, onSearch, onSubmit, ...input}: SearchProps) {
       onChangeText={change}
       onSubmitEditing={event => onSubmit?.(event.nativeEvent.text.trim(), clear)}
       trailing={
-        text !== '' && (
-          <IconButton icon="close-circle" variant="plain" label={t('common.clearSearch')} onPress={clear} />
-        )
+        filled && <IconButton icon="close-circle" variant="plain" label={t('common.clearSearch')} onPress={clear} />
       }
       {...input}
     />
