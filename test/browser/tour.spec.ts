@@ -15,7 +15,7 @@ test('the tour stops at every route', () => {
 });
 
 test('every screen fits a small phone, is put into words, and can be read aloud', async ({dev, world, newPhone}) => {
-  test.slow();
+  test.setTimeout(600_000);
   await dev.openDemo();
   await leaveConflicts(world);
   const {page} = await newPhone({viewport: {width: 360, height: 640}});

@@ -118,6 +118,8 @@ export function SearchBox({label, onSearch, onSubmit, ...input}: SearchProps) {
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={100}
+      // Its placeholder is its only label, and cannot wrap.
+      maxFontSizeMultiplier={1.25}
       value={text}
       onChangeText={change}
       onSubmitEditing={event => onSubmit?.(event.nativeEvent.text.trim(), clear)}

@@ -10,6 +10,7 @@ import type {Summary} from '../queries';
 
 const SERIES = ['interest', 'lent', 'recovered'] as const;
 const AXIS_WIDTH = 56;
+const AXIS_GROWTH = 1.3;
 const STEP_HEIGHT = 36;
 const MOST_STEPS = 4;
 const WIDEST_BAR = 36;
@@ -25,10 +26,14 @@ export function TrendChart({scope, parts}: Pick<Summary, 'scope' | 'parts'>) {
   const styles = useStyles();
   const {t} = useTranslation();
   const format = useFormat();
-  const {colors} = useTheme();
+  const {colors, type} = useTheme();
   const [series, setSeries] = useState<(typeof SERIES)[number]>('interest');
   const [width, setWidth] = useState(0);
-  const axisWidth = AXIS_WIDTH * useWindowDimensions().fontScale;
+  // The library's labels follow the phone's text size without limit, so their own size takes the excess back.
+  const {fontScale} = useWindowDimensions();
+  const growth = Math.min(fontScale, AXIS_GROWTH);
+  const axisWidth = AXIS_WIDTH * growth;
+  const axisType = {fontSize: (type.caption.fontSize * growth) / fontScale};
 
   const bars = parts.map(part => ({name: partName(format, stepFor(scope), part), value: part[series]}));
   const values = bars.map(bar => bar.value);
@@ -80,7 +85,7 @@ export function TrendChart({scope, parts}: Pick<Summary, 'scope' | 'parts'>) {
                 mostNegativeValue={-below * step}
                 formatYLabel={label => format.shortMoney(Math.round(Number(label)))}
                 yAxisLabelWidth={axisWidth}
-                yAxisTextStyle={styles.axis}
+                yAxisTextStyle={[styles.axis, axisType]}
                 yAxisThickness={0}
                 xAxisColor={colors.outline}
                 xAxisLabelsHeight={0}
@@ -104,8 +109,8 @@ export function TrendChart({scope, parts}: Pick<Summary, 'scope' | 'parts'>) {
   );
 }
 
-const useStyles = themedStyles(({colors, space, type}) => ({
+const useStyles = themedStyles(({colors, space, fonts}) => ({
   chart: {overflow: 'hidden'},
-  axis: {...type.caption, color: colors.muted},
+  axis: {fontFamily: fonts.regular, color: colors.muted},
   nothing: {paddingVertical: space.xxl},
 }));
