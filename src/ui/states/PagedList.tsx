@@ -108,9 +108,12 @@ export function PagedList<Item>({
           CellRendererComponent={ListCell}
           drawDistance={settled ? DRAWN_AHEAD : 0}
           initialScrollIndex={resumeAt > 0 && resumeAt < items.length ? resumeAt : undefined}
-          onScroll={() => {
+          onScroll={({nativeEvent}) => {
             settle();
-            firstInSight.current = list.current?.getFirstVisibleIndex() ?? 0;
+            // A list that has just been covered reports that it is at its top.
+            if (nativeEvent.layoutMeasurement.height > 0) {
+              firstInSight.current = list.current?.getFirstVisibleIndex() ?? 0;
+            }
           }}
           maintainVisibleContentPosition={NO_ANCHOR}
           keyboardShouldPersistTaps="handled"
