@@ -1,5 +1,4 @@
 // The part of documents that runs in Node too. What draws on a screen is in `@/documents/view`.
-export {present} from '@/lib/present';
 export {pdfFile, pdfFiles, workbookFile} from './files';
 export * from './model';
 export {partsOf, type Part} from './parts';

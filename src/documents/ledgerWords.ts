@@ -1,6 +1,7 @@
 import type {Fields, ShopRecord} from '@core/records';
 import type {Translate} from '@/i18n';
 import type {PlainWords} from '@/i18n/lookedUpOnce';
+import {nameIn} from '@/lib/nameIn';
 import type {LedgerLine} from '@/store';
 
 /** An entry's expense head or its kind; nothing for a plain one. */
@@ -15,7 +16,7 @@ export function loanLineWords(t: PlainWords, line: Pick<LedgerLine, 'kind' | 'cu
 /** What a line of the ledger is called, and what more says which one it is. */
 export function lineWords(t: Translate, line: LedgerLine, branches: ShopRecord<'branch'>[]) {
   const {record} = line;
-  const named = (branchId: string) => ({branch: branches.find(({id}) => id === branchId)?.fields.name ?? ''});
+  const named = (branchId: string) => ({branch: nameIn(branches, branchId) ?? ''});
   switch (record.type) {
     case 'ledgerEntry':
       return {title: record.fields.reason, about: kindOfEntry(t, record.fields)};

@@ -1,8 +1,8 @@
 // The one table layout that every report and book is written in.
-import {money, present, type Block, type Cell, type PaperDocument, type Stationery, type Table} from '@/documents';
+import {money, type Block, type Cell, type PaperDocument, type Stationery, type Table} from '@/documents';
 import type {Translate} from '@/i18n';
 import type words from '@/i18n/en/books.json';
-import type {Optional} from '@/lib/present';
+import {present, type Optional} from '@/lib/present';
 
 type Heading = keyof typeof words.column;
 

@@ -1,7 +1,9 @@
 import type {LoanState} from '@core/loans';
+import {loanNumber} from '@core/numbers';
 import type {Cell} from '@/documents/model';
 import {t} from '@/i18n';
 import {inGroupsOf} from '@/lib/inGroups';
+import {nameIn} from '@/lib/nameIn';
 import {present} from '@/lib/present';
 import {anyOf, findRecords, loanFiles, manyRows, selectCustomers} from '@/store';
 import {
@@ -13,7 +15,7 @@ import {
   registerTitles,
   type RegisterEntry,
 } from './register';
-import {byId, nameIn, sourceOf, type Books} from './source';
+import {byId, sourceOf, type Books} from './source';
 
 const CUSTOMER_COLUMNS = [
   'name',
@@ -72,7 +74,7 @@ async function entriesOf({db, branches}: Books, loanIds: string[]): Promise<Regi
           file,
           state: JSON.parse(state) as LoanState,
           customer: customers.get(customerId),
-          branch: nameIn(branches, branchId),
+          branch: nameIn(branches, branchId) ?? '',
         }
       : [];
   });
@@ -84,7 +86,7 @@ function itemRows({file: {loan, items}, state, customer, branch}: RegisterEntry)
     const standing = state.releasedItemIds.includes(id) ? 'released' : state.standing;
     const status = standing === 'open' ? t('moving.sheet.pledged') : t(`loans.status.${standing}`);
     return [
-      loan.fields.loanNo ?? loan.fields.provisionalNo,
+      loanNumber(loan),
       branch,
       customer?.fields.name ?? '',
       status,

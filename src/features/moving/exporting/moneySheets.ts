@@ -4,10 +4,11 @@ import {day, money} from '@/documents/model';
 import {t} from '@/i18n';
 import {lookedUpOnce} from '@/i18n/lookedUpOnce';
 import {inGroupsOf} from '@/lib/inGroups';
+import {nameIn} from '@/lib/nameIn';
 import {dotted} from '@/lib/present';
 import {anyOf, bookedDay, dayBalance, fieldOf, lineReceiptNo, manyRows} from '@/store';
 import {columnTitles} from './register';
-import {nameIn, sourceOf, type Books} from './source';
+import {sourceOf, type Books} from './source';
 
 const DAYS_AT_ONCE = 10;
 
@@ -31,13 +32,13 @@ async function moneyLines({db, branches, people}: Books, date: Day) {
     entry: word(`ledger.kind.${line.kind}`),
     before: [
       day(date),
-      nameIn(branches, line.branchId),
+      nameIn(branches, line.branchId) ?? '',
       line.receiptNo,
       line.number,
       line.name,
       line.method && word(`common.method.${line.method}`),
     ],
-    after: [nameIn(people, line.staffId), dotted([line.expenseHead, line.reason, line.note])],
+    after: [nameIn(people, line.staffId) ?? '', dotted([line.expenseHead, line.reason, line.note])],
   }));
 }
 
@@ -88,7 +89,7 @@ export async function cashSheet({db, branches, today}: Books) {
       rowsOf: ({date, branchId, opening, cashIn, cashOut, closing, close}) => [
         [
           day(date),
-          nameIn(branches, branchId),
+          nameIn(branches, branchId) ?? '',
           ...[opening, cashIn, cashOut, closing, close?.fields.counted ?? null].map(money),
         ],
       ],

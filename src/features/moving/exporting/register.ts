@@ -1,6 +1,7 @@
 // The loan register, in the columns that the reader takes in again.
 import type {Day} from '@core/dates';
 import {figuresOn, type LoanState} from '@core/loans';
+import {loanNumber} from '@core/numbers';
 import type {Fields, ShopRecord} from '@core/records';
 import {writeRateSteps, type Column} from '@core/register';
 import {day, grams, money, percent, type Cell} from '@/documents/model';
@@ -118,10 +119,10 @@ function loanCells({file: {loan, packet}, state}: RegisterEntry): Cells {
 /** A row for each item that did not go back early. Amounts stand on the first alone, so that a column can be summed. */
 export function registerRows(entry: RegisterEntry, today: Day, graceDays: number): Cell[][] {
   const {file, state, customer, branch} = entry;
-  const {loanNo, provisionalNo, oldNo} = file.loan.fields;
+  const {oldNo} = file.loan.fields;
   const {status, interestDue} = figuresOn(state, today, graceDays);
   const held = file.items.filter(({id}) => !state.releasedItemIds.includes(id));
-  const onEveryRow: Cells = {oldNo: loanNo ?? provisionalNo, branch, startDate: day(state.startDate)};
+  const onEveryRow: Cells = {oldNo: loanNumber(file.loan), branch, startDate: day(state.startDate)};
   const onFirstRow: Cells[] = [
     customer ? customerCells(customer) : {},
     loanCells(entry),

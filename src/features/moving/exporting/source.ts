@@ -1,5 +1,4 @@
 import type {Day} from '@core/dates';
-import type {ShopRecord} from '@core/records';
 import type {Cell} from '@/documents/model';
 import type {Worksheet} from '@/documents/workbook';
 import {readAhead} from '@/lib/readAhead';
@@ -40,5 +39,3 @@ export function sourceOf<Slice, Entry>(
 }
 
 export const byId = <Row extends {id: string}>(rows: Row[]) => new Map(rows.map(row => [row.id, row]));
-export const nameIn = (records: ShopRecord<'branch' | 'staff'>[], id: string) =>
-  records.find(record => record.id === id)?.fields.name ?? '';

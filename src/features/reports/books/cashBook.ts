@@ -1,10 +1,10 @@
 import {laterOf, type Day} from '@core/dates';
 import {sum, type Money} from '@core/money';
 import type {Method, ShopRecord} from '@core/records';
-import {day, money, present, type Block} from '@/documents';
+import {day, money, type Block} from '@/documents';
 import {lineWords, loanLineWords} from '@/documents/ledgerWords';
 import {lookedUpOnce} from '@/i18n/lookedUpOnce';
-import {dotted} from '@/lib/present';
+import {dotted, present} from '@/lib/present';
 import {dayBalance, lineReceiptNo, manyRows, readLedgerLines, selectLedgerLines, type Db} from '@/store';
 import type {Period} from '../periods';
 import {howMany} from '../queries';

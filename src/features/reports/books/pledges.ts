@@ -2,11 +2,11 @@
 import {replayLoan, statusOn} from '@core/loans';
 import {sum} from '@core/money';
 import type {ShopRecord} from '@core/records';
-import {day, grams, percent, present} from '@/documents';
+import {day, grams, percent} from '@/documents';
 import {inGroupsOf} from '@/lib/inGroups';
 import {idTypeName} from '@/lib/idTypes';
 import {maskId} from '@/lib/maskId';
-import {dotted} from '@/lib/present';
+import {dotted, present} from '@/lib/present';
 import {anyOf, fieldOf, loanFiles, manyRows} from '@/store';
 import {loansMadeIn, loansStartedIn} from '../queries';
 import {amount, column, summed, withTotalsAbove} from '../table';

@@ -4,6 +4,7 @@ import {sum} from '@core/money';
 import type {OnProgress} from '@core/pause';
 import type {Extra, Permission} from '@core/records';
 import type {Block, Stationery} from '@/documents';
+import {nameIn} from '@/lib/nameIn';
 import {readAhead} from '@/lib/readAhead';
 import type {Db, ShopDirectory} from '@/store';
 import type {Period, Preset, Scope} from '../periods';
@@ -110,8 +111,7 @@ export async function longTable<Slice, Row>(
 
 export const footnote = (text: string): Block => ({kind: 'text', text, small: true});
 
-export const personName = ({people, t}: Reading, staffId: string) =>
-  people.find(({id}) => id === staffId)?.fields.name ?? t('books.someoneElse');
+export const personName = ({people, t}: Reading, staffId: string) => nameIn(people, staffId) ?? t('books.someoneElse');
 
 export const chosenBranches = ({branches, branchIds}: Reading) => branches.filter(({id}) => branchIds.includes(id));
 

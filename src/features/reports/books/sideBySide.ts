@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {sum, type Money} from '@core/money';
-import {present} from '@/documents';
+import {present} from '@/lib/present';
 import {anyOf, groupBy} from '@/store';
 import {splitInto, type Period} from '../periods';
 import {periodFigures} from '../queries';
