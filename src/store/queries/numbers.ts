@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {anyOf} from '../bulk';
 import {numbersOn, stemsOf} from '../numberKeys';
 import {storeQuery} from '../query';
@@ -21,6 +22,8 @@ export const loansByNumber = storeQuery(
       .select('numbers.kind')
       .selectAll('records')
       .where(where => where('key', 'in', anyOf(stemsOf(number))).or(where.and({key: serial, kind: 'serial'})))
+      // A short stem that many records share must not fill the limit.
+      .orderBy(sql`length(key)`, 'desc')
       .orderBy('records.updatedAt', 'desc')
       .limit(MOST_MATCHES)
       .execute();
