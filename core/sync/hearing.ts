@@ -2,6 +2,7 @@ import {dayAt} from '../dates';
 import {branchesOf, type RecordType, type ShopRecord} from '../records';
 import {textOf, type KnownChange} from './actions';
 import type {Shelf} from './shelf';
+import {reaches} from './visibility';
 
 export interface PushContext {
   businessId: string;
@@ -48,5 +49,4 @@ export function branchDay(hearing: Hearing, branchId: string | undefined, at: nu
   return day;
 }
 
-export const deviceHolds = ({device}: PushContext, branches: readonly string[]) =>
-  device.branchId === null || branches.length === 0 || branches.includes(device.branchId);
+export const deviceHolds = ({device}: PushContext, branches: readonly string[]) => reaches(device.branchId, branches);

@@ -3,5 +3,6 @@ export {readActions, type Action, type KnownChange} from './actions';
 export {foundingChanges} from './founding';
 export {judgePush} from './judge';
 export {lookups, Shelf, type Counter, type Version} from './shelf';
-export {asSeenFrom, hasPrivatePart} from './visibility';
+export {asSeenFrom, hasPrivatePart, reaches} from './visibility';
 export {wantedBy, type Wanted} from './wanted';
+export {versionKey} from './writer';

@@ -1,6 +1,10 @@
 import {branchesOf} from '../records';
 import type {KnownChange} from './actions';
 
+/** Whether a device of this branch gets a version that is for those. An owner device has none, and gets all. */
+export const reaches = (branchId: string | null, branches: readonly string[]) =>
+  branchId === null || branches.length === 0 || branches.includes(branchId);
+
 /** Whether `asSeenFrom` may hold back a part of such a record. */
 export const hasPrivatePart = (type: string) => type === 'staff' || type === 'branch';
 

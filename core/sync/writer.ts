@@ -1,7 +1,7 @@
 import type {KnownChange} from './actions';
 import type {Shelf, Version} from './shelf';
 
-const keyOf = ({id, actionId}: KnownChange) => `${id}:${actionId}`;
+export const versionKey = ({id, actionId}: Pick<KnownChange, 'id' | 'actionId'>) => `${id}:${actionId}`;
 
 /** The server's own next version of a record. It is only just newer, so that any real later edit still wins. */
 export function amended<One extends KnownChange>(record: One, fields: Partial<One['fields']>): One {
@@ -25,11 +25,11 @@ export function createWriter(shelf: Shelf) {
     written,
     reported,
     write<One extends KnownChange>(change: One, current = true) {
-      written.set(keyOf(change), shelf.put(change, current));
+      written.set(versionKey(change), shelf.put(change, current));
       return change;
     },
     report(change: KnownChange) {
-      reported.set(keyOf(change), change);
+      reported.set(versionKey(change), change);
     },
   };
 }

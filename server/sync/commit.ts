@@ -1,5 +1,5 @@
 // What a push has just committed, handed to the pulls that its process holds so that they need not read it back.
-import {asSeenFrom, type Version} from '@core/sync';
+import {asSeenFrom, reaches, type Version} from '@core/sync';
 import {listsOf, type Page} from './page';
 
 export interface Commit {
@@ -19,7 +19,7 @@ export function commitOf(versions: readonly Version[], facts: Omit<Commit, 'coun
 
   function draw(branchId: string | null): Page {
     const seen = versions
-      .filter(({branches}) => branchId === null || branches.length === 0 || branches.includes(branchId))
+      .filter(({branches}) => reaches(branchId, branches))
       .map(({change, current}) => ({
         current,
         json: Buffer.from(JSON.stringify(asSeenFrom(branchId, change, current))),

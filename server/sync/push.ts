@@ -1,6 +1,6 @@
 import equal from 'fast-deep-equal';
 import type {PushReply} from '@core/protocol';
-import {judgePush, readActions, wantedBy, type Action, type Version} from '@core/sync';
+import {judgePush, readActions, versionKey, wantedBy, type Action, type Version} from '@core/sync';
 import type {Caller} from '../auth/tokens';
 import {asDevices, isAdmitted, type Visit} from '../auth/visit';
 import type {Context} from '../context';
@@ -33,12 +33,11 @@ type Outcome = Omit<PushReply, 'serverTime'>;
 
 /** Whether the device either sent each version just as it was stored, or finds it in the reply. */
 function knowsAll({deviceId, actions}: Push, {records}: Outcome, versions: Version[]) {
-  const keyOf = ({id, actionId}: {id: string; actionId: string}) => id + actionId;
-  const sent = new Map(actions.flatMap(({changes}) => changes.map(change => [keyOf(change), change])));
-  const reported = new Set(records.map(keyOf));
+  const sent = new Map(actions.flatMap(({changes}) => changes.map(change => [versionKey(change), change])));
+  const reported = new Set(records.map(versionKey));
   return versions.every(({change}) => {
-    const own = change.deviceId === deviceId && sent.get(keyOf(change));
-    return own && (reported.has(keyOf(change)) || equal(own.fields, change.fields));
+    const own = change.deviceId === deviceId && sent.get(versionKey(change));
+    return own && (reported.has(versionKey(change)) || equal(own.fields, change.fields));
   });
 }
 

@@ -1,3 +1,4 @@
+import {observable} from '@core/observable';
 import type {OnProgress} from '@core/pause';
 
 /** Thrown into long work that nobody waits for any longer. */
@@ -7,10 +8,10 @@ export class Cancelled extends Error {
 
 /** How far long work has come. It is kept outside React, so that each step draws the meter and not the whole screen. */
 export function createProgress() {
-  const listeners = new Set<() => void>();
-  let percent = 0;
+  const percent = observable(0);
   return {
-    percent: () => percent,
+    percent: percent.get,
+    watch: percent.subscribe,
     /** For the work to report to. It stops the work once that is no longer wanted. */
     whileWanted:
       (isWanted: () => boolean): OnProgress =>
@@ -18,13 +19,8 @@ export function createProgress() {
         if (!isWanted()) {
           throw new Cancelled();
         }
-        percent = Math.floor(done * 100);
-        listeners.forEach(listener => listener());
+        percent.set(Math.floor(done * 100));
       },
-    watch(listener: () => void) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
   };
 }
 export type Progress = ReturnType<typeof createProgress>;

@@ -1,5 +1,6 @@
 // Which business this phone is signed in to. All of it is one keychain entry, so it changes whole or not at all.
 import {withoutUserData} from '@core/crashReport';
+import {observable} from '@core/observable';
 import {signInReply} from '@core/protocol';
 import {field} from '@core/records';
 import {inTurn} from '@core/inTurn';
@@ -8,7 +9,6 @@ import {checkedAddress, readPairing} from './address';
 import type {TokenKeeper, Tokens} from './authorised';
 import {bodyOf, expectDone, senderTo} from './http';
 import {noteLeftBehind, readLeftBehind, sayGoodbye, type LeftBusiness} from './leftBehind';
-import {observable} from './observable';
 import {ServerError} from './serverError';
 import {databaseNameOf, openShop} from './shop';
 import type {Access, Account, AccountState, Identity} from './types';

@@ -1,6 +1,6 @@
 // The time by which the shop works: the server's last word, plus the time that the phone has counted since.
+import {signal} from '@core/observable';
 import type {Clock, Unsubscribe} from '@/services';
-import {signal} from './observable';
 
 const MINUTE = 60_000;
 /** Less than this is travel time or drift. */

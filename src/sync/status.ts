@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
+import {observable, signal} from '@core/observable';
 import type {Db, Store} from '@/store';
 import type {ShopClock} from './clock';
-import {observable, signal} from './observable';
 import {readPlace} from './place';
 import {ServerError} from './serverError';
 import type {SyncStatus} from './types';

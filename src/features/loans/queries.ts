@@ -1,6 +1,7 @@
 import {expressionBuilder, sql, type RawBuilder} from 'kysely';
 import {addDays, type Day} from '@core/dates';
 import type {Standing} from '@core/loans';
+import {sum} from '@core/money';
 import type {LoanFilter} from '@/navigation/routes';
 import {
   DUE_SOON_DAYS,
@@ -57,10 +58,7 @@ export const loanCounts = storeQuery('loanCounts', ['loans'], async (db: Db, sco
       LOAN_FILTERS.filter(filter => filter !== 'all').map(filter => counted.where(matching(filter, scope)).as(filter)),
     )
     .executeTakeFirstOrThrow();
-  const all = [counts.open, counts.released, counts.forfeited, counts.void].reduce<number>(
-    (sum, part) => sum + (part ?? 0),
-    0,
-  );
+  const all = sum([counts.open, counts.released, counts.forfeited, counts.void].map(count => count ?? 0));
   return new Map(LOAN_FILTERS.map(filter => [filter, {...counts, all}[filter] ?? 0]));
 });
 
